@@ -1,0 +1,22 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const GENERATED_DIRECTORIES = ['dist', '.dev-data', 'test-results', 'playwright-report'];
+
+/** Matches `directory` in the project root only, because packages have `dist` directories too. */
+function buildDirectoryPattern(directory) {
+  const escapedPath = path.join(__dirname, directory).replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return new RegExp(`^${escapedPath}([\\\\/]|$)`);
+}
+
+const config = getDefaultConfig(__dirname);
+const { resolver, transformer } = config;
+
+transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
+resolver.assetExts = resolver.assetExts.filter((extension) => extension !== 'svg').concat('wasm');
+resolver.sourceExts = [...resolver.sourceExts, 'svg'];
+resolver.blockList = [resolver.blockList, GENERATED_DIRECTORIES.map(buildDirectoryPattern)].flat();
+
+module.exports = withNativeWind(config, { input: './global.css', configPath: './tailwind.config.ts', inlineRem: 16 });
