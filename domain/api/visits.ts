@@ -1,0 +1,160 @@
+import { z } from 'zod';
+
+import { pointSchema } from '@/domain/geo';
+import { LIMITS } from '@/domain/limits';
+import { createRequiredTextSchema, createTextSchema, dateSchema, idSchema, instantSchema } from '@/domain/primitives';
+import { outcomeTypeSchema, visitKindSchema } from '@/domain/statuses';
+
+import { defineEndpoints } from './endpoint';
+
+const photoSourceSchema = z.enum(['camera', 'gallery']);
+
+export const photoSchema = z.object({
+  id: z.string(),
+  visitId: z.string(),
+  elementId: z.string().nullable(),
+  /** The `clientRef` of the upload, with which a resubmission carries the photo over. */
+  photoRef: z.string(),
+  fileUrl: z.string(),
+  takenAt: z.string(),
+  point: pointSchema.nullable(),
+  source: photoSourceSchema,
+});
+export type Photo = z.infer<typeof photoSchema>;
+
+export const elementSchema = z.object({
+  id: z.string(),
+  siteId: z.string(),
+  type: z.string(),
+  widthCm: z.number(),
+  heightCm: z.number(),
+  widthInches: z.number().nullable(),
+  heightInches: z.number().nullable(),
+  qty: z.number(),
+  notes: z.string(),
+  /** The recce photos. */
+  photos: z.array(photoSchema),
+});
+export type SiteElement = z.infer<typeof elementSchema>;
+
+export const installationSchema = z.object({
+  elementId: z.string(),
+  installDate: z.string().nullable(),
+  notInstalledReason: z.string().nullable(),
+  remarks: z.string(),
+  photos: z.array(photoSchema),
+});
+export type Installation = z.infer<typeof installationSchema>;
+
+export const visitSchema = z.object({
+  id: z.string(),
+  siteId: z.string(),
+  kind: visitKindSchema,
+  userId: z.string(),
+  clientRef: z.string(),
+  checkInPoint: pointSchema,
+  checkInAt: z.string(),
+  accuracyM: z.number().nullable(),
+  isMocked: z.boolean(),
+  /** Null when the site had no coordinates. */
+  distanceM: z.number().nullable(),
+  distanceReason: z.string().nullable(),
+  submittedAt: z.string().nullable(),
+  approvalId: z.string().nullable(),
+});
+export type Visit = z.infer<typeof visitSchema>;
+
+/** A submitted visit. `installations` is empty for a recce. */
+export const submissionSchema = visitSchema.extend({
+  userName: z.string(),
+  installations: z.array(installationSchema),
+});
+export type Submission = z.infer<typeof submissionSchema>;
+
+const photoListSchema = z
+  .array(
+    z.object({
+      photoRef: idSchema,
+      takenAt: instantSchema,
+      point: pointSchema.nullish(),
+      source: photoSourceSchema.default('camera'),
+    }),
+  )
+  .min(1, 'Add at least one photo')
+  .max(LIMITS.photosPerElement, `Add at most ${LIMITS.photosPerElement} photos`);
+
+const centimetresSchema = z
+  .int('Enter whole centimetres')
+  .min(1, 'Enter at least 1 cm')
+  .max(LIMITS.elementSideCm, `Enter at most ${LIMITS.elementSideCm} cm`);
+const inchesSchema = z
+  .number('Enter a size')
+  .min(1, 'Enter at least 1 inch')
+  .max(LIMITS.elementSideCm / 2.54, `Enter at most ${LIMITS.elementSideCm / 100} m`);
+
+const recceElementFieldsSchema = z.object({
+  type: createRequiredTextSchema('Type'),
+  qty: z
+    .int('Enter a whole number')
+    .min(1, 'Enter at least 1')
+    .max(LIMITS.elementQuantity, `Enter at most ${LIMITS.elementQuantity}`),
+  notes: createTextSchema('Notes').default(''),
+  photos: photoListSchema,
+});
+export const recceElementInputSchema = z.union([
+  recceElementFieldsSchema.extend({ widthInches: inchesSchema, heightInches: inchesSchema }),
+  recceElementFieldsSchema.extend({ widthCm: centimetresSchema, heightCm: centimetresSchema }),
+]);
+
+const deployElementFieldsSchema = z.object({
+  elementId: idSchema,
+  remarks: createTextSchema('Remarks').default(''),
+  photos: photoListSchema,
+});
+export const deployElementInputSchema = z.union([
+  deployElementFieldsSchema.extend({ notInstalledReason: createRequiredTextSchema('Reason', LIMITS.textLength) }),
+  deployElementFieldsSchema.extend({ installDate: dateSchema }),
+]);
+
+export const outcomeInputSchema = z.object({
+  type: outcomeTypeSchema,
+  note: createRequiredTextSchema('Note', LIMITS.textLength),
+  photos: photoListSchema,
+});
+
+export const checkInInputSchema = z.object({
+  clientRef: idSchema,
+  siteId: idSchema,
+  kind: visitKindSchema,
+  checkInPoint: pointSchema,
+  checkInAt: instantSchema,
+  accuracyM: z.number().min(0).nullish(),
+  isMocked: z.boolean().default(false),
+});
+
+/** Carries either `elements` of the visit's kind or `outcome`. */
+export const visitInputSchema = checkInInputSchema.extend({
+  distanceReason: createTextSchema('Reason').optional(),
+  elements: z
+    .array(z.union([recceElementInputSchema, deployElementInputSchema]))
+    .max(LIMITS.elementsPerRecce, `Add at most ${LIMITS.elementsPerRecce} elements`)
+    .optional(),
+  outcome: outcomeInputSchema.optional(),
+});
+
+export const visitEndpoints = defineEndpoints({
+  createCheckIn: {
+    method: 'POST',
+    path: '/check-ins',
+    summary: 'Record arrival at a site',
+    body: checkInInputSchema,
+    response: visitSchema,
+  },
+  submitVisit: {
+    method: 'POST',
+    path: '/visits',
+    summary: 'Submit a recce, a deployment or a visit outcome',
+    body: visitInputSchema,
+    response: visitSchema,
+  },
+});
