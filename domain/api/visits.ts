@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CM_PER_INCH } from '@/domain/elements';
 import { pointSchema } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
 import { createRequiredTextSchema, createTextSchema, dateSchema, idSchema, instantSchema } from '@/domain/primitives';
@@ -7,7 +8,7 @@ import { outcomeTypeSchema, visitKindSchema } from '@/domain/statuses';
 
 import { defineEndpoints } from './endpoint';
 
-const photoSourceSchema = z.enum(['camera', 'gallery']);
+export const photoSourceSchema = z.enum(['camera', 'gallery']);
 
 export const photoSchema = z.object({
   id: z.string(),
@@ -71,15 +72,16 @@ export const submissionSchema = visitSchema.extend({
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
+const photoInputSchema = z.object({
+  photoRef: idSchema,
+  takenAt: instantSchema,
+  point: pointSchema.nullish(),
+  source: photoSourceSchema.default('camera'),
+});
+export type PhotoInput = z.infer<typeof photoInputSchema>;
+
 const photoListSchema = z
-  .array(
-    z.object({
-      photoRef: idSchema,
-      takenAt: instantSchema,
-      point: pointSchema.nullish(),
-      source: photoSourceSchema.default('camera'),
-    }),
-  )
+  .array(photoInputSchema)
   .min(1, 'Add at least one photo')
   .max(LIMITS.photosPerElement, `Add at most ${LIMITS.photosPerElement} photos`);
 
@@ -90,7 +92,7 @@ const centimetresSchema = z
 const inchesSchema = z
   .number('Enter a size')
   .min(1, 'Enter at least 1 inch')
-  .max(LIMITS.elementSideCm / 2.54, `Enter at most ${LIMITS.elementSideCm / 100} m`);
+  .max(LIMITS.elementSideCm / CM_PER_INCH, `Enter at most ${LIMITS.elementSideCm / 100} m`);
 
 const recceElementFieldsSchema = z.object({
   type: createRequiredTextSchema('Type'),
@@ -105,6 +107,7 @@ export const recceElementInputSchema = z.union([
   recceElementFieldsSchema.extend({ widthInches: inchesSchema, heightInches: inchesSchema }),
   recceElementFieldsSchema.extend({ widthCm: centimetresSchema, heightCm: centimetresSchema }),
 ]);
+export type RecceElementInput = z.infer<typeof recceElementInputSchema>;
 
 const deployElementFieldsSchema = z.object({
   elementId: idSchema,
@@ -115,12 +118,14 @@ export const deployElementInputSchema = z.union([
   deployElementFieldsSchema.extend({ notInstalledReason: createRequiredTextSchema('Reason', LIMITS.textLength) }),
   deployElementFieldsSchema.extend({ installDate: dateSchema }),
 ]);
+export type DeployElementInput = z.infer<typeof deployElementInputSchema>;
 
 export const outcomeInputSchema = z.object({
   type: outcomeTypeSchema,
   note: createRequiredTextSchema('Note', LIMITS.textLength),
   photos: photoListSchema,
 });
+export type OutcomeInput = z.infer<typeof outcomeInputSchema>;
 
 export const checkInInputSchema = z.object({
   clientRef: idSchema,
@@ -131,6 +136,7 @@ export const checkInInputSchema = z.object({
   accuracyM: z.number().min(0).nullish(),
   isMocked: z.boolean().default(false),
 });
+export type CheckInInput = z.infer<typeof checkInInputSchema>;
 
 /** Carries either `elements` of the visit's kind or `outcome`. */
 export const visitInputSchema = checkInInputSchema.extend({
@@ -141,6 +147,7 @@ export const visitInputSchema = checkInInputSchema.extend({
     .optional(),
   outcome: outcomeInputSchema.optional(),
 });
+export type VisitInput = z.infer<typeof visitInputSchema>;
 
 export const visitEndpoints = defineEndpoints({
   createCheckIn: {

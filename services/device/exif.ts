@@ -1,6 +1,6 @@
 import { isValid, parseISO } from 'date-fns';
 
-import type { Point } from '@/domain/primitives';
+import type { Point } from '@/domain/geo';
 
 import type { PickedImage } from './types';
 

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 
-import type { Point } from '@/domain/primitives';
+import type { Point } from '@/domain/geo';
 
 import type { LinkService } from './types';
 

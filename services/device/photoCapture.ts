@@ -1,16 +1,16 @@
-import type { Point } from '@/domain/primitives';
+import type { Point } from '@/domain/geo';
+import { LIMITS } from '@/domain/limits';
 
 import { parseExifPoint, parseExifTime } from './exif';
 import type { DeviceServices, ImageSize, LocalFile, PickedImage } from './types';
 
 export const JPEG_QUALITY = 0.75;
 export const JPEG_FILE = { name: 'photo.jpg', mimeType: 'image/jpeg' };
-const MAX_LONG_EDGE_PX = 1600;
 
 export type CapturedPhoto = { file: LocalFile; takenAt: string; point: Point | null };
 
 function getCompressedSize({ width, height }: ImageSize): ImageSize {
-  const scale = Math.min(1, MAX_LONG_EDGE_PX / Math.max(width, height));
+  const scale = Math.min(1, LIMITS.photoLongEdgePixels / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 

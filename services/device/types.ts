@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Point } from '@/domain/primitives';
+import type { Point } from '@/domain/geo';
 
 /** Everything that differs between the phone, the browser and a test. `createApp` receives one implementation. */
 export type DeviceServices = {

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import type { Point } from '@/domain/primitives';
+import type { Point } from '@/domain/geo';
 import { createLocalFile } from '@/services/device/localFile';
 import { JPEG_FILE } from '@/services/device/photoCapture';
 import type {
