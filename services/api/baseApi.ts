@@ -1,0 +1,65 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+
+import { endpoints, type ReadEndpointName } from '@/domain/api';
+import type { Endpoint } from '@/domain/api/endpoint';
+import type { AppDispatch, AppThunk } from '@/services/redux/types';
+import { selectStorageOwner } from '@/services/session/slice';
+import { deleteCachedResponse, readCachedResponse, saveCachedResponse } from '@/services/storage/readCache';
+import type { StorageOwner } from '@/services/storage/records';
+
+import { isAccessError, isTransientError, toApiError, type ApiError } from './apiError';
+import { callApiUnchecked } from './callApi';
+import type { ApiRequest } from './client';
+
+/** One write can change counts, timelines, badges and what is in scope, so all reads share one tag. */
+export const SERVER_DATA_TAG = 'ServerData';
+
+/** `cachedAt` is null for a response that has just come from the server. */
+export type DatedResponse<Response> = { response: Response; cachedAt: string | null };
+
+type Read = { name: ReadEndpointName; request: ApiRequest };
+type ReadOutcome = { data: DatedResponse<unknown> } | { error: ApiError };
+
+function warnOfCacheFailure(error: unknown): null {
+  console.warn('Failed to access the read cache', error);
+  return null;
+}
+
+async function readCachedCopy(owner: StorageOwner, read: Read): Promise<DatedResponse<unknown> | null> {
+  const entry = await readCachedResponse(owner, JSON.stringify(read)).catch(warnOfCacheFailure);
+  const endpoint: Endpoint = endpoints[read.name];
+  // An earlier version of the app may have stored another shape.
+  const result = endpoint.response?.safeParse(entry?.response);
+  return entry && result?.success ? { response: result.data, cachedAt: entry.savedAt } : null;
+}
+
+function readWithCache(read: Read): AppThunk<Promise<ReadOutcome>> {
+  return async (dispatch, getState) => {
+    const owner = selectStorageOwner(getState());
+    try {
+      const response = await dispatch(callApiUnchecked(read.name, read.request));
+      // Sign-out clears the cache, and a response that arrives afterwards must not refill it.
+      if (owner && owner === selectStorageOwner(getState())) {
+        saveCachedResponse(owner, JSON.stringify(read), response).catch(warnOfCacheFailure);
+      }
+      return { data: { response, cachedAt: null } };
+    } catch (thrown) {
+      const error = toApiError(thrown);
+      if (owner && isAccessError(error)) deleteCachedResponse(owner, JSON.stringify(read)).catch(warnOfCacheFailure);
+      const cachedCopy = owner && isTransientError(error) ? await readCachedCopy(owner, read) : null;
+      return cachedCopy ? { data: cachedCopy } : { error };
+    }
+  };
+}
+
+const baseQuery: BaseQueryFn<Read, unknown, ApiError> = (read, { dispatch }) =>
+  (dispatch as AppDispatch)(readWithCache(read));
+
+export const baseApi = createApi({
+  baseQuery,
+  tagTypes: [SERVER_DATA_TAG],
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,58 @@
+import { buildClientError, RequestError } from '@/services/api/apiError';
+import { callApi, callApiUnchecked, writeSucceeded } from '@/services/api/callApi';
+import type { AppThunk } from '@/services/redux/types';
+import { deleteDraft } from '@/services/storage/drafts';
+import type { StorageOwner } from '@/services/storage/records';
+
+import { INITIAL_ATTEMPT_STATE, type OutboxItem, type OutboxUpload } from './item';
+
+function getOwner({ userId, orgId }: OutboxItem): StorageOwner {
+  return { userId, orgId };
+}
+
+export function uploadItemFile(item: OutboxItem, { endpointName, file }: OutboxUpload): AppThunk<Promise<unknown>> {
+  return async (dispatch, _getState, { device }) => {
+    // Android reports the upload of a missing file as a network error, which would be retried for ever.
+    const uri = await device.files.getFileUri(file);
+    if (uri === null) throw new RequestError(buildClientError('file_missing'));
+    const options = { owner: getOwner(item), file: { ...file, uri } };
+    return dispatch(callApi(endpointName, { body: { clientRef: file.fileRef } }, options));
+  };
+}
+
+export function sendItemRequest(item: OutboxItem): AppThunk<Promise<unknown>> {
+  return callApiUnchecked(item.endpointName, item.request, { owner: getOwner(item) });
+}
+
+// Files are deleted last, so that an interruption never leaves a draft or an item without its photos.
+function deleteItemData(item: OutboxItem): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { device, outbox }) => {
+    if (item.draftKey) await deleteDraft(getOwner(item), item.draftKey);
+    await outbox.queue.removeItem(item);
+    await Promise.allSettled(item.uploads.map(({ file }) => device.files.deleteFile(file)));
+  };
+}
+
+export function completeItem(item: OutboxItem): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(writeSucceeded());
+    await dispatch(deleteItemData(item));
+  };
+}
+
+/** Deletes `item` with its draft and files, and sends the items that waited for it. */
+export function discardItem(item: OutboxItem): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { outbox }) => {
+    await dispatch(deleteItemData(item));
+    outbox.sender.wake();
+  };
+}
+
+/** Queues the failed ones among `items` again, and resolves after the sender has tried the whole queue. */
+export function retryItems(items: OutboxItem[]): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { outbox }) => {
+    const failedItems = items.filter((item) => item.error);
+    await Promise.all(failedItems.map((item) => outbox.queue.updateItem(item, INITIAL_ATTEMPT_STATE)));
+    await outbox.sender.wake();
+  };
+}

@@ -1,0 +1,63 @@
+import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+
+import { baseApi, SERVER_DATA_TAG } from '@/services/api/baseApi';
+import { requestForbidden, writeSucceeded } from '@/services/api/callApi';
+import { connectionRestored } from '@/services/connection/slice';
+import { refreshSessionInBackground } from '@/services/session/actions';
+import { deleteStoredSession, saveStoredSession } from '@/services/session/sessionStorage';
+import { selectMember, selectStorageOwner, sessionExpired, signedIn, signedOut } from '@/services/session/slice';
+
+import type { AppDispatch, RootState, StoreServices } from './types';
+
+/** Creates the middleware through which the session, the connection, the reads and the outbox react to each other. */
+export function createListeners({ device, outbox }: StoreServices) {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
+  const { onFocus: appForegrounded, onOnline } = baseApi.internalActions;
+
+  startListening({
+    matcher: isAnyOf(signedIn, connectionRestored, appForegrounded),
+    effect: () => outbox.sender.wake(),
+  });
+
+  startListening({
+    matcher: isAnyOf(writeSucceeded, requestForbidden, connectionRestored, appForegrounded),
+    effect: (_action, { dispatch }) => void dispatch(refreshSessionInBackground()),
+  });
+
+  startListening({
+    actionCreator: connectionRestored,
+    effect: (_action, { dispatch }) => void dispatch(onOnline()),
+  });
+
+  startListening({
+    actionCreator: writeSucceeded,
+    effect: (_action, { dispatch }) => void dispatch(baseApi.util.invalidateTags([SERVER_DATA_TAG])),
+  });
+
+  // Changed rights or scope make the loaded reads stale. Another user or organisation must not see them at all.
+  startListening({
+    predicate: (_action, state, previousState) => selectMember(state) !== selectMember(previousState),
+    effect: (_action, { dispatch, getState, getOriginalState }) => {
+      const isSameOwner = selectStorageOwner(getState()) === selectStorageOwner(getOriginalState());
+      dispatch(isSameOwner ? baseApi.util.invalidateTags([SERVER_DATA_TAG]) : baseApi.util.resetApiState());
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) => state.session !== previousState.session,
+    effect: async (_action, { getState }) => {
+      const { user, memberships, orgId } = getState().session;
+      if (user) await saveStoredSession({ user, memberships, orgId });
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(signedOut, sessionExpired),
+    effect: async (_action, { getOriginalState }) => {
+      const { user } = getOriginalState().session;
+      if (user) await Promise.all([device.tokenStore.deleteToken(), deleteStoredSession(user.id)]);
+    },
+  });
+
+  return middleware;
+}

@@ -1,0 +1,73 @@
+import { callApi } from '@/services/api/callApi';
+import { sendRequest } from '@/services/api/client';
+import type { AppThunk } from '@/services/redux/types';
+
+import { buildAuthHeaders } from './authHeaders';
+import { readStoredSession, type StoredSession } from './sessionStorage';
+import { accountRefreshed, signedIn, signedOut } from './slice';
+
+// The queue is loaded first, so that the first screen can show a queued site or reopen a failed item.
+function startSession(session: StoredSession): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device, outbox }) => {
+    const token = await device.tokenStore.getToken();
+    await outbox.queue.listItems(session.user.id);
+    dispatch(token || device.tokenStore.usesCookie ? signedIn({ ...session, token }) : signedOut());
+  };
+}
+
+/** Reloads the user and their memberships. */
+export function refreshSession(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const [user, memberships] = await Promise.all([
+      dispatch(callApi('getProfile', {})),
+      dispatch(callApi('listOwnMemberships', {})),
+    ]);
+    dispatch(accountRefreshed({ user, memberships: memberships.items }));
+  };
+}
+
+/** Like `refreshSession`, but a failure only leaves the current account in place. */
+export function refreshSessionInBackground(): AppThunk<Promise<unknown>> {
+  return (dispatch) => Promise.allSettled([dispatch(refreshSession())]);
+}
+
+/** Resumes the stored session without waiting for the network. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    try {
+      const session = await readStoredSession();
+      if (session) await dispatch(startSession(session));
+      else dispatch(signedOut());
+    } catch (error) {
+      console.warn('Failed to read the stored session', error);
+      dispatch(signedOut());
+    }
+    await dispatch(refreshSessionInBackground());
+  };
+}
+
+export function requestCode(email: string): AppThunk<Promise<void>> {
+  return callApi('requestCode', { body: { email } });
+}
+
+export function verifyCode(email: string, code: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device }) => {
+    const { token } = await dispatch(callApi('verifyCode', { body: { email, code } }));
+    const options = { headers: buildAuthHeaders({ token }) };
+    const [user, memberships] = await Promise.all([
+      sendRequest(device, 'getProfile', {}, options),
+      sendRequest(device, 'listOwnMemberships', {}, options),
+    ]);
+    await device.tokenStore.saveToken(token);
+    await dispatch(startSession({ user, memberships: memberships.items, orgId: null }));
+  };
+}
+
+/** Signs out at once. The server revokes the session if it can be reached; the request is never queued. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const revocation = dispatch(callApi('signOut', { body: {} }));
+    dispatch(signedOut());
+    await Promise.allSettled([revocation]);
+  };
+}
