@@ -29,6 +29,9 @@ export const approvalFlagSchema = z.enum([
 ]);
 export type ApprovalFlag = z.infer<typeof approvalFlagSchema>;
 
+export const decisionRestrictionSchema = z.enum(['missing_right', 'own_submission', 'own_vendor']);
+export type DecisionRestriction = z.infer<typeof decisionRestrictionSchema>;
+
 export const approvalSchema = z.object({
   id: z.string(),
   projectId: z.string(),
@@ -53,14 +56,47 @@ export const approvalSchema = z.object({
   distanceM: z.number().nullable(),
   /** The `fileUrl` of the first photo, or of artwork that is an image. */
   coverFileUrl: z.string().nullable(),
+  /** Why the caller may not decide this approval, or null when they may. */
+  restriction: decisionRestrictionSchema.nullable(),
 });
 export type Approval = z.infer<typeof approvalSchema>;
 
-export const approvalDetailSchema = approvalSchema.extend({
-  visit: submissionSchema.nullable(),
+const evidenceSchema = z.object({
+  /** The recce that was submitted, or the one that a design or deployment is based on. */
+  recce: submissionSchema.nullable(),
+  /** The elements of `recce`. */
   elements: z.array(elementSchema),
+  deployment: submissionSchema.nullable(),
   design: designSchema.nullable(),
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+const reusedPhotoSchema = z.object({
+  photoId: z.string(),
+  /** The site for which the same image was submitted before. Null when it is outside the caller's scope. */
+  sourceSite: siteSchema.pick({ id: true, storeId: true, name: true }).nullable(),
+});
+export type ReusedPhoto = z.infer<typeof reusedPhotoSchema>;
+
+const earlierRejectionSchema = evidenceSchema.extend({
+  approvalId: z.string(),
+  decidedByName: z.string(),
+  decidedAt: z.string(),
+  comment: z.string(),
+});
+export type EarlierRejection = z.infer<typeof earlierRejectionSchema>;
+
+export const approvalDetailSchema = approvalSchema.extend({
+  ...evidenceSchema.shape,
   cost: costSchema.nullable(),
+  /** The project's figures, for a cost and a caller who may see them. */
+  budget: z.object({ costCap: z.string(), committedCost: z.string(), currency: z.string() }).nullable(),
+  reusedPhotos: z.array(reusedPhotoSchema),
+  /** The rejected submission that this one replaces. */
+  earlierRejection: earlierRejectionSchema.nullable(),
+  isProjectClosed: z.boolean(),
+  /** Members who can decide a pending approval. Empty when the caller can. */
+  deciderNames: z.array(z.string()),
 });
 export type ApprovalDetail = z.infer<typeof approvalDetailSchema>;
 
@@ -72,19 +108,29 @@ export const decisionInputSchema = z.discriminatedUnion('status', [
   }),
   writeSchema.extend({ status: z.literal('rejected'), comment: reasonSchema }),
 ]);
+export type DecisionInput = z.infer<typeof decisionInputSchema>;
+
+/** Every value is text, so one filter serves as query string and route params. */
+export const approvalFilterSchema = z
+  .object({
+    projectId: idSchema,
+    /** `decided` matches every status but `pending`. */
+    status: z.enum([...approvalStatusSchema.options, 'decided']),
+    targetType: targetTypeSchema,
+    region: createTextSchema('Region', LIMITS.nameLength),
+    isFlagged: booleanTextSchema,
+    /** Keeps the types for which the caller holds the right to approve. */
+    isReviewer: z.literal('true'),
+  })
+  .partial();
+export type ApprovalFilter = z.infer<typeof approvalFilterSchema>;
 
 export const approvalEndpoints = defineEndpoints({
   listApprovals: {
     method: 'GET',
     path: '/approvals',
-    summary: 'List approvals',
-    query: pageQuerySchema.extend({
-      projectId: idSchema.optional(),
-      status: z.enum([...approvalStatusSchema.options, 'decided']).optional(),
-      targetType: targetTypeSchema.optional(),
-      region: createTextSchema('Region', LIMITS.nameLength).optional(),
-      isFlagged: booleanTextSchema.optional(),
-    }),
+    summary: 'List approvals: oldest first, or by latest decision when filtered to decided ones',
+    query: approvalFilterSchema.extend(pageQuerySchema.shape),
     response: createCountedPageSchema(approvalSchema),
   },
   getApproval: {
