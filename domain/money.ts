@@ -3,6 +3,7 @@ import { data as isoCurrencies } from 'currency-codes';
 import { z } from 'zod';
 
 import { createFieldError } from './errors';
+import { parseTypedNumber } from './typedNumbers';
 
 export const CURRENCIES = isoCurrencies.map(({ code, currency, digits }) => ({
   code,
@@ -31,7 +32,7 @@ export function getDecimalCount(currency: string): number {
   return decimalCount;
 }
 
-export function describeCurrencyPrecision(currency: string): string {
+function describeCurrencyPrecision(currency: string): string {
   const decimalCount = getDecimalCount(currency);
   return decimalCount === 0
     ? `${currency} amounts have no decimals`
@@ -47,4 +48,27 @@ export function assertCurrencyPrecision(field: string, amount: string, currency:
 /** Formats `amount` with no grouping, and with no decimals when it is whole: "8000", "0.50". */
 export function formatPlainAmount(amount: Big, currency: string): string {
   return amount.toFixed(amount.round().eq(amount) ? 0 : getDecimalCount(currency));
+}
+
+function describeUnreadableAmount(text: string, currency: string): string {
+  if (text.trim() === '') return 'Enter an amount';
+  const hasTooManyDecimals = parseTypedNumber(text, Infinity) !== null;
+  return hasTooManyDecimals ? describeCurrencyPrecision(currency) : 'Enter the amount in digits, for example 12500';
+}
+
+/** Converts the text of an amount field to a valid amount in `currency`. */
+export function createTypedAmountSchema(currency: string) {
+  return z
+    .string()
+    .transform((text, context) => {
+      const amount = parseTypedNumber(text, getDecimalCount(currency));
+      if (amount !== null) return amount;
+      context.addIssue(describeUnreadableAmount(text, currency));
+      return z.NEVER;
+    })
+    .pipe(amountSchema);
+}
+
+export function sumAmounts(amounts: readonly Big.BigSource[]): string {
+  return amounts.reduce<Big>((total, amount) => total.plus(amount), Big(0)).toFixed();
 }

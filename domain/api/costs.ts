@@ -4,6 +4,7 @@ import { LIMITS } from '@/domain/limits';
 import { amountSchema } from '@/domain/money';
 import {
   createCountedPageSchema,
+  createPageSchema,
   createRequiredTextSchema,
   idSchema,
   pageQuerySchema,
@@ -13,6 +14,7 @@ import {
 import { costStatusSchema } from '@/domain/statuses';
 
 import { defineEndpoints } from './endpoint';
+import { NO_VALUE_FILTER } from './sites';
 
 export const costCategorySchema = z.enum(['material', 'printing', 'labour', 'transport', 'other'], 'Choose a category');
 export type CostCategory = z.infer<typeof costCategorySchema>;
@@ -57,6 +59,37 @@ export const costInputSchema = writeSchema.extend({
   description: createRequiredTextSchema('Description', LIMITS.textLength),
   documentRef: idSchema.nullish(),
 });
+export type CostInput = z.infer<typeof costInputSchema>;
+
+export const costFilterSchema = z
+  .object({
+    siteId: idSchema,
+    status: costStatusSchema,
+    category: costCategorySchema,
+    vendorId: idSchema.or(z.literal(NO_VALUE_FILTER)),
+  })
+  .partial();
+export type CostFilter = z.infer<typeof costFilterSchema>;
+
+const costTotalsSchema = z.object({ approvedAmount: z.string(), pendingAmount: z.string() });
+export type CostTotals = z.infer<typeof costTotalsSchema>;
+
+/** Covers the pending and approved costs that the caller may see. The largest group comes first. */
+const costSummarySchema = costTotalsSchema.extend({
+  categories: z.array(costTotalsSchema.extend({ category: costCategorySchema })),
+  vendors: z.array(costTotalsSchema.extend({ vendorId: z.string().nullable(), vendorName: z.string().nullable() })),
+});
+export type CostSummary = z.infer<typeof costSummarySchema>;
+
+const capChangeSchema = z.object({
+  id: z.string(),
+  /** Null for the cap that the project was created with. */
+  previousCap: z.string().nullable(),
+  newCap: z.string(),
+  changedByName: z.string(),
+  changedAt: z.string(),
+});
+export type CapChange = z.infer<typeof capChangeSchema>;
 
 export const costEndpoints = defineEndpoints({
   createCost: {
@@ -70,13 +103,22 @@ export const costEndpoints = defineEndpoints({
     method: 'GET',
     path: '/projects/:id/costs',
     summary: "List a project's costs, newest first",
-    query: pageQuerySchema.extend({
-      siteId: idSchema.optional(),
-      status: costStatusSchema.optional(),
-      category: costCategorySchema.optional(),
-      vendorId: idSchema.optional(),
-    }),
-    response: createCountedPageSchema(costSchema),
+    query: costFilterSchema.extend(pageQuerySchema.shape),
+    /** `committedAmount` is the sum of the pending and approved costs that match the filter. */
+    response: createCountedPageSchema(costSchema).extend({ committedAmount: z.string() }),
+  },
+  getCostSummary: {
+    method: 'GET',
+    path: '/projects/:id/cost-summary',
+    summary: "Total a project's costs by status, category and vendor",
+    response: costSummarySchema,
+  },
+  listCapChanges: {
+    method: 'GET',
+    path: '/projects/:id/cap-changes',
+    summary: "List the changes to a project's cap, newest first",
+    query: pageQuerySchema,
+    response: createPageSchema(capChangeSchema),
   },
   withdrawCost: {
     method: 'POST',
