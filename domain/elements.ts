@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 export const CM_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
-const SQUARE_CM_PER_UNIT = { sq_ft: '929.0304', sq_m: '10000' };
+export const SQUARE_CM_PER_UNIT = { sq_ft: '929.0304', sq_m: '10000' };
 
 export const USUAL_ELEMENT_TYPES = [
   'Glow sign board',
@@ -28,6 +28,11 @@ type MeasuredElement = ElementSize & { qty: number };
 
 function toRoundedCm(inches: number): number {
   return Big(inches).times(CM_PER_INCH).round().toNumber();
+}
+
+/** Rounds to a quarter of an inch, which is precise enough to convert back to the same whole centimetres. */
+export function toInches(centimetres: number): number {
+  return Math.round((centimetres / CM_PER_INCH) * 4) / 4;
 }
 
 export function toElementSize(size: TypedSize): ElementSize {

@@ -8,7 +8,7 @@ import { outcomeTypeSchema, visitKindSchema } from '@/domain/statuses';
 
 import { defineEndpoints } from './endpoint';
 
-export const photoSourceSchema = z.enum(['camera', 'gallery']);
+const photoSourceSchema = z.enum(['camera', 'gallery']);
 
 export const photoSchema = z.object({
   id: z.string(),
@@ -72,7 +72,7 @@ export const submissionSchema = visitSchema.extend({
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
-const photoInputSchema = z.object({
+export const photoInputSchema = z.object({
   photoRef: idSchema,
   takenAt: instantSchema,
   point: pointSchema.nullish(),
@@ -85,28 +85,40 @@ const photoListSchema = z
   .min(1, 'Add at least one photo')
   .max(LIMITS.photosPerElement, `Add at most ${LIMITS.photosPerElement} photos`);
 
-const centimetresSchema = z
-  .int('Enter whole centimetres')
-  .min(1, 'Enter at least 1 cm')
-  .max(LIMITS.elementSideCm, `Enter at most ${LIMITS.elementSideCm} cm`);
-const inchesSchema = z
-  .number('Enter a size')
-  .min(1, 'Enter at least 1 inch')
-  .max(LIMITS.elementSideCm / CM_PER_INCH, `Enter at most ${LIMITS.elementSideCm / 100} m`);
+const MAX_SIDE_MESSAGE = `can be at most ${LIMITS.elementSideCm / 100} m`;
+
+function createCentimetresSchema(side: 'width' | 'height') {
+  return z
+    .int(`Enter the ${side} in whole centimetres`)
+    .min(1, `The ${side} must be at least 1 cm`)
+    .max(LIMITS.elementSideCm, `The ${side} ${MAX_SIDE_MESSAGE}`);
+}
+
+function createInchesSchema(side: 'width' | 'height') {
+  return z
+    .number(`Enter the ${side} in feet and inches`)
+    .min(1, `The ${side} must be at least 1 inch`)
+    .max(LIMITS.elementSideCm / CM_PER_INCH, `The ${side} ${MAX_SIDE_MESSAGE}`);
+}
 
 const recceElementFieldsSchema = z.object({
   type: createRequiredTextSchema('Type'),
   qty: z
-    .int('Enter a whole number')
-    .min(1, 'Enter at least 1')
-    .max(LIMITS.elementQuantity, `Enter at most ${LIMITS.elementQuantity}`),
+    .int('Enter the quantity as a whole number')
+    .min(1, 'The quantity must be at least 1')
+    .max(LIMITS.elementQuantity, `The quantity can be at most ${LIMITS.elementQuantity}`),
   notes: createTextSchema('Notes').default(''),
   photos: photoListSchema,
 });
-export const recceElementInputSchema = z.union([
-  recceElementFieldsSchema.extend({ widthInches: inchesSchema, heightInches: inchesSchema }),
-  recceElementFieldsSchema.extend({ widthCm: centimetresSchema, heightCm: centimetresSchema }),
-]);
+export const imperialElementSchema = recceElementFieldsSchema.extend({
+  widthInches: createInchesSchema('width'),
+  heightInches: createInchesSchema('height'),
+});
+export const metricElementSchema = recceElementFieldsSchema.extend({
+  widthCm: createCentimetresSchema('width'),
+  heightCm: createCentimetresSchema('height'),
+});
+export const recceElementInputSchema = z.union([imperialElementSchema, metricElementSchema]);
 export type RecceElementInput = z.infer<typeof recceElementInputSchema>;
 
 const deployElementFieldsSchema = z.object({
@@ -114,14 +126,15 @@ const deployElementFieldsSchema = z.object({
   remarks: createTextSchema('Remarks').default(''),
   photos: photoListSchema,
 });
-export const deployElementInputSchema = z.union([
-  deployElementFieldsSchema.extend({ notInstalledReason: createRequiredTextSchema('Reason', LIMITS.textLength) }),
-  deployElementFieldsSchema.extend({ installDate: dateSchema }),
-]);
+export const uninstalledElementSchema = deployElementFieldsSchema.extend({
+  notInstalledReason: createRequiredTextSchema('Reason', LIMITS.textLength),
+});
+export const installedElementSchema = deployElementFieldsSchema.extend({ installDate: dateSchema });
+export const deployElementInputSchema = z.union([uninstalledElementSchema, installedElementSchema]);
 export type DeployElementInput = z.infer<typeof deployElementInputSchema>;
 
 export const outcomeInputSchema = z.object({
-  type: outcomeTypeSchema,
+  type: z.enum(outcomeTypeSchema.options, 'Choose what happened'),
   note: createRequiredTextSchema('Note', LIMITS.textLength),
   photos: photoListSchema,
 });
