@@ -18,4 +18,6 @@ export const LIMITS = {
   elementQuantity: 10_000,
   idsPerRequest: 10_000,
   ratesPerProject: 200,
+  offlineSiteCount: 2500,
+  siteDetailsPerRequest: 100,
 } as const;
