@@ -84,6 +84,8 @@ CREATE TABLE memberships (
   vendor_id uuid REFERENCES vendors,
   active boolean NOT NULL DEFAULT true,
   invited_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- NULL until the member first opens this organisation. users.last_seen_at covers every organisation.
+  last_seen_at timestamptz(3),
   UNIQUE (user_id, org_id)
 );
 CREATE INDEX memberships_org_index ON memberships (org_id);

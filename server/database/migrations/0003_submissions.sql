@@ -94,6 +94,7 @@ CREATE TABLE designs (
   UNIQUE NULLS NOT DISTINCT (site_id, element_id, version)
 );
 CREATE INDEX designs_file_index ON designs (file_id);
+CREATE INDEX designs_recce_index ON designs (recce_visit_id);
 
 CREATE TABLE costs (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,0 +1,63 @@
+import type { ApiClient } from '@/dev/apiClient';
+
+import {
+  createCheckIn,
+  submitDeployment,
+  submitDesign,
+  submitOutcome,
+  submitRecce,
+  submitSiteCost,
+  type DemoSite,
+} from './submissions';
+
+type Submission = { approvalId: string | null };
+
+function getApprovalId({ approvalId }: Submission): string {
+  if (!approvalId) throw new Error('submission.approvalId is null');
+  return approvalId;
+}
+
+export async function approveSubmission(approver: ApiClient, submission: Submission): Promise<void> {
+  await approver.call('decideApproval', { id: getApprovalId(submission), body: { status: 'approved' } });
+}
+
+async function rejectSubmission(approver: ApiClient, submission: Submission, comment: string): Promise<void> {
+  await approver.call('decideApproval', { id: getApprovalId(submission), body: { status: 'rejected', comment } });
+}
+
+/** Takes a new site through the workflow, as its people would, and stops at `site.stage`. */
+export async function advanceSite(site: DemoSite): Promise<void> {
+  const { stage } = site;
+  const { approver, manager } = site.team;
+  if (stage === 'unassigned' || stage === 'assigned') return;
+  if (stage === 'cancelled') {
+    await manager.call('cancelSites', { id: site.projectId, body: { siteIds: [site.id] } });
+    return;
+  }
+  if (stage === 'store_closed') return submitOutcome(site);
+  if (stage === 'recce_draft') return createCheckIn(site, 'recce');
+
+  const recce = await submitRecce(site);
+  if (stage === 'recce_submitted') return;
+  if (stage === 'recce_rejected')
+    return rejectSubmission(approver, recce, 'The width looks short. Measure from pillar to pillar.');
+  await approveSubmission(approver, recce);
+
+  if (site.project.requiresDesignApproval) {
+    const design = await submitDesign(site);
+    if (stage === 'design_submitted') return;
+    if (stage === 'design_rejected')
+      return rejectSubmission(approver, design, 'The dealer name is too small to read from the road.');
+    await approveSubmission(approver, design);
+  }
+  if (stage === 'deploy_pending') return;
+  if (stage === 'deploy_in_progress') return createCheckIn(site, 'deploy');
+
+  const deployment = await submitDeployment(site);
+  if (stage === 'deploy_rejected')
+    return rejectSubmission(approver, deployment, 'Add a photo with the lights switched on.');
+  const cost = await submitSiteCost(site);
+  if (stage === 'deploy_submitted') return;
+  await approveSubmission(approver, deployment);
+  await approveSubmission(manager, cost);
+}
