@@ -4,7 +4,13 @@ import { createFieldError, DomainError } from './errors';
 import { getDistanceM, isDistantCheckIn, MAX_CHECK_IN_DISTANCE_M, type Point } from './geo';
 import { hasRight, type RightHolder } from './rights';
 import { isOwnVendor, type Scope } from './scope';
-import type { DeployStatus, ProjectStatus, RecceStatus, VisitKind } from './statuses';
+import {
+  type DeployStatus,
+  type ProjectStatus,
+  type RecceStatus,
+  UNDER_WAY_STATUSES,
+  type VisitKind,
+} from './statuses';
 
 type Visitor = Scope & RightHolder & { userId: string };
 type SiteAssignment = Pick<Site, 'assigneeId' | 'vendorId'>;
@@ -70,6 +76,14 @@ export function assertAssignedForVisit(
 export function assertStatusAllowsVisit(site: SiteProgress, kind: VisitKind): void {
   const refusal = getStatusRefusal(site, kind);
   if (refusal) throw new DomainError('invalid_status', refusal);
+}
+
+/** Returns the status after a check-in. One that arrives after a submission is accepted and leaves the status. */
+export function getStatusAfterCheckIn(site: SiteProgress, kind: VisitKind): RecceStatus | DeployStatus {
+  const status = site[VISIT_STATUS_FIELDS[kind]];
+  if (!site.isCancelled && ['submitted', 'approved', 'completed'].includes(status)) return status;
+  assertStatusAllowsVisit(site, kind);
+  return UNDER_WAY_STATUSES[kind];
 }
 
 /** Returns null for a site without coordinates. */

@@ -1,11 +1,8 @@
 // SQL expressions that evaluate to the JSON of the schemas in domain/api/visits.ts, for use in any query.
 // Their table aliases start with json_, so that they do not shadow the aliases in an argument.
 import type { VisitKind } from '@/domain/statuses';
+import { selectFileUrl, selectInstant, selectPoint } from '@/server/database/fragments';
 import { sql, type Sql } from '@/server/database/sql';
-
-function buildInstantText(instant: Sql): Sql {
-  return sql`to_char(${instant}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 function buildPhotosJson(visitId: Sql, elementId: Sql): Sql {
   return sql`(
@@ -14,10 +11,9 @@ function buildPhotosJson(visitId: Sql, elementId: Sql): Sql {
       'visitId', json_photo.visit_id,
       'elementId', json_photo.element_id,
       'photoRef', json_file.client_ref,
-      'fileUrl', '/api/files/' || json_file.id,
-      'takenAt', ${buildInstantText(sql`json_photo.taken_at`)},
-      'point', CASE WHEN json_photo.latitude IS NOT NULL
-        THEN json_build_object('latitude', json_photo.latitude, 'longitude', json_photo.longitude) END,
+      'fileUrl', ${selectFileUrl('json_file.id')},
+      'takenAt', ${selectInstant('json_photo.taken_at')},
+      'point', ${selectPoint('json_photo')},
       'source', json_photo.source
     ) ORDER BY json_photo.position), '[]')
     FROM photos json_photo JOIN files json_file ON json_file.id = json_photo.file_id
@@ -79,13 +75,13 @@ export function buildSubmissionJson(visitId: Sql): Sql {
       'userId', json_visit.user_id,
       'userName', json_user.visible_name,
       'clientRef', json_visit.client_ref,
-      'checkInPoint', json_build_object('latitude', json_visit.latitude, 'longitude', json_visit.longitude),
-      'checkInAt', ${buildInstantText(sql`json_visit.check_in_at`)},
+      'checkInPoint', ${selectPoint('json_visit')},
+      'checkInAt', ${selectInstant('json_visit.check_in_at')},
       'accuracyM', json_visit.accuracy_m,
       'isMocked', json_visit.is_mocked,
       'distanceM', json_visit.distance_m,
       'distanceReason', json_visit.distance_reason,
-      'submittedAt', ${buildInstantText(sql`json_visit.submitted_at`)},
+      'submittedAt', ${selectInstant('json_visit.submitted_at')},
       'approvalId', json_approval.id,
       'installations', ${buildInstallationsJson(sql`json_visit.id`)}
     )
@@ -102,7 +98,7 @@ export function buildOutcomeVisitJson(siteId: Sql): Sql {
     SELECT CASE WHEN json_visit.outcome IS NOT NULL THEN json_build_object(
       'note', json_visit.outcome_note,
       'userName', json_user.visible_name,
-      'checkInAt', ${buildInstantText(sql`json_visit.check_in_at`)},
+      'checkInAt', ${selectInstant('json_visit.check_in_at')},
       'photos', ${buildPhotosJson(sql`json_visit.id`, sql`NULL`)}
     ) END
     FROM visits json_visit JOIN users json_user ON json_user.id = json_visit.user_id

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import type { DeployElementInput, PhotoInput, RecceElementInput, VisitInput } from '@/domain/api/visits';
+import { type ElementSize, toElementSize } from '@/domain/elements';
+import { DomainError } from '@/domain/errors';
+import { toComparisonKey } from '@/domain/text';
+import { requireDeployElements, requireOutcome, requireRecceElements } from '@/domain/visits';
+
+type ElementRow = ElementSize & {
+  id: string;
+  position: number;
+  type: string;
+  typeKey: string;
+  qty: number;
+  notes: string;
+};
+type InstallationRow = { elementId: string; installDate?: string; notInstalledReason?: string; remarks: string };
+type ElementPhoto = PhotoInput & { elementId: string | null };
+type PhotoRow = ElementPhoto & { fileId: string; position: number };
+
+/** The rows that are stored with a visit. */
+export type Evidence<Photo = PhotoRow> = { elements: ElementRow[]; installations: InstallationRow[]; photos: Photo[] };
+
+export type EvidenceReferences = { approvedElementIds: string[]; fileIdsByPhotoRef: Record<string, string> };
+
+export const NO_EVIDENCE: Evidence = { elements: [], installations: [], photos: [] };
+
+export function listPhotoRefs({ elements = [], outcome }: VisitInput): string[] {
+  return [...elements, outcome].flatMap((part) => part?.photos ?? []).map((photo) => photo.photoRef);
+}
+
+function attachPhotos(photos: PhotoInput[], elementId: string | null): ElementPhoto[] {
+  return photos.map((photo) => ({ ...photo, elementId }));
+}
+
+function buildRecceEvidence(inputs: RecceElementInput[]): Evidence<ElementPhoto> {
+  const elements = inputs.map((input) => ({ ...input, id: randomUUID() }));
+  return {
+    elements: elements.map((element, position) => {
+      const { id, type, qty, notes } = element;
+      return { id, position, type, typeKey: toComparisonKey(type), qty, notes, ...toElementSize(element) };
+    }),
+    installations: [],
+    photos: elements.flatMap(({ id, photos }) => attachPhotos(photos, id)),
+  };
+}
+
+function buildDeployEvidence(inputs: DeployElementInput[]): Evidence<ElementPhoto> {
+  return {
+    elements: [],
+    installations: inputs.map(({ photos, ...installation }) => installation),
+    photos: inputs.flatMap(({ elementId, photos }) => attachPhotos(photos, elementId)),
+  };
+}
+
+function parseEvidence(input: VisitInput, approvedElementIds: string[]): Evidence<ElementPhoto> {
+  if (input.outcome) return { ...NO_EVIDENCE, photos: attachPhotos(requireOutcome(input).photos, null) };
+  if (input.kind === 'recce') return buildRecceEvidence(requireRecceElements(input));
+  return buildDeployEvidence(requireDeployElements(input, approvedElementIds));
+}
+
+/** Checks the elements or the outcome of `input`, and resolves each `photoRef` to its file. */
+export function buildEvidence(input: VisitInput, references: EvidenceReferences): Evidence {
+  const evidence = parseEvidence(input, references.approvedElementIds);
+  const photos = evidence.photos.map((photo, position) => {
+    const fileId = references.fileIdsByPhotoRef[photo.photoRef];
+    if (!fileId) throw new DomainError('photo_missing', 'A photo has not reached the server. Send the visit again.');
+    return { ...photo, fileId, position };
+  });
+  return { ...evidence, photos };
+}
