@@ -1,5 +1,5 @@
 import type { ErrorBody } from '@/domain/errors';
-import { StorageError } from '@/services/storage/durableRecords';
+import { StorageError } from '@/services/storage/storageError';
 
 /** A failure as screens see it. It is JSON-serialisable, so Redux state and outbox items can hold it. */
 export type ApiError = ErrorBody & {

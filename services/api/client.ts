@@ -3,7 +3,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { endpoints, type EndpointName, type EndpointResponse } from '@/domain/api';
 import { buildPath, type Endpoint } from '@/domain/api/endpoint';
 import { errorBodySchema } from '@/domain/errors';
-import type { DeviceServices, TemporaryFile } from '@/services/device/types';
+import type { LocalFileStore, TemporaryFile } from '@/services/device/types';
 
 import { buildClientError, RequestError } from './apiError';
 import { startUploadTimer } from './uploadTimer';
@@ -22,7 +22,7 @@ export type Upload = {
 
 type SendOptions = Upload & { headers: Record<string, string> };
 
-type Device = Pick<DeviceServices, 'apiOrigin' | 'files'>;
+type Device = { apiOrigin: string; files: Pick<LocalFileStore, 'appendFilePart'> };
 
 async function buildFormData(device: Device, fields: unknown, file: TemporaryFile): Promise<FormData> {
   const formData = new FormData();

@@ -49,10 +49,11 @@ export function discardItem(item: OutboxItem): AppThunk<Promise<void>> {
 }
 
 /** Queues the failed ones among `items` again, and resolves after the sender has tried the whole queue. */
-export function retryItems(items: OutboxItem[]): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { outbox }) => {
+export function retryItems(items: OutboxItem[]): AppThunk<Promise<{ isOnline: boolean }>> {
+  return async (_dispatch, getState, { outbox }) => {
     const failedItems = items.filter((item) => item.error);
     await Promise.all(failedItems.map((item) => outbox.queue.updateItem(item, INITIAL_ATTEMPT_STATE)));
     await outbox.sender.wake();
+    return { isOnline: getState().connection.isOnline };
   };
 }

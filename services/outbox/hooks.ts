@@ -55,3 +55,8 @@ export function useQueuedWrites<Name extends WriteEndpointName>(name: Name): Que
     return items.filter((item): item is QueuedWrite<Name> => isWriteTo(item, name));
   }, shallowEqual);
 }
+
+/** False while offline, where an attempt only tests the connection. */
+export function useIsSending(clientRef: string): boolean {
+  return useAppSelector((state) => state.outbox.sendingRef === clientRef && state.connection.isOnline);
+}

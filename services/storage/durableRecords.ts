@@ -1,12 +1,6 @@
 import { clearReadCache } from './readCache';
 import { saveRecord } from './records';
-
-export class StorageError extends Error {
-  constructor(key: string, cause: unknown) {
-    super(`Failed to save the record "${key}"`, { cause });
-    this.name = 'StorageError';
-  }
-}
+import { StorageError } from './storageError';
 
 /** Saves a record that takes priority over the read cache: after a failure, it clears the cache and tries once more. */
 export async function saveDurableRecord(key: string, value: unknown): Promise<void> {

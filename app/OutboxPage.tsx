@@ -1,0 +1,5 @@
+import { OutboxScreen } from '@/components/pages/outbox/OutboxScreen';
+
+export function OutboxPage() {
+  return <OutboxScreen />;
+}
