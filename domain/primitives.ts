@@ -5,6 +5,8 @@ import { formatQuantity } from './text';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MIN_REASON_LENGTH = 5;
+// PostgreSQL refuses NUL in text, and an unpaired surrogate in JSON.
+const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
 export const idSchema = z.guid('This is not a valid ID').toLowerCase();
 export const idListSchema = z
@@ -26,7 +28,7 @@ export function createTextSchema(label: string, maxLength: number = LIMITS.textL
     .string(`${label} is required`)
     .trim()
     .max(maxLength, `${label} can have at most ${formatQuantity(maxLength, 'character')}`)
-    .refine((text) => !text.includes('\0'), `${label} contains a character that cannot be saved`);
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), `${label} contains a character that cannot be saved`);
 }
 
 export function createRequiredTextSchema(label: string, maxLength: number = LIMITS.nameLength) {
