@@ -58,6 +58,7 @@ export const radii = { badge: 6, photo: 8, card: 12, sheet: 24 } as const;
 
 export const shadows = {
   card: '0px 1px 6px rgba(19, 70, 134, 0.06)',
+  raised: '0px 1px 4px rgba(36, 36, 36, 0.2)',
   floating: '0px 4px 14px rgba(19, 70, 134, 0.28)',
 } as const;
 
@@ -68,4 +69,5 @@ export const layout = {
   pagePadding: 16,
   widePagePadding: 32,
   cardGap: 12,
+  floatingButtonClearance: 72,
 } as const;

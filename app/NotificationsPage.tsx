@@ -1,0 +1,5 @@
+import { NotificationsScreen } from '@/components/pages/notifications/NotificationsScreen';
+
+export function NotificationsPage() {
+  return <NotificationsScreen />;
+}

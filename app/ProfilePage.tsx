@@ -1,0 +1,5 @@
+import { ProfileScreen } from '@/components/pages/profile/ProfileScreen';
+
+export function ProfilePage() {
+  return <ProfileScreen />;
+}

@@ -1,0 +1,8 @@
+import type { PageProps } from '@/components/layout/navigation';
+import { Screen } from '@/components/layout/Screen';
+
+type Params = { outboxRef?: string } | undefined;
+
+export function ProjectCreatePage({ route }: PageProps<Params>) {
+  return <Screen title="New project" />;
+}

@@ -1,0 +1,9 @@
+import type { PageProps } from '@/components/layout/navigation';
+import { Screen } from '@/components/layout/Screen';
+import type { VisitKind } from '@/domain/statuses';
+
+type Params = { siteId: string; kind: VisitKind; outboxRef?: string };
+
+export function VisitOutcomePage({ route }: PageProps<Params>) {
+  return <Screen title="Visit outcome" />;
+}

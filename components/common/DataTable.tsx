@@ -1,0 +1,177 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Card } from './Card';
+import { Checkbox } from './ChoiceRows';
+import { joinClassNames } from './classNames';
+import { Icon } from './Icon';
+import { ItemList, type ItemSource } from './ItemList';
+import { Text } from './Text';
+
+export type TableSort<SortKey extends string = string> = { key: SortKey; isDescending: boolean };
+
+export type TableColumn<Item, SortKey extends string = string> = {
+  title: string;
+  /** A string is rendered as one line of body text. */
+  renderCell: (item: Item) => ReactNode;
+  /** A fixed width. Without it, the column takes `flex` shares of the remaining width. */
+  width?: number;
+  flex?: number;
+  isRightAligned?: boolean;
+  sortKey?: SortKey;
+  /** Hides the column while the table is narrower than this. */
+  minTableWidth?: number;
+};
+
+type TableSelection<Item> = {
+  isSelected: (item: Item) => boolean;
+  onToggle: (item: Item) => void;
+  /** The accessible name of the row's checkbox. */
+  getLabel: (item: Item) => string;
+  headerState: boolean | 'mixed';
+  onToggleAll: (isSelected: boolean) => void;
+};
+
+type SortProps<SortKey extends string> = {
+  sort?: TableSort<SortKey>;
+  onSortChange?: (sort: TableSort<SortKey>) => void;
+};
+
+type DataTableProps<Item, SortKey extends string> = ItemSource<Item> &
+  SortProps<SortKey> & {
+    accessibilityLabel: string;
+    columns: readonly TableColumn<Item, SortKey>[];
+    /** Search, filters and bulk actions, in a wrapping row above the header. */
+    toolbar?: ReactNode;
+    selection?: TableSelection<Item>;
+    onRowPress?: (item: Item) => void;
+  };
+
+function getCellStyle({
+  width,
+  flex = 1,
+  isRightAligned,
+}: Pick<TableColumn<never>, 'width' | 'flex' | 'isRightAligned'>) {
+  const size = width ? { width } : { flex };
+  return { ...size, paddingHorizontal: 8, alignItems: isRightAligned ? 'flex-end' : 'stretch' } as const;
+}
+
+function HeaderCell<Item, SortKey extends string>(props: SortProps<SortKey> & { column: TableColumn<Item, SortKey> }) {
+  const { column, sort, onSortChange } = props;
+  const { sortKey } = column;
+  const activeSort = sortKey && sort?.key === sortKey ? sort : undefined;
+  const title = (
+    <Text variant="caption" weight="medium" color={activeSort ? 'primary' : 'muted'} numberOfLines={1}>
+      {column.title}
+    </Text>
+  );
+  if (!sortKey || !onSortChange) return title;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Sort by ${column.title}`}
+      onPress={() => onSortChange({ key: sortKey, isDescending: activeSort?.isDescending === false })}
+      className="min-h-11 flex-row items-center gap-1 hover:opacity-70 web:-outline-offset-2"
+    >
+      {title}
+      {activeSort && <Icon name={activeSort.isDescending ? 'arrowDown' : 'arrowUp'} size={14} color="primary" />}
+    </Pressable>
+  );
+}
+
+type TableRowProps<Item> = Pick<DataTableProps<Item, string>, 'columns' | 'selection' | 'onRowPress'> & { item: Item };
+
+function TableRow<Item>({ item, columns, selection, onRowPress }: TableRowProps<Item>) {
+  const isSelected = selection?.isSelected(item) ?? false;
+  const className = joinClassNames(
+    'min-h-12 flex-row items-center pr-2',
+    !selection && 'pl-2',
+    isSelected && 'bg-tint',
+  );
+  const cells = (
+    <>
+      {selection && (
+        <View role="cell">
+          <Checkbox label={selection.getLabel(item)} isChecked={isSelected} onChange={() => selection.onToggle(item)} />
+        </View>
+      )}
+      {columns.map((column) => {
+        const content = column.renderCell(item);
+        return (
+          <View key={column.title} role="cell" className="py-1" style={getCellStyle(column)}>
+            {typeof content === 'string' ? <Text numberOfLines={1}>{content}</Text> : content}
+          </View>
+        );
+      })}
+    </>
+  );
+
+  if (!onRowPress) {
+    return (
+      <View role="row" className={className}>
+        {cells}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="row"
+      onPress={() => onRowPress(item)}
+      className={joinClassNames(className, 'active:bg-tint web:-outline-offset-2', !isSelected && 'hover:bg-subtle')}
+    >
+      {cells}
+    </Pressable>
+  );
+}
+
+/** A virtualised table in a card, for the wide layout. It fills its parent's height. */
+export function DataTable<Item, SortKey extends string = string>(props: DataTableProps<Item, SortKey>) {
+  const { accessibilityLabel, columns, toolbar, selection, onRowPress, sort, onSortChange, ...itemSource } = props;
+  const [tableWidth, setTableWidth] = useState(Infinity);
+  const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
+  const hasRows = Boolean(itemSource.result.data?.length);
+
+  return (
+    <Card isFlush className="flex-1">
+      {toolbar ? (
+        <View className="flex-row flex-wrap items-center gap-2 border-b border-divider p-3">{toolbar}</View>
+      ) : null}
+      <View
+        role={hasRows ? 'table' : 'group'}
+        aria-label={accessibilityLabel}
+        className="flex-1"
+        // A screen that is covered by another one reports a width of zero.
+        onLayout={({ nativeEvent }) => setTableWidth(nativeEvent.layout.width || tableWidth)}
+      >
+        {hasRows && (
+          <View
+            role="row"
+            className={joinClassNames(
+              'min-h-11 flex-row items-center border-b border-divider bg-subtle pr-2',
+              !selection && 'pl-2',
+            )}
+          >
+            {selection && (
+              <View role="cell">
+                <Checkbox label="Select all rows" isChecked={selection.headerState} onChange={selection.onToggleAll} />
+              </View>
+            )}
+            {visibleColumns.map((column) => (
+              <View key={column.title} role="columnheader" style={getCellStyle(column)}>
+                <HeaderCell column={column} sort={sort} onSortChange={onSortChange} />
+              </View>
+            ))}
+          </View>
+        )}
+        <ItemList
+          {...itemSource}
+          variant="rows"
+          renderItem={(item) => (
+            <TableRow item={item} columns={visibleColumns} selection={selection} onRowPress={onRowPress} />
+          )}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+
+import { joinClassNames } from './classNames';
+import { FieldFrame, type FieldFrameProps, getFieldBoxClassName } from './FieldFrame';
+import { Text } from './Text';
+
+export type TextFieldProps = FieldFrameProps &
+  Omit<TextInputProps, 'style' | 'editable'> & {
+    label: string;
+    isDisabled?: boolean;
+    /** Marks the field invalid without the message, for narrow fields whose row displays it. */
+    isErrorTextHidden?: boolean;
+    /** A unit or an icon button at the end of the box. */
+    trailing?: ReactNode;
+  };
+
+export function TextField({ ref, ...props }: TextFieldProps) {
+  const { label, accessibilityLabel, error, hint, isDisabled, isErrorTextHidden, trailing, className, ...inputProps } =
+    props;
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const isInvalid = Boolean(error);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  return (
+    <FieldFrame error={isErrorTextHidden ? undefined : error} hint={hint} className={className}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => inputRef.current?.focus()}
+        className={joinClassNames(
+          getFieldBoxClassName({ isInvalid, isFocused, isDisabled }),
+          'web:cursor-text web:outline-none',
+        )}
+      >
+        <View className="flex-1">
+          <Text variant="caption" numberOfLines={1}>
+            {label}
+          </Text>
+          <TextInput
+            ref={inputRef}
+            aria-label={accessibilityLabel ?? label}
+            aria-invalid={isInvalid}
+            accessibilityHint={error ?? hint}
+            readOnly={isDisabled}
+            placeholderTextColor={colors.muted}
+            textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              inputProps.onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              inputProps.onBlur?.(event);
+            }}
+            className={joinClassNames(
+              'w-full p-0 font-regular text-[16px] web:outline-none',
+              inputProps.multiline ? 'max-h-40 min-h-[68px] pt-0.5' : 'min-h-[22px]',
+              isDisabled ? 'text-muted' : 'text-ink',
+            )}
+          />
+        </View>
+        {typeof trailing === 'string' ? <Text color="muted">{trailing}</Text> : trailing}
+      </Pressable>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import { useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
+import { useCachedAt, useIsOnline } from '@/services/connection/hooks';
+import { useOutboxCount } from '@/services/outbox/hooks';
+import { formatRelativeTime } from '@/utils/formatDate';
+import { formatQuantity } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/formatText';
+
+import { useAppNavigation } from './navigation';
+
+export function OfflineBanner() {
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  const isOnline = useIsOnline();
+  const cachedAt = useCachedAt();
+  const outboxCount = useOutboxCount();
+  if (isOnline) return null;
+
+  return (
+    <View role="status" className="flex-row items-center gap-2 bg-banner px-4 py-2 wide:px-8">
+      <Icon name="offline" size={16} color="white" />
+      <Text variant="caption" color="white" className="flex-1">
+        {joinDetails(
+          'Offline',
+          outboxCount > 0 && `${formatQuantity(outboxCount, 'item')} will send when you reconnect`,
+          cachedAt && `Updated ${formatRelativeTime(cachedAt)}`,
+        )}
+      </Text>
+      {outboxCount > 0 && route.name !== 'Outbox' && (
+        <TextLink label="Outbox" color="white" onPress={() => navigation.navigate('Outbox')} />
+      )}
+    </View>
+  );
+}

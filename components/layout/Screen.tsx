@@ -1,0 +1,87 @@
+import { useRoute } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { type ActionList, compactActions, OverflowMenu } from '@/components/common/ActionSheet';
+import { type Action, Button } from '@/components/common/Button';
+import { FloatingButton } from '@/components/common/FloatingButton';
+import { useIsWide } from '@/components/common/useIsWide';
+
+import { AppHeader } from './AppHeader';
+import { useAppNavigation } from './navigation';
+import { NotificationBell } from './NotificationBell';
+import { OfflineBanner } from './OfflineBanner';
+import { isTabName } from './routes';
+import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { type Breadcrumb, WideHeader } from './WideHeader';
+
+export type ScreenProps = Omit<ScreenBodyProps, 'floatingButton'> & {
+  title: string;
+  subtitle?: string;
+  /** Wide layout only. Follows the section's own breadcrumb, and defaults to `subtitle`. */
+  breadcrumbs?: Breadcrumb[];
+  /** Wide layout only. Displayed after the title. */
+  badge?: ReactNode;
+  /** Wide layout only. Displayed before the header's buttons. */
+  headerAccessory?: ReactNode;
+  /** The floating button on a phone, and the header's primary button in the wide layout. */
+  primaryAction?: Action | false;
+  /** Menu rows on a phone, and header buttons in the wide layout. */
+  actions?: ActionList;
+  /** Menu rows in both layouts. */
+  menuActions?: ActionList;
+};
+
+function PhoneScreenHeader({ title, subtitle, actions = [], menuActions = [] }: ScreenProps) {
+  const navigation = useAppNavigation();
+  const isTab = isTabName(useRoute().name);
+  const trailing = (
+    <>
+      <OverflowMenu title={title} actions={[...actions, ...menuActions]} />
+      {isTab && <NotificationBell onPress={() => navigation.navigate('Notifications')} />}
+    </>
+  );
+  return (
+    <AppHeader title={title} subtitle={subtitle} onBack={isTab ? undefined : navigation.goBack} trailing={trailing} />
+  );
+}
+
+function WideScreenHeader(props: ScreenProps) {
+  const { title, subtitle, badge, headerAccessory, primaryAction, actions, menuActions = [] } = props;
+  const breadcrumbs = props.breadcrumbs ?? (subtitle ? [{ label: subtitle }] : []);
+  const trailing = (
+    <>
+      {headerAccessory}
+      {compactActions(actions).map((action) => (
+        <Button
+          key={action.label}
+          {...action}
+          variant={action.isDestructive ? 'danger' : 'secondary'}
+          className="max-w-56"
+        />
+      ))}
+      {primaryAction && <Button {...primaryAction} className="max-w-56" />}
+      <OverflowMenu title={title} actions={menuActions} />
+    </>
+  );
+  return <WideHeader title={title} breadcrumbs={breadcrumbs} badge={badge} trailing={trailing} />;
+}
+
+/** The frame of every signed-in page: header, offline banner, content and footer. */
+export function Screen(props: ScreenProps) {
+  const { title, primaryAction } = props;
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+
+  // React Navigation copies this option to the browser's document title.
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    <View role="main" className="flex-1 bg-page">
+      {!isWide && <PhoneScreenHeader {...props} />}
+      <OfflineBanner />
+      {isWide && <WideScreenHeader {...props} />}
+      <ScreenBody {...props} floatingButton={primaryAction && !isWide && <FloatingButton {...primaryAction} />} />
+    </View>
+  );
+}
