@@ -17,6 +17,7 @@ export const organisationInputSchema = writeSchema.extend({
   name: createRequiredTextSchema('Name'),
   currency: currencySchema,
 });
+export type OrganisationInput = z.infer<typeof organisationInputSchema>;
 
 export const organisationEndpoints = defineEndpoints({
   createOrganisation: {

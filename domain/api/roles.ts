@@ -18,6 +18,7 @@ export const roleInputSchema = writeSchema.extend({
   name: createRequiredTextSchema('Name'),
   rights: z.array(rightSchema),
 });
+export type RoleInput = z.infer<typeof roleInputSchema>;
 
 export const roleEndpoints = defineEndpoints({
   listRoles: {

@@ -18,12 +18,13 @@ export const vendorInputSchema = writeSchema.extend({
   name: createRequiredTextSchema('Name'),
   region: createTextSchema('Region', LIMITS.nameLength).optional(),
 });
+export type VendorInput = z.infer<typeof vendorInputSchema>;
 
 export const vendorEndpoints = defineEndpoints({
   listVendors: {
     method: 'GET',
     path: '/vendors',
-    summary: 'List the vendors that the caller may assign or manage',
+    summary: 'List the vendors that the caller sees',
     query: pageQuerySchema,
     response: createPageSchema(vendorSchema),
   },

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+
+import type { AuditEntry, AuditFilter } from '@/domain/api/audit';
+import { isUnrestricted } from '@/domain/grants';
+import type { Page, PageQuery } from '@/domain/primitives';
+import { canSeeBudget } from '@/domain/rights';
+import type { Member } from '@/server/access/member';
+import { buildCostScope, buildProjectScope, buildRecordScope } from '@/server/access/scope';
+import { buildPage, decodeCursor } from '@/server/database/pagination';
+import { queryRows, type Database } from '@/server/database/query';
+import { joinConditions, sql, type Sql } from '@/server/database/sql';
+
+/**
+ * Entries about roles, vendors and stakeholders have no project and may name any project or vendor, so a restricted
+ * member sees only their own.
+ */
+function buildRestrictedAccess(member: Member): Sql {
+  return sql`
+    CASE
+      WHEN entries.project_id IS NULL THEN entries.user_id = ${member.userId}
+      WHEN entries.action LIKE ANY('{project.%,budget.%}') THEN ${buildProjectScope(member)}
+      ELSE ${buildRecordScope(member, 'entries')}
+    END`;
+}
+
+/** Without a budget right, the only amounts that a member sees are those of the costs that they see. */
+function buildAmountAccess(member: Member): Sql {
+  return sql`
+    entries.action NOT LIKE 'budget.%' AND (
+      entries.action NOT LIKE 'cost.%'
+      OR EXISTS (SELECT FROM costs WHERE costs.id = entries.target_id AND ${buildCostScope(member)}))`;
+}
+
+export async function selectAuditEntries(
+  database: Database,
+  member: Member,
+  query: AuditFilter & PageQuery & { siteId?: string },
+): Promise<Page<AuditEntry>> {
+  const lastSequenceNumber = decodeCursor(query.cursor, z.int());
+  const conditions = joinConditions([
+    sql`entries.org_id = ${member.orgId}`,
+    !isUnrestricted(member) && buildRestrictedAccess(member),
+    !canSeeBudget(member) && buildAmountAccess(member),
+    query.siteId && sql`entries.site_id = ${query.siteId}`,
+    query.projectId && sql`entries.project_id = ${query.projectId}`,
+    query.userId && sql`entries.user_id = ${query.userId}`,
+    query.action && sql`entries.action = ${query.action}`,
+    query.from && sql`entries.at >= ${query.from}`,
+    query.to && sql`entries.at <= ${query.to}`,
+    lastSequenceNumber !== null && sql`entries.sequence_number < ${lastSequenceNumber}`,
+  ]);
+  const entries = await queryRows<AuditEntry & { sequenceNumber: number }>(
+    database,
+    sql`
+      SELECT entries.*, users.visible_name AS user_name, projects.name AS project_name, projects.currency,
+        (SELECT store_id FROM sites WHERE id = entries.site_id AND project_id = entries.project_id) AS store_id,
+        (SELECT visible_name FROM memberships JOIN users ON users.id = memberships.user_id
+          WHERE memberships.id = entries.target_id AND entries.action LIKE 'membership.%') AS stakeholder_name
+      FROM audit_entries AS entries
+      JOIN users ON users.id = entries.user_id
+      LEFT JOIN projects ON projects.id = entries.project_id
+      WHERE ${conditions}
+      ORDER BY entries.sequence_number DESC LIMIT ${query.limit + 1}`,
+  );
+  return buildPage(entries, query.limit, (entry) => entry.sequenceNumber);
+}
