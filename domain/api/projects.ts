@@ -24,6 +24,8 @@ export const projectSchema = z.object({
   /** Null, like `committedCost`, for a caller who may not see budget figures. */
   costCap: z.string().nullable(),
   committedCost: z.string().nullable(),
+  /** A cost fixes the currency. False for a caller who may not see budget figures. */
+  hasCosts: z.boolean(),
   status: projectStatusSchema,
   requiresDesignApproval: z.boolean(),
   /** The counts cover the caller's scope, omit cancelled sites, and count a rejected site only under `rejected`. */
@@ -44,6 +46,9 @@ export const projectInputSchema = writeSchema.extend({
   status: projectStatusSchema.exclude(['closed']).optional(),
   requiresDesignApproval: z.boolean().optional(),
 });
+
+const projectChangesSchema = projectInputSchema.extend({ status: projectStatusSchema }).partial();
+export type ProjectChanges = z.infer<typeof projectChangesSchema>;
 
 const progressGroupSchema = z.object({
   /** The site filter value that lists the group: a region name, a vendor ID, a user ID or `none`. */
@@ -92,7 +97,7 @@ export const projectEndpoints = defineEndpoints({
     method: 'PATCH',
     path: '/projects/:id',
     summary: 'Edit, activate, close or reopen a project',
-    body: projectInputSchema.extend({ status: projectStatusSchema }).partial(),
+    body: projectChangesSchema,
     response: projectSchema,
   },
 });

@@ -50,16 +50,18 @@ export const siteSchema = z.object({
 });
 export type Site = z.infer<typeof siteSchema>;
 
+export const siteProjectSchema = z.object({
+  name: z.string(),
+  client: z.string(),
+  status: projectStatusSchema,
+  currency: z.string(),
+  requiresDesignApproval: z.boolean(),
+  elementTypes: z.array(z.string()),
+});
+
 /** A site with everything that the visit forms need offline. */
 export const siteDetailSchema = siteSchema.extend({
-  project: z.object({
-    name: z.string(),
-    client: z.string(),
-    status: projectStatusSchema,
-    currency: z.string(),
-    requiresDesignApproval: z.boolean(),
-    elementTypes: z.array(z.string()),
-  }),
+  project: siteProjectSchema,
   /** The elements of `recce`. */
   elements: z.array(elementSchema),
   /** The latest submission of each kind. */
@@ -85,6 +87,7 @@ export const siteInputSchema = writeSchema.extend({
   assigneeId: idSchema.nullish(),
   vendorId: idSchema.nullish(),
 });
+export type SiteInput = z.infer<typeof siteInputSchema>;
 
 /** The value of the `assigneeId`, `vendorId` and `region` filters that matches sites without one. */
 export const NO_VALUE_FILTER = 'none';
@@ -115,12 +118,19 @@ export const siteListFilterSchema = siteFilterSchema.extend({
   direction: z.enum(['asc', 'desc']).optional(),
 });
 export type SiteListFilter = z.infer<typeof siteListFilterSchema>;
+export type SiteSortField = NonNullable<SiteListFilter['sort']>;
 
 /** Carries exactly one of `siteIds` and `filter`. An unknown filter key is refused, as it would select too much. */
 const siteSelectionSchema = writeSchema.extend({
   siteIds: idListSchema.optional(),
   filter: siteFilterSchema.strict().optional(),
 });
+export type SiteSelection = z.infer<typeof siteSelectionSchema>;
+
+/** Null clears a field, and an omitted field stays as it is. */
+const assignmentSchema = siteInputSchema.pick({ assigneeId: true, vendorId: true });
+export type Assignment = z.infer<typeof assignmentSchema>;
+
 const updatedCountSchema = z.object({ updatedCount: z.number() });
 
 export const siteEndpoints = defineEndpoints({
@@ -168,7 +178,7 @@ export const siteEndpoints = defineEndpoints({
     method: 'POST',
     path: '/projects/:id/sites/assign',
     summary: 'Set or clear the assignee or vendor of sites',
-    body: siteSelectionSchema.extend({ assigneeId: idSchema.nullish(), vendorId: idSchema.nullish() }),
+    body: siteSelectionSchema.extend(assignmentSchema.shape),
     response: updatedCountSchema,
   },
   cancelSites: {

@@ -1,0 +1,107 @@
+import type { EndpointResponse } from '@/domain/api';
+import { VISIT_RIGHTS } from '@/domain/rights';
+import { isProjectAllowed } from '@/domain/scope';
+import type { Member } from '@/server/access/member';
+import { buildSiteRestriction } from '@/server/access/scope';
+import { queryOptionalRow, queryRow, queryRows, type Database } from '@/server/database/query';
+import { joinConditions, joinSql, sql, type Sql } from '@/server/database/sql';
+import type { Transaction } from '@/server/database/transaction';
+import { buildAuditInsert } from '@/server/features/audit/writer';
+
+export type AssignedVendor = { id: string; name: string; memberUserIds: string[] };
+
+/** An `Assignment` with its records loaded. Null clears a field, and undefined leaves it. */
+export type ResolvedAssignment = { assignee?: Member | null; vendor?: AssignedVendor | null };
+
+export type AssignmentResult = {
+  updatedCount: number;
+  /** The numbers of updated sites that the assigner and the assignee cannot see after the update. */
+  hiddenFromAssignerCount: number;
+  hiddenFromAssigneeCount: number;
+  firstSite: { id: string; storeId: string; name: string } | null;
+};
+
+export function findAssignedVendor(database: Database, orgId: string, vendorId: string) {
+  return queryOptionalRow<AssignedVendor>(
+    database,
+    sql`
+      SELECT id, name, ARRAY(
+        SELECT user_id FROM memberships
+        WHERE memberships.org_id = vendors.org_id
+          AND (vendor_id = vendors.id OR (scope_type = 'vendor' AND vendors.id::text = ANY(scope_ids)))
+      ) AS member_user_ids
+      FROM vendors WHERE id = ${vendorId} AND org_id = ${orgId}`,
+  );
+}
+
+/** Lists the members who submit visits in the project. Someone who works for a vendor sees only their colleagues. */
+export function findAssignees(database: Database, member: Member, projectId: string) {
+  const condition = joinConditions([
+    sql`memberships.org_id = ${member.orgId} AND memberships.active`,
+    sql`roles.rights && ${Object.values(VISIT_RIGHTS)}`,
+    sql`memberships.project_ids = '{}' OR ${projectId} = ANY(memberships.project_ids)`,
+    member.vendorId && sql`memberships.vendor_id = ${member.vendorId}`,
+  ]);
+  return queryRows<EndpointResponse<'listAssignees'>['items'][number]>(
+    database,
+    sql`
+      SELECT memberships.user_id, users.visible_name AS name, roles.name AS role_name
+      FROM memberships
+      JOIN roles ON roles.id = memberships.role_id
+      JOIN users ON users.id = memberships.user_id
+      WHERE ${condition}
+      ORDER BY lower(users.visible_name)`,
+  );
+}
+
+function buildAuditValues({ assignee, vendor }: ResolvedAssignment, assigneeName: Sql, vendorName: Sql): Sql {
+  const fields: Sql[] = [];
+  if (assignee !== undefined) fields.push(sql`'assigneeName', ${assigneeName}`);
+  if (vendor !== undefined) fields.push(sql`'vendorName', ${vendorName}`);
+  return sql`jsonb_build_object(${joinSql(fields, ', ')})`;
+}
+
+function selectHiddenCount(viewer: Member | null | undefined, projectId: string): Sql {
+  if (!viewer) return sql`0`;
+  if (!isProjectAllowed(viewer, projectId)) return sql`count(*)`;
+  return sql`count(*) FILTER (WHERE ${buildSiteRestriction(viewer, 'changed')} IS NOT TRUE)`;
+}
+
+/** Updates and audits, in one statement, the project's sites that match `selection` and that `assignment` changes. */
+export function updateAssignments(
+  transaction: Transaction,
+  member: Member,
+  projectId: string,
+  selection: Sql,
+  assignment: ResolvedAssignment,
+): Promise<AssignmentResult> {
+  const { assignee, vendor } = assignment;
+  const assigneeId = assignee === undefined ? sql`sites.assignee_id` : sql`${assignee?.userId}::uuid`;
+  const vendorId = vendor === undefined ? sql`sites.vendor_id` : sql`${vendor?.id}::uuid`;
+  const auditSource = sql`
+    SELECT 'site.assign', changed.id AS target_id, changed.project_id, changed.id AS site_id,
+      ${buildAuditValues(assignment, sql`users.visible_name`, sql`vendors.name`)} AS old_values,
+      ${buildAuditValues(assignment, sql`${assignee?.userName}::text`, sql`${vendor?.name}::text`)} AS new_values
+    FROM changed
+    LEFT JOIN users ON users.id = changed.old_assignee_id
+    LEFT JOIN vendors ON vendors.id = changed.old_vendor_id`;
+
+  return queryRow<AssignmentResult>(
+    transaction,
+    sql`
+      WITH locked AS (
+        SELECT id, assignee_id AS old_assignee_id, vendor_id AS old_vendor_id FROM sites
+        WHERE ${selection} AND (assignee_id, vendor_id) IS DISTINCT FROM (${assigneeId}, ${vendorId})
+        ORDER BY id FOR NO KEY UPDATE
+      ), changed AS (
+        UPDATE sites SET assignee_id = ${assigneeId}, vendor_id = ${vendorId}, updated_at = now()
+        FROM locked WHERE sites.id = locked.id
+        RETURNING locked.*, sites.project_id, sites.store_id, sites.name, sites.region_key, sites.vendor_id
+      ), audited AS (${buildAuditInsert(member, auditSource)})
+      SELECT count(*) AS updated_count,
+        ${selectHiddenCount(member, projectId)} AS hidden_from_assigner_count,
+        ${selectHiddenCount(assignee, projectId)} AS hidden_from_assignee_count,
+        (SELECT json_build_object('id', id, 'storeId', store_id, 'name', name) FROM changed LIMIT 1) AS first_site
+      FROM changed`,
+  );
+}
