@@ -9,6 +9,8 @@ import { createQueue } from '@/services/outbox/queue';
 import { createSender } from '@/services/outbox/sender';
 import { itemsLoaded, outboxSlice, sendingItemChanged } from '@/services/outbox/slice';
 import { sessionSlice } from '@/services/session/slice';
+import { mySitesSlice } from '@/services/sites/slice';
+import { createMySitesMiddleware } from '@/services/sites/sync';
 
 import { createListeners } from './listeners';
 import type { AppStore, StoreServices } from './types';
@@ -34,6 +36,7 @@ export function createStore(device: DeviceServices): AppStore {
     reducer: {
       [baseApi.reducerPath]: baseApi.reducer,
       connection: connectionSlice.reducer,
+      mySites: mySitesSlice.reducer,
       outbox: outboxSlice.reducer,
       session: sessionSlice.reducer,
     },
@@ -43,7 +46,7 @@ export function createStore(device: DeviceServices): AppStore {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createListeners(services), baseApi.middleware),
+      }).concat(createListeners(services), createMySitesMiddleware(), baseApi.middleware),
   });
   return store;
 }

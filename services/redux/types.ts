@@ -6,9 +6,15 @@ import type { OutboxQueue } from '@/services/outbox/queue';
 import type { OutboxSender } from '@/services/outbox/sender';
 import type { OutboxState } from '@/services/outbox/slice';
 import type { SessionState } from '@/services/session/slice';
+import type { MySitesState } from '@/services/sites/slice';
 
 /** Omits RTK Query's state, which only its own hooks read. */
-export type RootState = { connection: ConnectionState; outbox: OutboxState; session: SessionState };
+export type RootState = {
+  connection: ConnectionState;
+  mySites: MySitesState;
+  outbox: OutboxState;
+  session: SessionState;
+};
 
 /** The third argument of every thunk. */
 export type StoreServices = { device: DeviceServices; outbox: { queue: OutboxQueue; sender: OutboxSender } };

@@ -1,18 +1,24 @@
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import uuid from 'react-native-uuid';
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
+import { splitIntoChunks } from '@/utils/chunks';
+
 import { saveDurableRecord } from './durableRecords';
-import { buildKey, deleteRecords, estimateSizeBytes, listKeys, readRecord } from './records';
+import { buildKey, deleteRecords, listKeys, readRecord } from './records';
 import { createSerialQueue } from './serialQueue';
 
-// AsyncStorage on Android cannot read a value larger than about 2 MB.
-const MAX_CHUNK_BYTES = 250_000;
+// AsyncStorage on Android holds 6 MB, and about 2 MB a key. As plain JSON, 2,000 surveyed sites take about 9 MB.
+const ITEMS_PER_CHUNK = 50;
 
 /** `orgId` is omitted for a collection that spans the user's organisations. */
 type CollectionOwner = { userId: string; orgId?: string };
 
 /** `revision` is the server's identifier of the downloaded content, where it has one. */
-export type StoredCollection<Item> = { items: Item[]; revision: string | null; savedAt: string };
+type StoredCollection<Item> = { items: Item[]; revision: string | null; savedAt: string };
+
+type Chunk<Item> = { key: string; items: Item[] };
 
 const manifestSchema = z.object({
   chunkKeys: z.array(z.string()),
@@ -22,25 +28,20 @@ const manifestSchema = z.object({
 
 const runSerially = createSerialQueue();
 
-function splitIntoChunks<Item>(items: Item[]): Item[][] {
-  const chunks: Item[][] = [];
-  let chunk: Item[] = [];
-  let chunkBytes = 0;
-  for (const item of items) {
-    chunk.push(item);
-    chunkBytes += estimateSizeBytes(item);
-    if (chunkBytes >= MAX_CHUNK_BYTES) {
-      chunks.push(chunk);
-      chunk = [];
-      chunkBytes = 0;
-    }
-  }
-  return [...chunks, chunk];
+function compressJson(value: unknown): string {
+  return btoa(strFromU8(deflateSync(strToU8(JSON.stringify(value))), true));
 }
 
-/** Defines a list that is stored in chunks, is never evicted, and is replaced only as a whole. */
+function decompressJson(base64Text: string): unknown {
+  return JSON.parse(strFromU8(inflateSync(strToU8(atob(base64Text), true))));
+}
+
+/** Defines a list that is stored in compressed chunks, is never evicted, and is replaced only as a whole. */
 export function defineCollection<Item>(name: string, itemSchema: z.ZodType<Item>) {
-  const chunkSchema = z.array(itemSchema);
+  const chunkSchema = z.string().transform(decompressJson).pipe(z.array(itemSchema));
+
+  // The chunks last read or written. A chunk that holds the same objects as one of these is not compressed again.
+  let knownChunks: Chunk<Item>[] = [];
 
   function buildCollectionKey(owner: CollectionOwner, ...segments: string[]): string {
     return buildKey('collection', owner.userId, owner.orgId ?? 'all', name, ...segments);
@@ -59,22 +60,37 @@ export function defineCollection<Item>(name: string, itemSchema: z.ZodType<Item>
   async function readItems(owner: CollectionOwner): Promise<StoredCollection<Item> | null> {
     const manifest = await readManifest(owner);
     if (!manifest) return null;
-    const chunks = await Promise.all(manifest.chunkKeys.map((key) => readRecord(key, chunkSchema)));
-    if (!chunks.every((chunk) => chunk !== null)) return null;
-    return { items: chunks.flat(), revision: manifest.revision, savedAt: manifest.savedAt };
+
+    const chunks: Chunk<Item>[] = [];
+    for (const key of manifest.chunkKeys) {
+      const items = await readRecord(key, chunkSchema);
+      if (!items) return null;
+      chunks.push({ key, items });
+    }
+    knownChunks = chunks;
+    return { items: chunks.flatMap((chunk) => chunk.items), revision: manifest.revision, savedAt: manifest.savedAt };
+  }
+
+  async function saveChunk(owner: CollectionOwner, items: Item[]): Promise<Chunk<Item>> {
+    const key = buildCollectionKey(owner, 'chunk', uuid.v4());
+    await saveDurableRecord(key, compressJson(items));
+    return { key, items };
   }
 
   // The manifest is written last, so an interrupted replacement leaves the previous items readable.
   async function replaceItems(owner: CollectionOwner, items: Item[], revision: string | null): Promise<void> {
+    const manifest = await readManifest(owner);
+    const reusableChunks = knownChunks.filter((chunk) => manifest?.chunkKeys.includes(chunk.key));
     try {
-      const chunkKeys: string[] = [];
-      for (const chunk of splitIntoChunks(items)) {
-        const chunkKey = buildCollectionKey(owner, 'chunk', uuid.v4());
-        await saveDurableRecord(chunkKey, chunk);
-        chunkKeys.push(chunkKey);
+      const chunks: Chunk<Item>[] = [];
+      for (const chunkItems of splitIntoChunks(items, ITEMS_PER_CHUNK)) {
+        const unchangedChunk = reusableChunks.find((chunk) => shallowEqual(chunk.items, chunkItems));
+        chunks.push(unchangedChunk ?? (await saveChunk(owner, chunkItems)));
       }
+      const chunkKeys = chunks.map((chunk) => chunk.key);
       const savedAt = new Date().toISOString();
       await saveDurableRecord(buildCollectionKey(owner, 'manifest'), { chunkKeys, revision, savedAt });
+      knownChunks = chunks;
     } finally {
       await deleteUnreferencedChunks(owner);
     }
@@ -83,7 +99,7 @@ export function defineCollection<Item>(name: string, itemSchema: z.ZodType<Item>
   return {
     /** Resolves to null until a complete list has been stored. */
     readItems: (owner: CollectionOwner) => runSerially(() => readItems(owner)),
-    /** Rejects with a `StorageError` when storage is full. */
+    /** Rejects with a `StorageError` when storage is full. `items` must not be mutated afterwards. */
     replaceItems: (owner: CollectionOwner, items: Item[], revision: string | null = null) =>
       runSerially(() => replaceItems(owner, items, revision)),
   };

@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+
+import type { OfflineProject } from '@/domain/api/mySites';
+import type { SiteDetail } from '@/domain/api/sites';
+import { USUAL_ELEMENT_TYPES } from '@/domain/elements';
+import { buildNewSite } from '@/domain/sites';
+import { useQueuedWrites, type QueuedWrite } from '@/services/outbox/hooks';
+import { useAppSelector } from '@/services/redux/hooks';
+import type { RootState } from '@/services/redux/types';
+import { useMember } from '@/services/session/hooks';
+
+const NO_PROJECTS: OfflineProject[] = [];
+
+const selectDownloadedSites = createSelector([(state: RootState) => state.mySites.download], (download) => {
+  const projectsById = new Map(download?.projects.map((project) => [project.id, project]));
+  return (download?.sites ?? []).flatMap((site): SiteDetail[] => {
+    const project = projectsById.get(site.projectId);
+    return project ? [{ ...site, project }] : [];
+  });
+});
+
+/** Returns the projects that accept new sites, as last downloaded. */
+export function useOfflineProjects(): OfflineProject[] {
+  return useAppSelector((state) => state.mySites.download?.projects ?? NO_PROJECTS);
+}
+
+function buildQueuedSite(
+  { clientRef, request, queuedAt }: QueuedWrite<'createSite'>,
+  projects: OfflineProject[],
+  orgCurrency: string,
+): SiteDetail {
+  // A project that is itself queued has not been downloaded.
+  const project = projects.find(({ id }) => id === request.id) ?? {
+    name: 'New project',
+    client: '',
+    status: 'active',
+    currency: orgCurrency,
+    requiresDesignApproval: false,
+    elementTypes: USUAL_ELEMENT_TYPES,
+  };
+  return {
+    ...buildNewSite(clientRef, request.id, request.body),
+    updatedAt: queuedAt,
+    project,
+    elements: [],
+    recce: null,
+    deployment: null,
+    designs: [],
+    outcomeVisit: null,
+  };
+}
+
+/** Returns the sites that were added on this device and have not reached the server. */
+export function useQueuedSites(): SiteDetail[] {
+  const writes = useQueuedWrites('createSite');
+  const projects = useOfflineProjects();
+  const { orgCurrency } = useMember();
+  return useMemo(
+    () => writes.map((write) => buildQueuedSite(write, projects, orgCurrency)),
+    [writes, projects, orgCurrency],
+  );
+}
+
+/** Returns every site that is available without a connection: the queued new ones and the downloaded ones. */
+export function useLocalSites(): SiteDetail[] {
+  const queuedSites = useQueuedSites();
+  const downloadedSites = useAppSelector(selectDownloadedSites);
+
+  return useMemo(() => {
+    // After a lost response, a site is both queued and on the server.
+    const unsentSites = queuedSites.filter((site) => !downloadedSites.some(({ id }) => id === site.id));
+    return [...unsentSites, ...downloadedSites];
+  }, [queuedSites, downloadedSites]);
+}
