@@ -1,0 +1,20 @@
+import { cpSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+const outputDirectory = process.argv[2] ?? 'dist/server';
+
+rmSync(outputDirectory, { recursive: true, force: true });
+buildSync({
+  entryPoints: ['server/main.ts', 'server/features/*/worker.ts'],
+  outbase: 'server',
+  outdir: outputDirectory,
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  target: 'node20',
+  sourcemap: true,
+  logLevel: 'info',
+});
+cpSync('server/database/migrations', path.join(outputDirectory, 'database/migrations'), { recursive: true });

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+
+import Fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+
+import { LIMITS } from '@/domain/limits';
+
+import type { Dependencies } from './dependencies';
+import { serveApi } from './http/api';
+import { sendError } from './http/errors';
+
+// Long enough for the largest upload over a slow mobile link.
+const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
+
+export type ServerOptions = Dependencies & {
+  /** Serves every path outside /api, with its own security headers. */
+  webApp?: FastifyPluginAsync;
+};
+
+export async function buildServer({ webApp, ...dependencies }: ServerOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: dependencies.config.logLevel },
+    genReqId: () => randomUUID(),
+    trustProxy: dependencies.config.trustProxy,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  await app.register(serveApi, { prefix: '/api', dependencies });
+  if (webApp) await app.register(webApp);
+  return app;
+}

@@ -1,0 +1,25 @@
+import type { Pool, PoolClient } from 'pg';
+
+export type Transaction = PoolClient;
+
+/** Runs `operation` in one transaction, which commits when it resolves and rolls back when it rejects. */
+export async function runInTransaction<Result>(
+  pool: Pool,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await operation(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}

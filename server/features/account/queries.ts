@@ -1,0 +1,69 @@
+import type { OwnMembership, Profile, User } from '@/domain/api/account';
+import { selectPoint } from '@/server/database/fragments';
+import { executeSql, queryRow, queryRows, type Database } from '@/server/database/query';
+import { sql } from '@/server/database/sql';
+import type { Transaction } from '@/server/database/transaction';
+
+export type ProfileChanges = { displayName?: string; isEmailEnabled?: boolean };
+
+export function upsertSignedInUser(transaction: Transaction, email: string): Promise<User> {
+  return queryRow(
+    transaction,
+    sql`
+      INSERT INTO users (email, last_seen_at) VALUES (${email}, now())
+      ON CONFLICT (email) DO UPDATE SET last_seen_at = now()
+      RETURNING id, email, display_name`,
+  );
+}
+
+export function selectProfile(database: Database, userId: string): Promise<Omit<Profile, 'canCreateOrganisation'>> {
+  return queryRow(
+    database,
+    sql`
+      SELECT id, email, display_name, auth_provider_id, is_email_enabled,
+        ${selectPoint('users', 'last_')} AS last_location, last_check_in_at, last_seen_at
+      FROM users WHERE id = ${userId}`,
+  );
+}
+
+export async function updateUser(transaction: Transaction, userId: string, changes: ProfileChanges): Promise<void> {
+  await executeSql(
+    transaction,
+    sql`
+      UPDATE users
+      SET display_name = coalesce(${changes.displayName}, display_name),
+        is_email_enabled = coalesce(${changes.isEmailEnabled}, is_email_enabled)
+      WHERE id = ${userId} AND deleted_at IS NULL`,
+  );
+}
+
+export function selectOwnMemberships(database: Database, userId: string): Promise<OwnMembership[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT memberships.id, memberships.user_id, memberships.org_id, organisations.name AS org_name,
+        organisations.currency AS org_currency, roles.name AS role_name, roles.rights, memberships.scope_type,
+        memberships.scope_ids, memberships.project_ids, memberships.vendor_id, vendors.name AS vendor_name
+      FROM memberships
+      JOIN organisations ON organisations.id = memberships.org_id
+      JOIN roles ON roles.id = memberships.role_id
+      LEFT JOIN vendors ON vendors.id = memberships.vendor_id
+      WHERE memberships.user_id = ${userId} AND memberships.active
+      ORDER BY organisations.name, organisations.id`,
+  );
+}
+
+/** Removes the personal data of a user. The row stays, because submitted evidence refers to it. */
+export async function anonymiseUser(transaction: Transaction, user: Pick<User, 'id' | 'email'>): Promise<void> {
+  await executeSql(
+    transaction,
+    sql`
+      WITH deleted_codes AS (DELETE FROM sign_in_codes WHERE email = ${user.email}),
+        deleted_notifications AS (DELETE FROM notifications WHERE user_id = ${user.id}),
+        deleted_requests AS (DELETE FROM client_requests WHERE user_id = ${user.id})
+      UPDATE users
+      SET email = NULL, display_name = NULL, last_latitude = NULL, last_longitude = NULL, last_check_in_at = NULL,
+        last_seen_at = NULL, deleted_at = now()
+      WHERE id = ${user.id}`,
+  );
+}

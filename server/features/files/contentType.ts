@@ -1,0 +1,53 @@
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+
+import { DomainError } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
+
+export type UploadKind = 'photo' | 'document';
+
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+const UPLOAD_RULES: Record<UploadKind, { contentTypes: string[]; refusal: string }> = {
+  photo: { contentTypes: IMAGE_TYPES, refusal: 'A photo must be a JPEG, PNG or WebP image.' },
+  document: {
+    contentTypes: [
+      ...IMAGE_TYPES,
+      'application/pdf',
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+      'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    ],
+    refusal: 'A document must be a PDF, JPEG, PNG, WebP, XLSX or DOCX file.',
+  },
+};
+
+export function isImageType(contentType: string): boolean {
+  return IMAGE_TYPES.includes(contentType);
+}
+
+export function throwUnreadableFile(): never {
+  throw new DomainError('unreadable_file', 'This file is damaged and cannot be read.');
+}
+
+/** Reads only the image header, so a decompression bomb is refused without being decoded. */
+async function assertWithinPixelLimit(bytes: Buffer): Promise<void> {
+  const { width, height } = await sharp(bytes, { limitInputPixels: false, failOn: 'none' })
+    .metadata()
+    .catch(throwUnreadableFile);
+  if (width * height > LIMITS.photoPixelCount) {
+    throw new DomainError(
+      'limit_exceeded',
+      `This image is larger than the limit of ${LIMITS.photoPixelCount / 1_000_000} megapixels.`,
+    );
+  }
+}
+
+/** Returns the type found in `bytes`, whatever the client declared, and refuses a type that `kind` does not allow. */
+export async function requireContentType(bytes: Buffer, kind: UploadKind): Promise<string> {
+  const { contentTypes, refusal } = UPLOAD_RULES[kind];
+  const detectedType = await fileTypeFromBuffer(bytes).catch(throwUnreadableFile);
+  if (!detectedType || !contentTypes.includes(detectedType.mime))
+    throw new DomainError('unsupported_file_type', refusal);
+  if (isImageType(detectedType.mime)) await assertWithinPixelLimit(bytes);
+  return detectedType.mime;
+}

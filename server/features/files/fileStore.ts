@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+
+export class FileStoreError extends Error {}
+
+/** Stores bytes by key. A key starts with the ID of its `files` row. Every I/O failure is a `FileStoreError`. */
+export type FileStore = {
+  /** Resolves once the file is durable. `key` must be new, and unknown to readers until then. */
+  createFile: (key: string, bytes: Uint8Array) => Promise<void>;
+  /** Writes atomically, so a concurrent reader of `key` never sees a partial file. */
+  replaceFile: (key: string, bytes: Uint8Array) => Promise<void>;
+  /** Resolves to null when `key` does not exist. */
+  readFile: (key: string) => Promise<Buffer | null>;
+  /** Resolves to null when `key` does not exist. */
+  openFile: (key: string) => Promise<Readable | null>;
+  deleteFile: (key: string) => Promise<void>;
+  listKeysModifiedBefore: (cutoff: Date) => AsyncIterable<string>;
+  /** The absolute path of `key`, for worker threads. */
+  getPath: (key: string) => string;
+};
+
+function isMissingPathError(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ENOENT';
+}
+
+function throwStoreError(cause: unknown): never {
+  throw new FileStoreError('An operation in FILE_DIRECTORY failed', { cause });
+}
+
+function mapMissingPathToNull(error: unknown): null {
+  return isMissingPathError(error) ? null : throwStoreError(error);
+}
+
+async function syncDirectory(directory: string): Promise<void> {
+  const handle = await open(directory, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+async function writeFileDurably(filePath: string, bytes: Uint8Array): Promise<void> {
+  const shardDirectory = path.dirname(filePath);
+  try {
+    await writeFile(filePath, bytes, { flush: true });
+  } catch (error) {
+    if (!isMissingPathError(error)) throw error;
+    await mkdir(shardDirectory, { recursive: true });
+    await syncDirectory(path.dirname(shardDirectory));
+    await writeFile(filePath, bytes, { flush: true });
+  }
+  await syncDirectory(shardDirectory);
+}
+
+/** Stores each file in a subdirectory of `fileDirectory` named after the first two characters of its key. */
+export async function createDiskFileStore(fileDirectory: string): Promise<FileStore> {
+  const rootDirectory = path.resolve(fileDirectory);
+  await mkdir(rootDirectory, { recursive: true }).catch(throwStoreError);
+
+  function getPath(key: string): string {
+    return path.join(rootDirectory, key.slice(0, 2), key);
+  }
+
+  return {
+    getPath,
+    createFile: (key, bytes) => writeFileDurably(getPath(key), bytes).catch(throwStoreError),
+    async replaceFile(key, bytes) {
+      const temporaryPath = getPath(`${randomUUID()}.tmp`);
+      await writeFileDurably(temporaryPath, bytes).catch(throwStoreError);
+      await rename(temporaryPath, getPath(key)).catch(throwStoreError);
+    },
+    readFile: (key) => readFile(getPath(key)).catch(mapMissingPathToNull),
+    async openFile(key) {
+      const handle = await open(getPath(key), 'r').catch(mapMissingPathToNull);
+      return handle?.createReadStream() ?? null;
+    },
+    deleteFile: (key) => rm(getPath(key), { force: true }).catch(throwStoreError),
+    async *listKeysModifiedBefore(cutoff) {
+      for await (const shard of await opendir(rootDirectory)) {
+        if (!shard.isDirectory() || shard.name.length !== 2) continue;
+        for await (const { name: key } of await opendir(path.join(rootDirectory, shard.name))) {
+          const stats = await stat(getPath(key)).catch(mapMissingPathToNull);
+          if (stats && stats.mtime < cutoff) yield key;
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import sharp from 'sharp';
+
+import { colors } from '@/constants/theme';
+import { DomainError, requireRecord } from '@/domain/errors';
+import { findMembers, type Member } from '@/server/access/member';
+import type { Database } from '@/server/database/query';
+import type { Dependencies } from '@/server/dependencies';
+import { createClientRefReusedError } from '@/server/http/idempotency';
+import type { ReceivedFile } from '@/server/http/multipart';
+
+import { isImageType, requireContentType, throwUnreadableFile, type UploadKind } from './contentType';
+import type { FileStore } from './fileStore';
+import { findFile, isFileVisible, upsertUpload, type FileRow, type UploadedFile } from './queries';
+
+const THUMBNAIL_LONG_EDGE_PIXELS = 480;
+
+type Upload = ReceivedFile & { kind: UploadKind; clientRef: string };
+
+/** Makes the bytes durable before it inserts their row, so a row always has its file. It needs no transaction. */
+export async function storeUpload(
+  { pool, fileStore }: Dependencies,
+  member: Member,
+  { bytes, ...upload }: Upload,
+): Promise<UploadedFile> {
+  const contentType = await requireContentType(bytes, upload.kind);
+  const id = randomUUID();
+  await fileStore.createFile(id, bytes);
+
+  const uploadedFile = await upsertUpload(pool, member, { ...upload, id, contentType, byteCount: bytes.length });
+  if (uploadedFile?.id !== id) await fileStore.deleteFile(id);
+  if (!uploadedFile) throw createClientRefReusedError();
+  return uploadedFile;
+}
+
+/** A download carries no X-Org-Id, so the file's own organisation selects the membership. */
+export async function getVisibleFile(database: Database, userId: string, fileId: string): Promise<FileRow> {
+  const file = requireRecord(await findFile(database, fileId), 'file');
+  const [member] = await findMembers(database, file.orgId, [userId]);
+  const isVisible = member !== undefined && (await isFileVisible(database, member, fileId));
+  return requireRecord(isVisible ? file : null, 'file');
+}
+
+/** Returns the JPEG thumbnail of `file`, which is made on its first request and then kept. */
+export async function getThumbnail(fileStore: FileStore, file: FileRow): Promise<Buffer> {
+  if (!isImageType(file.contentType)) throw new DomainError('unsupported_file_type', 'Only an image has a thumbnail.');
+  const thumbnailKey = `${file.id}.thumbnail`;
+  const storedThumbnail = await fileStore.readFile(thumbnailKey);
+  if (storedThumbnail) return storedThumbnail;
+
+  const original = requireRecord(await fileStore.readFile(file.id), 'file');
+  const thumbnail = await sharp(original, { failOn: 'none', autoOrient: true })
+    .resize(THUMBNAIL_LONG_EDGE_PIXELS, THUMBNAIL_LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: colors.white })
+    .jpeg()
+    .toBuffer()
+    .catch(throwUnreadableFile);
+  await fileStore.replaceFile(thumbnailKey, thumbnail);
+  return thumbnail;
+}

@@ -1,0 +1,60 @@
+import type { Notification } from '@/domain/api/notifications';
+import type { Right } from '@/domain/rights';
+import { buildProjectScope, buildSiteScope, MEMBERSHIP_ROW } from '@/server/access/scope';
+import { queryRows } from '@/server/database/query';
+import { preparedSql, sql, type Sql } from '@/server/database/sql';
+import type { Transaction } from '@/server/database/transaction';
+import { enqueueJobs } from '@/server/jobs/queue';
+
+type Audience = { userIds: string[] } | { right: Right; exceptUserId?: string };
+
+type NewNotification = Pick<Notification, 'kind' | 'title' | 'body' | 'subjectPath'> & {
+  projectId: string;
+  siteId?: string | null;
+};
+
+function buildAudienceCondition(audience: Audience): Sql {
+  if ('userIds' in audience) return sql`memberships.user_id = ANY(${audience.userIds})`;
+  return sql`${audience.right} = ANY(roles.rights) AND memberships.user_id IS DISTINCT FROM ${audience.exceptUserId}`;
+}
+
+function buildSubjectScope({ siteId }: NewNotification): Sql {
+  if (!siteId) return buildProjectScope(MEMBERSHIP_ROW);
+  return sql`EXISTS (SELECT FROM sites WHERE sites.id = ${siteId} AND ${buildSiteScope(MEMBERSHIP_ROW)})`;
+}
+
+/**
+ * Notifies the active members of `audience` who see the notification's site or, without one, its project.
+ * Those who have not turned e-mail off also get a mail job.
+ */
+export async function notifyMembers(
+  transaction: Transaction,
+  audience: Audience,
+  notification: NewNotification,
+): Promise<void> {
+  const { kind, title, body, subjectPath, projectId, siteId } = notification;
+  const mailRecipients = await queryRows<{ email: string }>(
+    transaction,
+    preparedSql`
+      WITH inserted AS (
+        INSERT INTO notifications (org_id, user_id, kind, title, body, project_id, site_id, subject_path)
+        SELECT projects.org_id, memberships.user_id, ${kind}, ${title}, ${body}, projects.id, ${siteId}, ${subjectPath}
+        FROM projects
+        JOIN memberships ON memberships.org_id = projects.org_id AND memberships.active
+        JOIN roles ON roles.id = memberships.role_id
+        WHERE projects.id = ${projectId} AND ${buildAudienceCondition(audience)} AND ${buildSubjectScope(notification)}
+        RETURNING user_id
+      )
+      SELECT users.email FROM inserted JOIN users ON users.id = inserted.user_id
+      WHERE users.is_email_enabled AND users.email IS NOT NULL`,
+  );
+
+  const mails = mailRecipients.map(({ email }) => ({
+    to: email,
+    subject: title,
+    paragraphs: [body],
+    link: { label: 'Open in Frontage', path: subjectPath },
+    footnote: 'You can turn these e-mails off in Frontage, under Profile.',
+  }));
+  await enqueueJobs(transaction, 'send_mail', mails);
+}

@@ -1,0 +1,64 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
+import type { z } from 'zod';
+
+import { createValidationError } from '@/domain/validation';
+import type { Dependencies } from '@/server/dependencies';
+import { registerFeatureRoutes } from '@/server/features/routes';
+
+import { authenticateRequest } from './authentication';
+import { throwRouteNotFound } from './errors';
+import { registerOpenApi } from './openApi';
+import { createRouter } from './router';
+
+// For each IP address and sign-in route. It leaves room for an office or a mobile carrier behind one address.
+const SIGN_IN_RATE_LIMIT = { max: 600, timeWindow: '1 minute' };
+
+const compileValidator: FastifySchemaCompiler<z.ZodType> =
+  ({ schema }) =>
+  (input) => {
+    const result = schema.safeParse(input);
+    return result.success ? { value: result.data } : { error: createValidationError(result.error) };
+  };
+
+/** The Fastify plugin for everything under /api. */
+export async function serveApi(api: FastifyInstance, { dependencies }: { dependencies: Dependencies }): Promise<void> {
+  api.setValidatorCompiler(compileValidator);
+  // Parsing removes every field that the endpoint does not declare.
+  api.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (response) =>
+        JSON.stringify(schema.parse(response)),
+  );
+  api.setNotFoundHandler(throwRouteNotFound);
+  api.addHook('onRoute', ({ method, config }) => {
+    if (method === 'POST' && config?.access === 'public') config.rateLimit = SIGN_IN_RATE_LIMIT;
+  });
+
+  await api.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'self'"] } },
+  });
+  await api.register(compress, { globalDecompression: false });
+  await api.register(cookie);
+  await api.register(multipart);
+  await api.register(rateLimit, { global: false });
+  await registerOpenApi(api);
+
+  api.decorateRequest('user', null);
+  api.decorateRequest('member', null);
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store').header('x-request-id', request.id);
+    await authenticateRequest(request, dependencies);
+  });
+
+  const healthSchema = { summary: 'Check that the server reaches its database', security: [] };
+  api.get('/health', { config: { access: 'public' }, schema: healthSchema }, async () => {
+    await dependencies.pool.query('SELECT 1');
+    return { status: 'ok' };
+  });
+  registerFeatureRoutes(createRouter(api, dependencies));
+}

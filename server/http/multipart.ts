@@ -1,0 +1,53 @@
+import type { FastifyRequest } from 'fastify';
+
+import { createFieldError, DomainError } from '@/domain/errors';
+import { BYTES_PER_MEGABYTE, LIMITS } from '@/domain/limits';
+import { computeSha256 } from '@/server/hash';
+
+export type ReceivedFile = { fileName: string; bytes: Buffer; contentHash: Buffer };
+
+type MultipartBody = { fields: Record<string, unknown>; file: ReceivedFile };
+
+const MAX_FIELD_COUNT = 10;
+const MAX_FIELD_BYTES = 64 * 1024;
+
+function sanitiseFileName(rawName = ''): string {
+  // Truncating from the start keeps the extension.
+  return (
+    rawName
+      .replace(/\p{Cc}/gu, '')
+      .trim()
+      .slice(-LIMITS.nameLength) || 'file'
+  );
+}
+
+async function readParts(request: FastifyRequest, maxBytes: number): Promise<Partial<MultipartBody>> {
+  const limits = { files: 1, fileSize: maxBytes, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES };
+  const fields: MultipartBody['fields'] = {};
+  let file: ReceivedFile | undefined;
+  for await (const part of request.parts({ limits })) {
+    if (part.type === 'field') {
+      fields[part.fieldname] = part.value;
+    } else {
+      const bytes = await part.toBuffer();
+      file = { fileName: sanitiseFileName(part.filename), bytes, contentHash: computeSha256(bytes) };
+    }
+  }
+  return { fields, file };
+}
+
+/** Receives the whole body into memory, so an interrupted upload leaves nothing behind. */
+export async function receiveMultipartBody(request: FastifyRequest, maxBytes: number): Promise<MultipartBody> {
+  const { fields = {}, file } = await readParts(request, maxBytes).catch((error: unknown) => {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw new DomainError(
+        'limit_exceeded',
+        `This file is larger than the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB.`,
+      );
+    }
+    request.log.info({ err: error }, 'The multipart body is malformed or incomplete');
+    throw createFieldError('file', 'The upload must be one complete file. Try again.');
+  });
+  if (!file) throw createFieldError('file', 'Choose a file');
+  return { fields, file };
+}
