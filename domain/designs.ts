@@ -1,8 +1,17 @@
 import type { Design } from './api/designs';
-import type { Site } from './api/sites';
+import type { Site, SiteDetail } from './api/sites';
 import { createFieldError, DomainError } from './errors';
 
 export const ARTWORK_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
+
+export const ARTWORK_TYPE_MESSAGE = 'Choose a JPEG, PNG or WebP image, or a PDF';
+export const PENDING_DESIGN_MESSAGE = 'The previous version is still waiting for approval.';
+
+export function assertArtworkType(contentType: string): void {
+  if (!ARTWORK_CONTENT_TYPES.includes(contentType)) {
+    throw createFieldError('documentRef', ARTWORK_TYPE_MESSAGE, 'unsupported_file_type');
+  }
+}
 
 export function isImageArtwork({ contentType }: Pick<Design, 'contentType'>): boolean {
   return contentType.startsWith('image/');
@@ -31,15 +40,14 @@ export function getDesignRefusal(site: Pick<Site, 'recceStatus' | 'deployStatus'
 }
 
 /** `elementId` is null for a design that covers the whole site. */
-export function assertAcceptsDesign(
-  site: { elements: readonly { id: string }[]; designs: readonly Design[] },
-  elementId: string | null,
-): void {
+export function assertAcceptsDesign(site: SiteDetail, elementId: string | null): void {
+  const refusal = getDesignRefusal(site);
+  if (refusal) throw new DomainError('invalid_status', refusal);
   if (elementId !== null && !site.elements.some((element) => element.id === elementId)) {
     throw createFieldError('elementId', 'Choose an element of the approved recce');
   }
   if (hasPendingDesign(site.designs, elementId)) {
-    throw new DomainError('invalid_status', 'The previous version is still waiting for approval.');
+    throw new DomainError('invalid_status', PENDING_DESIGN_MESSAGE);
   }
 }
 

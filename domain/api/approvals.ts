@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+import { errorBodySchema } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import {
   booleanTextSchema,
   createCountedPageSchema,
+  createPageSchema,
   createTextSchema,
   idSchema,
   pageQuerySchema,
@@ -40,6 +42,7 @@ export const approvalSchema = z.object({
   storeId: z.string().nullable(),
   siteName: z.string().nullable(),
   city: z.string().nullable(),
+  siteLocation: siteSchema.shape.location,
   targetType: targetTypeSchema,
   targetId: z.string(),
   status: approvalStatusSchema,
@@ -125,6 +128,12 @@ export const approvalFilterSchema = z
   .partial();
 export type ApprovalFilter = z.infer<typeof approvalFilterSchema>;
 
+const selectionResultSchema = z.object({
+  approvedCount: z.number(),
+  refusals: z.array(errorBodySchema.extend({ approvalId: z.string() })),
+});
+export type SelectionResult = z.infer<typeof selectionResultSchema>;
+
 export const approvalEndpoints = defineEndpoints({
   listApprovals: {
     method: 'GET',
@@ -132,6 +141,13 @@ export const approvalEndpoints = defineEndpoints({
     summary: 'List approvals: oldest first, or by latest decision when filtered to decided ones',
     query: approvalFilterSchema.extend(pageQuerySchema.shape),
     response: createCountedPageSchema(approvalSchema),
+  },
+  listApprovalRegions: {
+    method: 'GET',
+    path: '/approval-regions',
+    summary: 'List the regions in which approvals match a filter',
+    query: approvalFilterSchema,
+    response: createPageSchema(z.string()),
   },
   getApproval: {
     method: 'GET',
@@ -145,6 +161,18 @@ export const approvalEndpoints = defineEndpoints({
     summary: 'Approve or reject a submission',
     body: decisionInputSchema,
     response: approvalSchema,
+  },
+  approveSelected: {
+    method: 'POST',
+    path: '/approvals/approve',
+    summary: 'Approve several unflagged submissions, and report those that could not be approved',
+    body: writeSchema.extend({
+      approvalIds: z
+        .array(idSchema)
+        .min(1, 'Select at least one item')
+        .max(LIMITS.pageSize, `Select at most ${LIMITS.pageSize} items`),
+    }),
+    response: selectionResultSchema,
   },
   reopenRecce: {
     method: 'POST',

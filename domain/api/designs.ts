@@ -27,6 +27,7 @@ export const designInputSchema = writeSchema.extend({
   elementId: idSchema.nullish(),
   notes: createTextSchema('Notes').default(''),
 });
+export type DesignInput = z.infer<typeof designInputSchema>;
 
 export const designEndpoints = defineEndpoints({
   submitDesign: {
