@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { InviteScreen } from '@/components/pages/stakeholders/InviteScreen';
 
-type Params = { outboxRef?: string } | undefined;
-
-export function InvitePage({ route }: PageProps<Params>) {
-  return <Screen title="Invite" />;
+export function InvitePage({ route }: PageProps<{ outboxRef?: string } | undefined>) {
+  return <InviteScreen {...route.params} />;
 }

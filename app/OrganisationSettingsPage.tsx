@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import type { PageProps } from '@/components/layout/navigation';
+import { OrganisationSettingsScreen } from '@/components/pages/organisations/OrganisationSettingsScreen';
 
-export function OrganisationSettingsPage() {
-  return <Screen title="Organisation" />;
+export function OrganisationSettingsPage({ route }: PageProps<{ outboxRef?: string } | undefined>) {
+  return <OrganisationSettingsScreen {...route.params} />;
 }

@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { RoleCreateScreen, type RoleCreateScreenProps } from '@/components/pages/roles/RoleCreateScreen';
 
-type Params = { sourceRoleId?: string; outboxRef?: string } | undefined;
-
-export function RoleCreatePage({ route }: PageProps<Params>) {
-  return <Screen title="New role" />;
+export function RoleCreatePage({ route }: PageProps<RoleCreateScreenProps | undefined>) {
+  return <RoleCreateScreen {...route.params} />;
 }

@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { RoleEditScreen, type RoleEditScreenProps } from '@/components/pages/roles/RoleEditScreen';
 
-type Params = { roleId: string; outboxRef?: string };
-
-export function RoleEditPage({ route }: PageProps<Params>) {
-  return <Screen title="Edit role" />;
+export function RoleEditPage({ route }: PageProps<RoleEditScreenProps>) {
+  return <RoleEditScreen {...route.params} />;
 }

@@ -1,5 +1,5 @@
-import { Screen } from '@/components/layout/Screen';
+import { RolesScreen } from '@/components/pages/roles/RolesScreen';
 
 export function RolesPage() {
-  return <Screen title="Roles" />;
+  return <RolesScreen />;
 }

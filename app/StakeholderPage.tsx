@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { StakeholderScreen, type StakeholderScreenProps } from '@/components/pages/stakeholders/StakeholderScreen';
 
-type Params = { membershipId: string; outboxRef?: string };
-
-export function StakeholderPage({ route }: PageProps<Params>) {
-  return <Screen title="Stakeholder" />;
+export function StakeholderPage({ route }: PageProps<StakeholderScreenProps>) {
+  return <StakeholderScreen {...route.params} />;
 }

@@ -1,5 +1,7 @@
-import { Screen } from '@/components/layout/Screen';
+import type { PageProps } from '@/components/layout/navigation';
+import { StakeholdersScreen } from '@/components/pages/stakeholders/StakeholdersScreen';
+import type { MembershipFilter } from '@/domain/api/memberships';
 
-export function StakeholdersPage() {
-  return <Screen title="Stakeholders" />;
+export function StakeholdersPage({ route }: PageProps<MembershipFilter | undefined>) {
+  return <StakeholdersScreen {...route.params} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import type { PageProps } from '@/components/layout/navigation';
+import { VendorsScreen, type VendorsScreenProps } from '@/components/pages/vendors/VendorsScreen';
 
-export function VendorsPage() {
-  return <Screen title="Vendors" />;
+export function VendorsPage({ route }: PageProps<VendorsScreenProps | undefined>) {
+  return <VendorsScreen {...route.params} />;
 }

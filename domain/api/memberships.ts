@@ -47,7 +47,7 @@ export type Membership = z.infer<typeof membershipSchema>;
 
 const sitePlacementSchema = z.object({ projectId: z.string(), region: z.string(), vendorId: z.string().nullable() });
 
-const scopeSiteSchema = sitePlacementSchema.extend({ id: z.string(), storeId: z.string(), name: z.string() });
+export const scopeSiteSchema = sitePlacementSchema.extend({ id: z.string(), storeId: z.string(), name: z.string() });
 export type ScopeSite = z.infer<typeof scopeSiteSchema>;
 
 const membershipDetailSchema = membershipSchema.extend({ scopeSites: z.array(scopeSiteSchema) });

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+
+import { ConfirmSheet } from './ConfirmSheet';
+import { showWriteToast } from './toasts';
+
+type DeleteRecordSheetProps = {
+  endpointName: 'deleteRole' | 'deleteVendor';
+  record: { id: string; name: string };
+  message: string;
+  onClose: () => void;
+  /** Called once the deletion is sent or queued. */
+  onDeleted: () => void;
+};
+
+export function DeleteRecordSheet({ endpointName, record, message, onClose, onDeleted }: DeleteRecordSheetProps) {
+  const { submit } = useOutboxWrite(endpointName);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function deleteRecord() {
+    const result = await submit(
+      { id: record.id, body: {} },
+      { title: `Delete ${record.name}`, targetIds: [record.id] },
+    );
+    if (result.status === 'refused') return setErrorMessage(result.error.message);
+    onDeleted();
+    showWriteToast(result, `${record.name} deleted`);
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      isDestructive
+      onClose={onClose}
+      title={`Delete ${record.name}?`}
+      message={message}
+      confirmLabel="Delete"
+      errorMessage={errorMessage}
+      onConfirm={deleteRecord}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import { createListHook } from './readHooks';
+
+export const useVendors = createListHook('listVendors');
