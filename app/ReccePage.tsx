@@ -1,8 +1,8 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { VisitScreen } from '@/components/pages/visits/VisitScreen';
 
-type Params = { siteId: string; outboxRef?: string };
+type Params = { siteId: string };
 
 export function ReccePage({ route }: PageProps<Params>) {
-  return <Screen title="Recce" />;
+  return <VisitScreen siteId={route.params.siteId} kind="recce" isOutcome={false} />;
 }

@@ -1,9 +1,10 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
-import type { VisitKind } from '@/domain/statuses';
+import { VisitScreen } from '@/components/pages/visits/VisitScreen';
+import { type VisitKind, visitKindSchema } from '@/domain/statuses';
 
-type Params = { siteId: string; kind: VisitKind; outboxRef?: string };
+type Params = { siteId: string; kind: VisitKind };
 
 export function VisitOutcomePage({ route }: PageProps<Params>) {
-  return <Screen title="Visit outcome" />;
+  const { siteId, kind } = route.params;
+  return <VisitScreen siteId={siteId} kind={visitKindSchema.catch('recce').parse(kind)} isOutcome />;
 }
