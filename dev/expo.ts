@@ -1,14 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import httpProxy from '@fastify/http-proxy';
 import type { FastifyPluginAsync } from 'fastify';
 import getPort from 'get-port';
 
+import { waitUntilResponding } from './processes';
+
 const PREFERRED_METRO_PORT = 8081;
-const STATUS_POLL_INTERVAL_MS = 250;
 const BUNDLE_TIMEOUT_MS = 10 * 60_000;
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
@@ -27,13 +27,6 @@ function getPhoneFacingAddress(host: string): string {
   const addresses = Object.values(networkInterfaces()).flatMap((interfaceAddresses) => interfaceAddresses ?? []);
   const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
   return process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanAddress ?? '127.0.0.1';
-}
-
-async function isResponding(url: string): Promise<boolean> {
-  return fetch(url).then(
-    (response) => response.ok,
-    () => false,
-  );
 }
 
 /** Starts Metro. The phone bundle calls the API at `host` and `port`. */
@@ -63,13 +56,7 @@ export async function startExpo({ host, port }: { host: string; port: number }):
       const undici = { headersTimeout: BUNDLE_TIMEOUT_MS, bodyTimeout: BUNDLE_TIMEOUT_MS };
       await server.register(httpProxy, { upstream: metroOrigin, websocket: true, undici });
     },
-    async waitUntilReady() {
-      while (!(await isResponding(`${metroOrigin}/status`))) {
-        if (child.exitCode !== null || child.signalCode)
-          throw new Error(`Expo stopped with ${child.signalCode ?? `exit code ${child.exitCode}`}`);
-        await sleep(STATUS_POLL_INTERVAL_MS);
-      }
-    },
+    waitUntilReady: () => waitUntilResponding(`${metroOrigin}/status`, child),
     async close() {
       child.kill();
       await exitPromise;

@@ -73,8 +73,10 @@ export function drawStorefront(scene: Scene): Promise<Buffer> {
     brand ? drawWindowVinyl(brand) : '',
     drawRectangle(496, 252, 200, 298, '#90B0C0'),
     drawRectangle(510, 380, 8, 64, '#E8EDF0'),
-    drawRectangle(540, 290, 116, 36, '#FFFFFF'),
-    drawText(store.storeId, 598, 315, 20, '#39414B'),
+    drawRectangle(548, 290, 100, 36, '#FFFFFF'),
+    drawText('OPEN', 598, 315, 20, '#39414B'),
+    // The store ID gives each store's photos their own content hash.
+    drawText(store.storeId, 289, 533, 16, '#E8EDF0'),
     drawRectangle(-4, 546, 808, 58, '#9AA0A7'),
     '<circle cx="756" cy="478" r="32" fill="#5C9463"/><path d="M734 504h44l-6 46h-32z" fill="#B66A45"/>',
   ]);
