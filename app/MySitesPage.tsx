@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import type { PageProps } from '@/components/layout/navigation';
+import { MySitesScreen, type MySitesParams } from '@/components/pages/my-sites/MySitesScreen';
 
-export function MySitesPage() {
-  return <Screen title="My sites" />;
+export function MySitesPage({ route }: PageProps<MySitesParams | undefined>) {
+  return <MySitesScreen {...route.params} />;
 }

@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { ScanScreen } from '@/components/pages/scan/ScanScreen';
 
-type Params = { projectId?: string } | undefined;
-
-export function ScanPage({ route }: PageProps<Params>) {
-  return <Screen title="Scan store ID" />;
+export function ScanPage({ route }: PageProps<{ projectId?: string } | undefined>) {
+  return <ScanScreen {...route.params} />;
 }

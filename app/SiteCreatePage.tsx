@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { SiteCreateScreen, type SiteCreateParams } from '@/components/pages/sites/SiteCreateScreen';
 
-type Params = { projectId: string; storeId?: string; outboxRef?: string };
-
-export function SiteCreatePage({ route }: PageProps<Params>) {
-  return <Screen title="Add site" />;
+export function SiteCreatePage({ route }: PageProps<SiteCreateParams>) {
+  return <SiteCreateScreen {...route.params} />;
 }

@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { SiteEditScreen, type SiteEditParams } from '@/components/pages/sites/SiteEditScreen';
 
-type Params = { siteId: string; outboxRef?: string };
-
-export function SiteEditPage({ route }: PageProps<Params>) {
-  return <Screen title="Edit site" />;
+export function SiteEditPage({ route }: PageProps<SiteEditParams>) {
+  return <SiteEditScreen {...route.params} />;
 }

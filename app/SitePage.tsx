@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { SiteScreen, type SiteParams } from '@/components/pages/sites/SiteScreen';
 
-type Params = { siteId: string; section?: string };
-
-export function SitePage({ route }: PageProps<Params>) {
-  return <Screen title="Site" />;
+export function SitePage({ route }: PageProps<SiteParams>) {
+  return <SiteScreen {...route.params} />;
 }

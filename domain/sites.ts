@@ -1,9 +1,15 @@
-import type { Site, SiteInput } from './api/sites';
+import type { Site, SiteDetail, SiteInput } from './api/sites';
 import { createFieldError, DomainError } from './errors';
 import { normaliseLocation } from './geo';
-import { assertRight, type RightHolder } from './rights';
+import { assertRight, hasRight, VISIT_RIGHTS, type RightHolder } from './rights';
 import { isOwnVendor, isSiteInScope, type Scope } from './scope';
+import type { VisitKind } from './statuses';
 import { formatQuantity, toComparisonKey } from './text';
+import { getVisitRefusal } from './visits';
+
+type SiteMember = Scope & RightHolder & { userId: string };
+
+export type WorkState = 'to_do' | 'waiting' | 'done';
 
 const EAN_13_FORM_OF_UPC_A = /^0\d{12}$/;
 
@@ -50,7 +56,7 @@ export function buildNewSite(id: string, projectId: string, input: SiteInput): S
 }
 
 /** Without site.assign, a member can give a site that they add only to themselves and to their own vendor. */
-export function assertCanAssignNewSite(member: Scope & RightHolder & { userId: string }, site: Site): void {
+export function assertCanAssignNewSite(member: SiteMember, site: Site): void {
   const isForOtherUser = site.assigneeId !== null && site.assigneeId !== member.userId;
   const isForOtherVendor = site.vendorId !== null && !isOwnVendor(member, site.vendorId);
   if (isForOtherUser || isForOtherVendor) assertRight(member, 'site.assign');
@@ -67,4 +73,16 @@ export function assertSiteInScope(scope: Scope, site: Pick<Site, 'id' | 'project
 export function createAssigneeScopeError(assigneeName: string, hiddenSiteCount: number): DomainError {
   const message = `${assigneeName} cannot see ${formatQuantity(hiddenSiteCount, 'site')} in this selection. Widen their access or choose someone else.`;
   return createFieldError('assigneeId', message, 'assignee_out_of_scope');
+}
+
+export function getCurrentVisitKind(site: Pick<Site, 'recceStatus'>): VisitKind {
+  return site.recceStatus === 'approved' ? 'deploy' : 'recce';
+}
+
+/** A site is to do while the member can visit it, and done once no visit of theirs can follow. */
+export function getWorkState(member: SiteMember, site: SiteDetail): WorkState {
+  const kind = getCurrentVisitKind(site);
+  const hasVisitRight = hasRight(member, VISIT_RIGHTS[kind]);
+  if (site.deployStatus === 'completed' || (kind === 'deploy' && !hasVisitRight)) return 'done';
+  return hasVisitRight && getVisitRefusal(member, site, kind) === null ? 'to_do' : 'waiting';
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/domain/limits';
-import { createTextSchema, idSchema } from '@/domain/primitives';
+import { createTextSchema } from '@/domain/primitives';
 
 import { defineEndpoints } from './endpoint';
-import { siteDetailSchema, siteProjectSchema, siteSchema } from './sites';
+import { createIdListTextSchema, siteDetailSchema, siteProjectSchema, siteSchema } from './sites';
 
 export const offlineProjectSchema = siteProjectSchema.extend({ id: z.string() });
 export type OfflineProject = z.infer<typeof offlineProjectSchema>;
@@ -21,11 +21,6 @@ const manifestSchema = z.object({
 });
 export type MySitesManifest = z.infer<typeof manifestSchema>;
 
-const siteIdsSchema = z
-  .string()
-  .transform((text) => text.split(','))
-  .pipe(z.array(idSchema).max(LIMITS.siteDetailsPerRequest, `Ask for at most ${LIMITS.siteDetailsPerRequest} sites`));
-
 export const mySiteEndpoints = defineEndpoints({
   getMySitesManifest: {
     method: 'GET',
@@ -38,7 +33,7 @@ export const mySiteEndpoints = defineEndpoints({
     method: 'GET',
     path: '/my-sites/details',
     summary: 'Read the visible sites among the comma-separated `ids`, for use offline',
-    query: z.object({ ids: siteIdsSchema }),
+    query: z.object({ ids: createIdListTextSchema(LIMITS.siteDetailsPerRequest) }),
     response: z.object({ sites: z.array(offlineSiteSchema) }),
   },
 });

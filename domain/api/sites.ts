@@ -133,6 +133,14 @@ export type Assignment = z.infer<typeof assignmentSchema>;
 
 const updatedCountSchema = z.object({ updatedCount: z.number() });
 
+/** A comma-separated list of IDs in a query string. */
+export function createIdListTextSchema(maxIdCount: number) {
+  return z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(idSchema).max(maxIdCount, `List at most ${maxIdCount} IDs`));
+}
+
 export const siteEndpoints = defineEndpoints({
   listSites: {
     method: 'GET',
@@ -145,7 +153,9 @@ export const siteEndpoints = defineEndpoints({
     method: 'GET',
     path: '/sites',
     summary: 'Find sites across projects',
-    query: siteFilterSchema.pick({ search: true, storeId: true }).extend(pageQuerySchema.shape),
+    query: siteFilterSchema
+      .pick({ search: true, storeId: true })
+      .extend({ ...pageQuerySchema.shape, projectIds: createIdListTextSchema(LIMITS.pageSize).optional() }),
     response: createPageSchema(siteSchema.extend({ projectName: z.string() })),
   },
   getSite: {

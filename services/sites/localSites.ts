@@ -73,3 +73,9 @@ export function useLocalSites(): SiteDetail[] {
     return [...unsentSites, ...downloadedSites];
   }, [queuedSites, downloadedSites]);
 }
+
+/** Returns the recces and deployments in the outbox, failed ones included. A visit outcome is not a submission. */
+export function useUnsentSubmissions(): QueuedWrite<'submitVisit'>[] {
+  const visits = useQueuedWrites('submitVisit');
+  return useMemo(() => visits.filter(({ request }) => !request.body.outcome), [visits]);
+}

@@ -1,16 +1,15 @@
 import type { SiteComment } from '@/domain/api/comments';
-import { requireRecord } from '@/domain/errors';
 import type { PageQuery } from '@/domain/primitives';
 import { lockSite } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
+import { assertSiteVisible } from '@/server/access/siteVisibility';
 import type { Database } from '@/server/database/query';
 import type { Transaction } from '@/server/database/transaction';
-import { findSite } from '@/server/features/sites/queries';
 
 import { findCommentPage, insertComment } from './queries';
 
 export async function listComments(database: Database, member: Member, siteId: string, query: PageQuery) {
-  requireRecord(await findSite(database, member, siteId), 'site');
+  await assertSiteVisible(database, member, siteId);
   return findCommentPage(database, siteId, query);
 }
 

@@ -1,7 +1,7 @@
 import type { MySitesManifest, OfflineProject, OfflineSite } from '@/domain/api/mySites';
 import type { SiteDetail } from '@/domain/api/sites';
+import { getOwnVendorIds } from '@/domain/grants';
 import { LIMITS } from '@/domain/limits';
-import { isOwnVendor } from '@/domain/scope';
 import type { Member } from '@/server/access/member';
 import { buildProjectScope, buildSiteRestriction } from '@/server/access/scope';
 import { queryRows, type Database } from '@/server/database/query';
@@ -28,7 +28,7 @@ export function findSiteVersions(
   member: Member,
   projectIds: string[],
 ): Promise<MySitesManifest['sites']> {
-  const vendorIds = [member.vendorId, ...member.scopeIds].filter((id) => isOwnVendor(member, id));
+  const vendorIds = getOwnVendorIds(member) ?? [];
   const candidates = sql`
     SELECT id, updated_at, rejection_kind, recce_status, deploy_status FROM sites
     WHERE project_id = ANY(${projectIds}) AND NOT is_cancelled AND ${buildSiteRestriction(member)}`;

@@ -27,27 +27,27 @@ async function getAssignee(transaction: Transaction, orgId: string, userId: stri
   return assignee;
 }
 
-async function getVendor(transaction: Transaction, orgId: string, vendorId: string): Promise<AssignedVendor> {
-  return requireRecord(await findAssignedVendor(transaction, orgId, vendorId), 'vendor');
+async function getVendor(transaction: Transaction, member: Member, vendorId: string): Promise<AssignedVendor> {
+  return requireRecord(await findAssignedVendor(transaction, member, vendorId), 'vendor');
 }
 
 async function resolveAssignment(
   transaction: Transaction,
-  orgId: string,
+  member: Member,
   { assigneeId, vendorId }: Assignment,
 ): Promise<ResolvedAssignment> {
   return {
-    assignee: typeof assigneeId === 'string' ? await getAssignee(transaction, orgId, assigneeId) : assigneeId,
-    vendor: typeof vendorId === 'string' ? await getVendor(transaction, orgId, vendorId) : vendorId,
+    assignee: typeof assigneeId === 'string' ? await getAssignee(transaction, member.orgId, assigneeId) : assigneeId,
+    vendor: typeof vendorId === 'string' ? await getVendor(transaction, member, vendorId) : vendorId,
   };
 }
 
-function notifyAssignee(
+export function notifyAssignee(
   transaction: Transaction,
   member: Member,
   project: ProjectRow,
   userId: string,
-  result: AssignmentResult,
+  result: Pick<AssignmentResult, 'updatedCount' | 'firstSite'>,
 ) {
   const site = result.updatedCount === 1 ? result.firstSite : null;
   const subject = site ? `${site.name} (${site.storeId})` : formatQuantity(result.updatedCount, 'site');
@@ -66,7 +66,7 @@ function notifyAssignee(
 }
 
 /** Names no site and no count, because a vendor's members can have different scopes. */
-function notifyVendor(
+export function notifyVendor(
   transaction: Transaction,
   member: Member,
   project: ProjectRow,
@@ -95,7 +95,7 @@ export async function applyAssignment(
   assignment: Assignment,
 ): Promise<number> {
   if (isEmptyAssignment(assignment)) return 0;
-  const { assignee, vendor } = await resolveAssignment(transaction, member.orgId, assignment);
+  const { assignee, vendor } = await resolveAssignment(transaction, member, assignment);
 
   // A new vendor changes who sees a site, so scope is checked on the updated rows. A refusal rolls them back.
   const result = await updateAssignments(transaction, member, project.id, selection, { assignee, vendor });

@@ -7,6 +7,7 @@ import { queryOptionalRow, queryRow, queryRows, type Database } from '@/server/d
 import { joinConditions, joinSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { buildAuditInsert } from '@/server/features/audit/writer';
+import { buildVendorScope } from '@/server/features/vendors/queries';
 
 export type AssignedVendor = { id: string; name: string; memberUserIds: string[] };
 
@@ -21,16 +22,18 @@ export type AssignmentResult = {
   firstSite: { id: string; storeId: string; name: string } | null;
 };
 
-export function findAssignedVendor(database: Database, orgId: string, vendorId: string) {
+/** Selects an `AssignedVendor` from `vendors`. */
+export const ASSIGNED_VENDOR_COLUMNS = sql`
+  vendors.id, vendors.name, ARRAY(
+    SELECT user_id FROM memberships
+    WHERE memberships.org_id = vendors.org_id
+      AND (vendor_id = vendors.id OR (scope_type = 'vendor' AND vendors.id::text = ANY(scope_ids)))
+  ) AS member_user_ids`;
+
+export function findAssignedVendor(database: Database, member: Member, vendorId: string) {
   return queryOptionalRow<AssignedVendor>(
     database,
-    sql`
-      SELECT id, name, ARRAY(
-        SELECT user_id FROM memberships
-        WHERE memberships.org_id = vendors.org_id
-          AND (vendor_id = vendors.id OR (scope_type = 'vendor' AND vendors.id::text = ANY(scope_ids)))
-      ) AS member_user_ids
-      FROM vendors WHERE id = ${vendorId} AND org_id = ${orgId}`,
+    sql`SELECT ${ASSIGNED_VENDOR_COLUMNS} FROM vendors WHERE id = ${vendorId} AND ${buildVendorScope(member)}`,
   );
 }
 

@@ -80,7 +80,7 @@ export async function listSites(
 export async function searchSites(
   database: Database,
   member: Member,
-  { limit, cursor, ...filter }: EndpointOutput<'searchSites', 'query'>,
+  { limit, cursor, projectIds, ...filter }: EndpointOutput<'searchSites', 'query'>,
 ): Promise<EndpointResponse<'searchSites'>> {
   const lastKey = decodeCursor(cursor, z.tuple([cursorTextSchema, idSchema]));
   const condition = joinConditions([
@@ -97,7 +97,7 @@ export async function searchSites(
         SELECT * FROM sites WHERE sites.project_id = projects.id AND ${condition}
         ORDER BY sites.store_key LIMIT ${limit + 1}
       ) AS sites
-      WHERE ${buildProjectScope(member)}
+      WHERE ${joinConditions([buildProjectScope(member), projectIds && sql`projects.id = ANY(${projectIds})`])}
       ORDER BY sites.store_key, sites.project_id
       LIMIT ${limit + 1}`,
   );

@@ -27,7 +27,7 @@ export const SITE_COLUMNS = sql`
   CASE WHEN sites.rejection_kind IS NOT NULL
     THEN json_build_object('kind', sites.rejection_kind, 'comment', sites.rejection_comment) END AS rejection`;
 
-const EDITABLE_COLUMNS = sql`
+export const EDITABLE_COLUMNS = sql`
   store_id, store_key, name, city, search_key, address, region, region_key, latitude, longitude,
   contact_role, contact_phone`;
 

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { SiteStatusBadge } from '@/components/common/StatusBadge';
+import { Text } from '@/components/common/Text';
+import { useAppNavigation } from '@/components/layout/navigation';
+import { ContactButtons } from '@/components/pages/sites/ContactButtons';
+import { SiteConditionBadges } from '@/components/pages/sites/SiteConditionBadges';
+import { StoreIdLine } from '@/components/pages/sites/StoreIdLine';
+import { getCurrentVisitKind } from '@/domain/sites';
+import { formatDistance } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/formatText';
+
+import type { WorkItem } from './useWorkList';
+
+export function WorkCard({ item: { site, distanceM } }: { item: WorkItem }) {
+  const navigation = useAppNavigation();
+  return (
+    <View className="grow">
+      <Card className="grow" onPress={() => navigation.navigate('Site', { siteId: site.id })}>
+        <View className={site.contactPhone ? 'pr-[88px]' : 'pr-11'}>
+          <Text variant="title" numberOfLines={2}>
+            {site.name}
+          </Text>
+          <StoreIdLine storeId={site.storeId} detail={site.project.client} />
+        </View>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <SiteStatusBadge site={site} kind={getCurrentVisitKind(site)} />
+          <SiteConditionBadges site={site} />
+          <Text variant="caption" numberOfLines={1} className="grow text-right">
+            {joinDetails(site.city, distanceM !== null && formatDistance(distanceM))}
+          </Text>
+        </View>
+        {site.rejection && (
+          <View className="flex-row items-center gap-2 rounded-photo bg-page px-2.5 py-2">
+            <Icon name="comment" size={16} color="muted" />
+            <Text numberOfLines={3} className="flex-1">
+              {site.rejection.comment}
+            </Text>
+          </View>
+        )}
+      </Card>
+      {/* A sibling of the card, because a button must not contain other buttons. */}
+      <View className="absolute right-4 top-3">
+        <ContactButtons site={site} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import { QueryView } from '@/components/common/QueryView';
+import { QueuedBadge } from '@/components/common/QueuedBadge';
+import { RowsSkeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
+import type { SiteDetail } from '@/domain/api/sites';
+import { useComments } from '@/services/api/comments';
+import { useQueuedWrites } from '@/services/outbox/hooks';
+import { formatDateTime } from '@/utils/formatDate';
+import { formatCount } from '@/utils/formatNumber';
+
+import { CommentForm } from './CommentForm';
+
+function CommentRow({ userName, text, status }: { userName: string; text: string; status: ReactNode }) {
+  return (
+    <View className="flex-row gap-2.5">
+      <Avatar name={userName} size={32} />
+      <View className="flex-1 gap-0.5 rounded-card bg-page px-3 py-2.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label">{userName}</Text>
+          {status}
+        </View>
+        <Text selectable>{text}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function CommentsCard({ site, outboxRef }: { site: SiteDetail; outboxRef?: string }) {
+  const comments = useComments({ id: site.id });
+  const queuedComments = useQueuedWrites('createComment').filter(({ request }) => request.id === site.id);
+  const totalCount = comments.firstPage?.totalCount;
+
+  return (
+    <Card title="Comments" accessory={totalCount ? formatCount(totalCount) : undefined}>
+      {totalCount === 0 && queuedComments.length === 0 && (
+        <Text color="muted">No comments yet. Everyone who sees this site can read them.</Text>
+      )}
+      <CommentForm site={site} outboxRef={outboxRef} />
+      {queuedComments.reverse().map(({ clientRef, request }) => (
+        <CommentRow
+          key={clientRef}
+          userName="You"
+          text={request.body.text}
+          status={<QueuedBadge targetId={clientRef} />}
+        />
+      ))}
+      <QueryView result={comments} skeleton={<RowsSkeleton count={2} />} isCompact>
+        {(items) =>
+          items.map(({ id, userName, text, createdAt }) => (
+            <CommentRow
+              key={id}
+              userName={userName}
+              text={text}
+              status={<Text variant="caption">{formatDateTime(createdAt)}</Text>}
+            />
+          ))
+        }
+      </QueryView>
+      {comments.hasNextPage && (
+        <TextLink
+          label="Show earlier comments"
+          isDisabled={comments.isFetchingNextPage}
+          onPress={comments.fetchNextPage}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import type { Action } from '@/components/common/Button';
+import { Divider } from '@/components/common/Divider';
+import { SiteStatusBadge } from '@/components/common/StatusBadge';
+import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
+import { AssigneeLabel } from '@/components/pages/sites/AssigneeLabel';
+import { ContactButtons, formatAddress } from '@/components/pages/sites/ContactButtons';
+import { SiteConditionBadges } from '@/components/pages/sites/SiteConditionBadges';
+import type { SiteDetail } from '@/domain/api/sites';
+import { formatCoordinates } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/formatText';
+
+export function SummaryCard({ site, assignAction }: { site: SiteDetail; assignAction: Action | false }) {
+  const contact = joinDetails(site.contactRole, site.contactPhone);
+  return (
+    <Card>
+      <View className="flex-row flex-wrap gap-2">
+        <SiteStatusBadge site={site} kind="recce" />
+        <SiteStatusBadge site={site} kind="deploy" />
+        <SiteConditionBadges site={site} />
+        {site.recceStatus !== 'approved' && !site.isCancelled && (
+          <Text variant="caption" className="w-full">
+            Deployment is waiting for an approved {site.project.requiresDesignApproval ? 'recce and design' : 'recce'}.
+          </Text>
+        )}
+      </View>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text selectable>{formatAddress(site) || 'No address'}</Text>
+          <Text selectable variant="caption">
+            {joinDetails(site.location ? formatCoordinates(site.location) : 'No coordinates', site.region)}
+          </Text>
+          {contact ? (
+            <Text selectable variant="caption">
+              {contact}
+            </Text>
+          ) : null}
+        </View>
+        <ContactButtons site={site} />
+      </View>
+      <Divider />
+      <View className="flex-row items-center justify-between gap-3">
+        <AssigneeLabel name={site.assigneeName} />
+        <Text color="muted" numberOfLines={1} className="shrink">
+          {site.vendorName ?? 'No vendor'}
+        </Text>
+        {assignAction && <TextLink {...assignAction} isDisabled={Boolean(assignAction.disabledReason)} />}
+      </View>
+    </Card>
+  );
+}

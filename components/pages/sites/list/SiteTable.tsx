@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { DataTable } from '@/components/common/DataTable';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import type { Site } from '@/domain/api/sites';
+
+import { SelectionBar } from './SelectionBar';
+import { SITE_COLUMNS } from './siteColumns';
+import { SiteFilters } from './SiteFilters';
+import { useSitesTab, type SitesTabProps } from './useSitesTab';
+
+export function SiteTable(props: SitesTabProps) {
+  const { project, filter } = props;
+  const { source, selection, canSelect, countLabel, changeFilter, openSite, openScanner } = useSitesTab(props);
+  const isSelecting = selection.selectedCount > 0;
+  const areLoadedSitesSelected = selection.selectedSites.length === source.result.data?.length;
+
+  const tableSelection = {
+    isSelected: selection.isSelected,
+    onToggle: selection.toggleSite,
+    getLabel: (site: Site) => `Select ${site.storeId}`,
+    headerState: isSelecting && (areLoadedSitesSelected || ('mixed' as const)),
+    onToggleAll: areLoadedSitesSelected ? selection.clearSelection : selection.selectLoadedSites,
+  };
+  const toolbar = (
+    <View className="flex-1 flex-row items-start gap-2">
+      <SiteFilters projectId={project.id} filter={filter} onChange={changeFilter} />
+      <View className="grow flex-row items-center justify-end gap-1">
+        <Text color="muted">{countLabel}</Text>
+        <IconButton icon="scan" variant="tile" label="Scan store ID" onPress={openScanner} />
+      </View>
+    </View>
+  );
+
+  return (
+    <View className="flex-1 gap-3">
+      <DataTable
+        {...source}
+        accessibilityLabel="Sites"
+        columns={SITE_COLUMNS}
+        toolbar={toolbar}
+        sort={{ key: filter.sort ?? 'storeId', isDescending: filter.direction === 'desc' }}
+        onSortChange={({ key, isDescending }) =>
+          changeFilter({ sort: key, direction: isDescending ? 'desc' : undefined })
+        }
+        selection={canSelect ? tableSelection : undefined}
+        onRowPress={openSite}
+      />
+      {isSelecting && <SelectionBar project={project} selection={selection} />}
+    </View>
+  );
+}

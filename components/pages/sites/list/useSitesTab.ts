@@ -1,0 +1,61 @@
+import type { Action } from '@/components/common/Button';
+import type { ItemSource } from '@/components/common/ItemList';
+import { useAppNavigation } from '@/components/layout/navigation';
+import { getClosedReason } from '@/components/pages/projects/disabledReasons';
+import type { Project } from '@/domain/api/projects';
+import type { Site, SiteListFilter } from '@/domain/api/sites';
+import { useSiteList } from '@/services/api/sites';
+import { useHasRight } from '@/services/session/hooks';
+import { formatQuantity } from '@/utils/formatNumber';
+
+import { useSiteSelection } from './useSiteSelection';
+
+export type SitesTabProps = {
+  project: Project;
+  filter: SiteListFilter;
+  /** Receives the complete filter. */
+  onFilterChange: (filter: SiteListFilter) => void;
+};
+
+/** The state and the actions that the card list and the table share. */
+export function useSitesTab({ project, filter: listFilter, onFilterChange }: SitesTabProps) {
+  const { sort, direction, ...filter } = listFilter;
+  const navigation = useAppNavigation();
+  const canAdd = useHasRight('site.create');
+  const canChangeSites = useHasRight('site.assign', 'site.create');
+  const result = useSiteList({ id: project.id, query: listFilter }, { keepsPreviousData: true });
+  const totalCount = result.firstPage?.totalCount;
+  const selection = useSiteSelection(filter, result.data ?? [], totalCount ?? 0);
+  const closedReason = getClosedReason(project);
+
+  const addAction: Action | false = canAdd && {
+    label: 'Add site',
+    icon: 'add',
+    disabledReason: closedReason,
+    onPress: () => navigation.navigate('SiteCreate', { projectId: project.id }),
+  };
+  const source: ItemSource<Site> = {
+    result,
+    getKey: (site) => site.id,
+    onClearFilters: Object.values(filter).some(Boolean) ? () => onFilterChange({ sort, direction }) : undefined,
+    empty: {
+      icon: 'store',
+      title: 'No sites yet',
+      message: canAdd
+        ? 'Add stores one at a time, or import the client’s list.'
+        : 'Sites appear here once they are added.',
+      action: addAction && { ...addAction, label: 'Add the first site' },
+    },
+  };
+
+  return {
+    source,
+    selection,
+    canSelect: canChangeSites && !closedReason,
+    countLabel: totalCount === undefined ? '' : formatQuantity(totalCount, 'site'),
+    addAction,
+    changeFilter: (changes: SiteListFilter) => onFilterChange({ ...listFilter, ...changes }),
+    openSite: (site: Site) => navigation.navigate('Site', { siteId: site.id }),
+    openScanner: () => navigation.navigate('Scan', { projectId: project.id }),
+  };
+}

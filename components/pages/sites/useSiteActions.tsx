@@ -1,0 +1,129 @@
+import { useState } from 'react';
+
+import type { ActionList } from '@/components/common/ActionSheet';
+import type { Action } from '@/components/common/Button';
+import { useAppNavigation } from '@/components/layout/navigation';
+import { ReopenRecceSheet } from '@/components/pages/approvals/ReopenRecceSheet';
+import { getClosedReason, getInactiveReason } from '@/components/pages/projects/disabledReasons';
+import type { SiteDetail } from '@/domain/api/sites';
+import { getReopenRefusal } from '@/domain/approvals';
+import { hasRight, VISIT_RIGHTS } from '@/domain/rights';
+import { getCurrentVisitKind } from '@/domain/sites';
+import { TARGET_TYPE_LABELS } from '@/domain/statuses';
+import { getVisitRefusal } from '@/domain/visits';
+import { isWriteTo, useOutboxItemsFor } from '@/services/outbox/hooks';
+import { useMember } from '@/services/session/hooks';
+import { useUnsentSubmissions } from '@/services/sites/localSites';
+
+import { AssignSheet } from './AssignSheet';
+import { DeleteSiteSheet } from './blocks/DeleteSiteSheet';
+import { CancellationSheet } from './CancellationSheet';
+import { buildSingleSiteBatch } from './siteBatch';
+
+/** Returns the action that opens the member's next visit form, or false when they have no visit left to make. */
+export function useVisitAction(site: SiteDetail): Action | false {
+  const navigation = useAppNavigation();
+  const member = useMember();
+  const hasUnsentCheckIn = useOutboxItemsFor(site.id).some((item) => isWriteTo(item, 'createCheckIn'));
+  const hasUnsentSubmission = useUnsentSubmissions().some(({ request }) => request.body.siteId === site.id);
+
+  const kind = hasRight(member, VISIT_RIGHTS.recce) ? getCurrentVisitKind(site) : 'deploy';
+  if (!hasRight(member, VISIT_RIGHTS[kind]) || site.deployStatus === 'completed') return false;
+
+  const disabledReason = hasUnsentSubmission
+    ? `Your ${TARGET_TYPE_LABELS[kind].toLowerCase()} is in the outbox.`
+    : getVisitRefusal(member, site, kind);
+  if (kind === 'deploy') {
+    return {
+      label: 'Submit deployment',
+      disabledReason,
+      onPress: () => navigation.navigate('Deployment', { siteId: site.id }),
+    };
+  }
+  const label = site.recceStatus === 'draft' || hasUnsentCheckIn ? 'Continue recce' : 'Start recce';
+  return { label, disabledReason, onPress: () => navigation.navigate('Recce', { siteId: site.id }) };
+}
+
+export function useAddCostAction({ id, projectId, project }: SiteDetail): Action | false {
+  const navigation = useAppNavigation();
+  if (!hasRight(useMember(), 'cost.add')) return false;
+  return {
+    label: 'Add cost',
+    disabledReason: getInactiveReason(project),
+    onPress: () => navigation.navigate('CostCreate', { projectId, siteId: id }),
+  };
+}
+
+/** Returns the actions that manage `site`, and the `sheets` that they open, which the caller renders. */
+export function useManagementActions(site: SiteDetail) {
+  const navigation = useAppNavigation();
+  const member = useMember();
+  const [openSheet, setOpenSheet] = useState<'assign' | 'reopen' | 'cancelSites' | 'restoreSites' | 'delete' | null>(
+    null,
+  );
+  const closeSheet = () => setOpenSheet(null);
+  const disabledReason = getClosedReason(site.project);
+  const canEdit = hasRight(member, 'site.create');
+  const hasVisits = site.recceStatus !== 'not_started' || site.outcome !== null;
+
+  const assignAction = hasRight(member, 'site.assign') && {
+    label: 'Assign',
+    disabledReason,
+    onPress: () => setOpenSheet('assign'),
+  };
+  const menuActions: ActionList = [
+    canEdit && {
+      label: 'Edit site',
+      icon: 'edit',
+      disabledReason,
+      onPress: () => navigation.navigate('SiteEdit', { siteId: site.id }),
+    },
+    {
+      label: 'Open project',
+      icon: 'folder',
+      onPress: () => navigation.navigate('Project', { projectId: site.projectId }),
+    },
+    hasRight(member, 'approve.recce') &&
+      !getReopenRefusal(site) && {
+        label: 'Reopen recce',
+        icon: 'unlock',
+        disabledReason,
+        onPress: () => setOpenSheet('reopen'),
+      },
+    canEdit &&
+      site.isCancelled && {
+        label: 'Restore site',
+        icon: 'undo',
+        disabledReason,
+        onPress: () => setOpenSheet('restoreSites'),
+      },
+    canEdit &&
+      !site.isCancelled && {
+        label: 'Cancel site',
+        icon: 'prohibited',
+        disabledReason,
+        onPress: () => setOpenSheet('cancelSites'),
+      },
+    canEdit &&
+      !hasVisits && {
+        label: 'Delete site',
+        icon: 'delete',
+        isDestructive: true,
+        disabledReason,
+        onPress: () => setOpenSheet('delete'),
+      },
+  ];
+
+  const batchProps = { batch: buildSingleSiteBatch(site), onClose: closeSheet, onDone: closeSheet };
+  const sheets = (
+    <>
+      {openSheet === 'assign' && <AssignSheet {...batchProps} site={site} />}
+      {(openSheet === 'cancelSites' || openSheet === 'restoreSites') && (
+        <CancellationSheet {...batchProps} endpointName={openSheet} />
+      )}
+      {openSheet === 'delete' && <DeleteSiteSheet site={site} onClose={closeSheet} />}
+      <ReopenRecceSheet site={site} isOpen={openSheet === 'reopen'} onClose={closeSheet} />
+    </>
+  );
+  return { assignAction, menuActions, sheets };
+}
