@@ -1,8 +1,7 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { ApprovalScreen } from '@/components/pages/approvals/ApprovalScreen';
+import type { ApprovalParams } from '@/components/pages/approvals/useApprovalParams';
 
-type Params = { approvalId: string };
-
-export function ApprovalPage({ route }: PageProps<Params>) {
-  return <Screen title="Approval" />;
+export function ApprovalPage({ route }: PageProps<ApprovalParams & { approvalId: string }>) {
+  return <ApprovalScreen approvalId={route.params.approvalId} />;
 }

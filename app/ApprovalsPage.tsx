@@ -1,5 +1,5 @@
-import { Screen } from '@/components/layout/Screen';
+import { ApprovalsScreen } from '@/components/pages/approvals/ApprovalsScreen';
 
 export function ApprovalsPage() {
-  return <Screen title="Approvals" />;
+  return <ApprovalsScreen />;
 }

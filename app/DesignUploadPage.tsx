@@ -1,8 +1,6 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { DesignUploadScreen, type DesignUploadParams } from '@/components/pages/designs/DesignUploadScreen';
 
-type Params = { siteId: string; elementId?: string; outboxRef?: string };
-
-export function DesignUploadPage({ route }: PageProps<Params>) {
-  return <Screen title="Upload design" />;
+export function DesignUploadPage({ route }: PageProps<DesignUploadParams>) {
+  return <DesignUploadScreen {...route.params} />;
 }

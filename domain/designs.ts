@@ -4,12 +4,11 @@ import { createFieldError, DomainError } from './errors';
 
 export const ARTWORK_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
 
-export const ARTWORK_TYPE_MESSAGE = 'Choose a JPEG, PNG or WebP image, or a PDF';
 export const PENDING_DESIGN_MESSAGE = 'The previous version is still waiting for approval.';
 
 export function assertArtworkType(contentType: string): void {
   if (!ARTWORK_CONTENT_TYPES.includes(contentType)) {
-    throw createFieldError('documentRef', ARTWORK_TYPE_MESSAGE, 'unsupported_file_type');
+    throw createFieldError('documentRef', 'Choose a JPEG, PNG or WebP image, or a PDF', 'unsupported_file_type');
   }
 }
 

@@ -6,7 +6,7 @@ import { lockSite } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import type { Transaction } from '@/server/database/transaction';
 import { insertApproval } from '@/server/features/approvals/creation';
-import { lockUploadedDocument } from '@/server/features/files/documents';
+import { lockUploadedDocument } from '@/server/features/files/queries';
 import { getSiteDetail } from '@/server/features/sites/detail';
 
 import { getDesign, insertDesign, recordDesignChanges } from './queries';

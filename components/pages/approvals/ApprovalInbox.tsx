@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { useIsWide } from '@/components/common/useIsWide';
+import { useAppNavigation } from '@/components/layout/navigation';
+import type { ApprovalFilter } from '@/domain/api/approvals';
+
+import { ApprovalFilters } from './blocks/ApprovalFilters';
+import { ApprovalList } from './blocks/ApprovalList';
+import { ReviewPane } from './blocks/ReviewPane';
+import { toApprovalParams, useApprovalParams } from './useApprovalParams';
+import { useApprovalQueue, type ApprovalQueue } from './useApprovalQueue';
+import { useReview } from './useReview';
+
+function InboxReviewPane({ queue }: { queue: ApprovalQueue }) {
+  const { approvalId, selectApproval } = useApprovalParams();
+  const review = useReview(queue, approvalId, selectApproval);
+  const firstId = (queue.approvals.find(queue.canDecide) ?? queue.approvals[0])?.id;
+
+  // The first item is opened by its ID, so that a refresh of the list never swaps the evidence under the approver.
+  useEffect(() => {
+    if (approvalId === undefined && firstId !== undefined) selectApproval(firstId);
+  }, [approvalId, firstId, selectApproval]);
+
+  return approvalId === undefined && firstId === undefined && !queue.list.isLoading ? null : (
+    <ReviewPane review={review} />
+  );
+}
+
+/** The filters and the list, beside the review pane in the wide layout. `fixedFilter` cannot be changed by the user. */
+export function ApprovalInbox({ fixedFilter }: { fixedFilter: Pick<ApprovalFilter, 'projectId' | 'isReviewer'> }) {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const { approvalId, filter: chosenFilter, selectApproval, changeFilter } = useApprovalParams();
+  const filter = { ...chosenFilter, ...fixedFilter, status: chosenFilter.status ?? 'pending' };
+  const queue = useApprovalQueue(filter);
+
+  const { targetType, region, isFlagged, projectId, status } = filter;
+  const isFiltered = Boolean(targetType || region || isFlagged || projectId !== fixedFilter.projectId);
+
+  function clearFilters() {
+    changeFilter({ targetType: undefined, region: undefined, isFlagged: undefined, projectId: fixedFilter.projectId });
+  }
+
+  function openApprovalScreen(id: string) {
+    navigation.navigate('Approval', { ...toApprovalParams(filter), approvalId: id });
+  }
+
+  const filters = (
+    <ApprovalFilters filter={filter} onChange={changeFilter} isProjectFixed={fixedFilter.projectId !== undefined} />
+  );
+  const list = (
+    <ApprovalList
+      // A new filter resets the scroll position and the selection.
+      key={[targetType, region, isFlagged, projectId, status].join()}
+      queue={queue}
+      isPending={status === 'pending'}
+      currentId={isWide ? approvalId : undefined}
+      onOpen={isWide ? selectApproval : openApprovalScreen}
+      onClearFilters={isFiltered ? clearFilters : undefined}
+    />
+  );
+
+  if (!isWide) {
+    return (
+      <>
+        {filters}
+        <Card isFlush className="mb-3 flex-1">
+          {list}
+        </Card>
+      </>
+    );
+  }
+  return (
+    <View className="flex-1 flex-row gap-4">
+      <Card isFlush className="min-w-[270px] flex-[5]">
+        <View className="border-b border-divider px-3 py-1.5">{filters}</View>
+        {list}
+      </Card>
+      <InboxReviewPane queue={queue} />
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import type { EmptyStateProps } from '@/components/common/EmptyState';
+import { ItemList } from '@/components/common/ItemList';
+import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
+import type { ApprovalQueue } from '@/components/pages/approvals/useApprovalQueue';
+import { useApprovalSelection, type ApprovalSelection } from '@/components/pages/approvals/useApprovalSelection';
+import type { Approval } from '@/domain/api/approvals';
+import { formatCount } from '@/utils/formatNumber';
+
+import { ApprovalRow, SelectableApprovalRow } from './ApprovalRow';
+import { ApproveSelected } from './ApproveSelected';
+
+const NOTHING_PENDING: EmptyStateProps = {
+  icon: 'checkCircle',
+  tone: 'green',
+  title: 'All caught up',
+  message: 'New submissions appear here, oldest first.',
+};
+
+const NOTHING_DECIDED: EmptyStateProps = {
+  icon: 'history',
+  title: 'No decisions yet',
+  message: 'Approved and rejected submissions are kept here.',
+};
+
+function ListToolbar({ summary, selection }: { summary: string; selection: ApprovalSelection }) {
+  const { isActive, selectableApprovals, selectedApprovals, selectApprovals, stopSelecting } = selection;
+  return (
+    <View className="flex-row items-center gap-4 border-b border-divider px-4 py-3">
+      <Text color={isActive ? 'ink' : 'muted'} className="flex-1">
+        {isActive ? `${formatCount(selectedApprovals.length)} selected` : summary}
+      </Text>
+      {isActive && (
+        <TextLink
+          label="All unflagged"
+          accessibilityLabel="Select all unflagged"
+          onPress={() => selectApprovals(selectableApprovals)}
+        />
+      )}
+      {isActive && <TextLink label="Cancel" accessibilityLabel="Cancel selecting" onPress={stopSelecting} />}
+      {!isActive && selectableApprovals.length > 0 && (
+        <TextLink label="Select" icon="selectAll" onPress={() => selectApprovals([])} />
+      )}
+    </View>
+  );
+}
+
+/** Returns the ref of a list that keeps the row at `index` in view. */
+function useScrollToRow(index: number) {
+  const listRef = useRef<FlashListRef<Approval>>(null);
+  useEffect(() => {
+    const list = listRef.current;
+    if (index < 0 || !list?.getLayout(index)) return;
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (index <= startIndex || index >= endIndex) list.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [index]);
+  return listRef;
+}
+
+type ApprovalListProps = {
+  queue: ApprovalQueue;
+  isPending: boolean;
+  /** The approval that is open in the other pane. */
+  currentId?: string;
+  onOpen: (approvalId: string) => void;
+  onClearFilters?: () => void;
+};
+
+/** The content of a flush card. */
+export function ApprovalList({ queue, isPending, currentId, onOpen, onClearFilters }: ApprovalListProps) {
+  const selection = useApprovalSelection(queue);
+  const listRef = useScrollToRow(queue.approvals.findIndex(({ id }) => id === currentId));
+  const summary = `${formatCount(queue.totalCount)} ${isPending ? 'waiting, oldest first' : 'decided, latest first'}`;
+
+  function renderRow(approval: Approval) {
+    const isSelectable = selection.isSelectable(approval);
+    const toggleApproval = () => selection.toggleApproval(approval);
+    return selection.isActive ? (
+      <SelectableApprovalRow
+        approval={approval}
+        isChecked={selection.selectedApprovals.includes(approval)}
+        isDisabled={!isSelectable}
+        onToggle={toggleApproval}
+      />
+    ) : (
+      <ApprovalRow
+        approval={approval}
+        isCurrent={approval.id === currentId}
+        onPress={() => onOpen(approval.id)}
+        onLongPress={isSelectable ? toggleApproval : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      {queue.approvals.length > 0 && <ListToolbar summary={summary} selection={selection} />}
+      <ItemList
+        ref={listRef}
+        variant="rows"
+        result={queue.list}
+        getKey={(approval) => approval.id}
+        renderItem={renderRow}
+        empty={isPending ? NOTHING_PENDING : NOTHING_DECIDED}
+        onClearFilters={onClearFilters}
+      />
+      <ApproveSelected queue={queue} selection={selection} />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { Platform, ScrollView, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Notice } from '@/components/common/Notice';
+import { QueryView } from '@/components/common/QueryView';
+import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
+import { useAppNavigation } from '@/components/layout/navigation';
+import { describeRestriction, getSubjectName, SUBMISSION_TITLES } from '@/components/pages/approvals/approvalText';
+import { EvidencePrefetch } from '@/components/pages/approvals/evidence/EvidencePrefetch';
+import { EvidenceSkeleton, EvidenceView } from '@/components/pages/approvals/evidence/EvidenceView';
+import type { Review } from '@/components/pages/approvals/useReview';
+import { SHORTCUT_HINTS, useReviewShortcuts } from '@/components/pages/approvals/useReviewShortcuts';
+import type { ApprovalDetail } from '@/domain/api/approvals';
+import { formatDateTime } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/formatText';
+
+import { DecisionButtons } from './DecisionButtons';
+
+function ShortcutHints() {
+  return (
+    <View className="flex-row flex-wrap gap-x-5 border-t border-divider px-6 py-2.5">
+      {SHORTCUT_HINTS.map(({ key, label }) => (
+        <View key={key} className="flex-row items-center gap-1.5">
+          <View className="min-w-5 items-center rounded border border-input bg-subtle py-px">
+            <Text variant="caption" weight="medium" color="ink">
+              {key}
+            </Text>
+          </View>
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function PaneContent({ approval, review }: { approval: ApprovalDetail; review: Review }) {
+  const navigation = useAppNavigation();
+  const { siteId, storeId, city, targetType, submittedByName, submittedAt } = approval;
+  const restriction = describeRestriction(approval);
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-4 px-6 pb-4 pt-6">
+        <View className="min-w-52 flex-1">
+          <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
+            {getSubjectName(approval)}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {siteId && storeId ? (
+              <TextLink
+                label={storeId}
+                accessibilityLabel={`Open site ${storeId}`}
+                onPress={() => navigation.navigate('Site', { siteId })}
+              />
+            ) : null}
+            <Text color="muted" className="shrink">
+              {joinDetails(city, `${SUBMISSION_TITLES[targetType]} by ${submittedByName}`, formatDateTime(submittedAt))}
+            </Text>
+          </View>
+        </View>
+        <DecisionButtons approval={approval} review={review} />
+      </View>
+      <ScrollView
+        key={approval.id}
+        tabIndex={0}
+        contentContainerClassName="gap-4 px-6 pb-6"
+        className="web:-outline-offset-2"
+      >
+        {restriction && <Notice tone="grey" icon="lock" message={restriction} />}
+        <EvidenceView approval={approval} review={review} />
+      </ScrollView>
+    </>
+  );
+}
+
+/** The wide layout's evidence and decision buttons. */
+export function ReviewPane({ review }: { review: Review }) {
+  useReviewShortcuts(review);
+  return (
+    <Card isFlush className="flex-[9]">
+      <View className="flex-1">
+        <QueryView result={review.result} skeleton={<EvidenceSkeleton />}>
+          {(approval) => <PaneContent approval={approval} review={review} />}
+        </QueryView>
+      </View>
+      {Platform.OS === 'web' && <ShortcutHints />}
+      {review.prefetchedIds.map((approvalId) => (
+        <EvidencePrefetch key={approvalId} approvalId={approvalId} />
+      ))}
+    </Card>
+  );
+}

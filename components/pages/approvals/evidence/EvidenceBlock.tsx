@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { useIsWide } from '@/components/common/useIsWide';
+
+type EvidenceBlockProps = { title: string; summary?: string; children: ReactNode };
+
+/** A card on the phone. In the wide layout the review pane is already a card. */
+export function EvidenceBlock({ title, summary, children }: EvidenceBlockProps) {
+  const isWide = useIsWide();
+  const content = (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" aria-level={3} variant="title" className="shrink">
+          {title}
+        </Text>
+        {summary ? (
+          <Text variant={isWide ? 'body' : 'caption'} color="muted">
+            {summary}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </>
+  );
+  return isWide ? <View className="gap-2.5">{content}</View> : <Card>{content}</Card>;
+}

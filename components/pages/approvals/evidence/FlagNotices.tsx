@@ -1,0 +1,25 @@
+import { CheckboxRow } from '@/components/common/ChoiceRows';
+import { Notice } from '@/components/common/Notice';
+import type { Review } from '@/components/pages/approvals/useReview';
+import type { ApprovalDetail } from '@/domain/api/approvals';
+
+import { explainFlag } from './flagText';
+
+export function FlagNotices({ approval, review }: { approval: ApprovalDetail; review: Review }) {
+  const visit = approval.deployment ?? approval.recce;
+  if (!visit) return null;
+
+  return approval.flags.map((flag) => (
+    <Notice key={flag} tone="amber" {...explainFlag(flag, approval, visit)}>
+      {flag === 'distant_check_in' && review.canDecide && (
+        <CheckboxRow
+          label="Move the pin here"
+          description="Approving then sets the site’s location to this check-in."
+          isChecked={review.isPinMoveChecked}
+          onChange={review.setPinMoveChecked}
+          className="-mb-2"
+        />
+      )}
+    </Notice>
+  ));
+}

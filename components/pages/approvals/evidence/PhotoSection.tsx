@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Icon } from '@/components/common/Icon';
+import { PhotoGridCell } from '@/components/common/PhotoGrid';
+import { PhotoImage } from '@/components/common/PhotoImage';
+import { PhotoViewer } from '@/components/common/PhotoViewer';
+import { Text } from '@/components/common/Text';
+import { useIsWide } from '@/components/common/useIsWide';
+import { formatShortDate } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/formatText';
+
+import { EvidenceBlock } from './EvidenceBlock';
+import { LEAD_PHOTO_COUNT, type EvidencePhoto, type EvidenceSection } from './evidenceSections';
+
+type PhotoTileProps = { photo: EvidencePhoto; isLead?: boolean; onPress: () => void };
+
+function WarningMark({ warning, isLead }: { warning: string; isLead?: boolean }) {
+  return (
+    <View className="absolute right-1.5 top-1.5">
+      {isLead ? (
+        <Badge label={warning} tone="amber" icon="warning" />
+      ) : (
+        <View className="rounded-badge bg-amber-background p-1">
+          <Icon name="warning" size={14} tone="amber" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function PhotoTile({ photo, isLead, onPress }: PhotoTileProps) {
+  const hasRoomForDate = useIsWide() && isLead;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`View photo: ${photo.title}`}
+      onPress={onPress}
+      className="flex-1 rounded-photo hover:opacity-90 active:opacity-70"
+    >
+      <PhotoImage
+        photo={photo}
+        isFullSize={isLead}
+        contentFit={photo.label === 'Design' ? 'contain' : 'cover'}
+        className="flex-1"
+      />
+      {photo.warning ? <WarningMark warning={photo.warning} isLead={isLead} /> : null}
+      <View className="absolute bottom-1.5 left-1.5 rounded-badge bg-black/75 px-2 py-1">
+        <Text variant="caption" weight="medium" color="white" maxFontSizeMultiplier={1.1}>
+          {joinDetails(photo.label, hasRoomForDate && formatShortDate(photo.takenAt))}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export function PhotoSection({ section }: { section: EvidenceSection }) {
+  const { title, summary, note, warning, photos } = section;
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const leadClassName =
+    photos.length === 1 ? 'aspect-[4/3] w-full p-1 wide:w-2/3' : 'aspect-[8/7] w-1/2 p-1 wide:aspect-[4/3]';
+
+  return (
+    <EvidenceBlock title={title} summary={summary}>
+      <View className="-m-1 flex-row flex-wrap">
+        {photos.map((photo, index) =>
+          index < LEAD_PHOTO_COUNT ? (
+            <View key={index} className={leadClassName}>
+              <PhotoTile isLead photo={photo} onPress={() => setViewerIndex(index)} />
+            </View>
+          ) : (
+            <PhotoGridCell key={index}>
+              <PhotoTile photo={photo} onPress={() => setViewerIndex(index)} />
+            </PhotoGridCell>
+          ),
+        )}
+      </View>
+      {warning ? (
+        <Text variant="label" tone="amber">
+          {warning}
+        </Text>
+      ) : null}
+      {note ? <Text color="muted">{note}</Text> : null}
+      <PhotoViewer photos={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+    </EvidenceBlock>
+  );
+}
