@@ -28,7 +28,7 @@ function describeDecision(
     return {
       title: `${formatQuantity(approvalCount, 'submission')} ${status}`,
       body: `${member.userName} ${status} ${approvalCount} of your submissions in ${projectName}.`,
-      subjectPath: `/projects/${projectId}?tab=approvals`,
+      subjectPath: `/projects/${projectId}?tab=approvals&approvalStatus=decided`,
     };
   }
 
