@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    include: ['test/{domain,server}/**/*.test.ts'],
+    include: ['test/{device,domain,outbox,server}/**/*.test.ts'],
     // The server's worker threads inherit this, and load their TypeScript sources through it.
     execArgv: ['--require', 'tsx/cjs'],
     testTimeout: 60_000,

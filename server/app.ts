@@ -23,6 +23,7 @@ export async function buildServer({ webApp, ...dependencies }: ServerOptions): P
     trustProxy: dependencies.config.trustProxy,
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);

@@ -1,5 +1,6 @@
 import type { Site } from '@/domain/api/sites';
-import { DomainError, requireRecord } from '@/domain/errors';
+import { requireRecord } from '@/domain/errors';
+import { assertProjectActive, assertProjectOpen } from '@/domain/projectStatus';
 import type { ProjectStatus, VisitKind } from '@/domain/statuses';
 import { selectPoint } from '@/server/database/fragments';
 import { queryOptionalRow, type Database } from '@/server/database/query';
@@ -43,18 +44,7 @@ const PROJECT_JSON = sql`json_build_object(
   'committedCost', projects.committed_cost::text, 'status', projects.status,
   'requiresDesignApproval', projects.requires_design_approval)`;
 
-export function assertProjectOpen(project: Pick<ProjectRow, 'status'>): void {
-  if (project.status === 'closed') {
-    throw new DomainError('project_not_active', 'This project is closed, so nothing in it can be changed.');
-  }
-}
-
-export function assertProjectActive(project: Pick<ProjectRow, 'status'>): void {
-  assertProjectOpen(project);
-  if (project.status === 'draft') {
-    throw new DomainError('project_not_active', 'This project is still a draft. It must be activated first.');
-  }
-}
+export { assertProjectActive, assertProjectOpen };
 
 async function selectProject(
   database: Database,

@@ -4,6 +4,7 @@ import { Pool } from 'pg';
 
 const DEFAULT_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Defaults the user to the operating-system account, as psql does. pg reads only $USER, which may be unset. */
 function addDefaultUser(databaseUrl: string): string {
@@ -22,6 +23,7 @@ export function createPool(databaseUrl: string, maxConnectionCount = DEFAULT_POO
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'frontage',
     // JIT compilation takes longer than any query of this server runs.
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',

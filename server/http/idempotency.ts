@@ -1,16 +1,12 @@
 import type { Pool } from 'pg';
 
-import { DomainError } from '@/domain/errors';
+import { createClientRefReusedError } from '@/domain/clientRef';
 import { executeSql, queryRow } from '@/server/database/query';
-import { preparedSql } from '@/server/database/sql';
+import { preparedSql, sql } from '@/server/database/sql';
 import { runInTransaction, type Transaction } from '@/server/database/transaction';
 
 /** `requestHash` covers everything that distinguishes the request from another with the same `clientRef`. */
 export type ClientRequest = { userId: string; clientRef: string; requestHash: Buffer };
-
-export function createClientRefReusedError(): DomainError {
-  return new DomainError('client_ref_reused', 'This was already sent with different details. Check what was saved.');
-}
 
 /** Returns false when the `clientRef` is taken. The insert waits for a concurrent transaction that holds it. */
 async function claimClientRef(
@@ -61,4 +57,9 @@ export function runIdempotently<Response>(
     await storeResponse(transaction, request, response);
     return response;
   });
+}
+
+/** Deletes the stored responses that are far older than any retry. */
+export async function deleteExpiredClientRequests(pool: Pool): Promise<void> {
+  await executeSql(pool, sql`DELETE FROM client_requests WHERE created_at < now() - interval '180 days'`);
 }

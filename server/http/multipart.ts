@@ -22,6 +22,9 @@ function sanitiseFileName(rawName = ''): string {
 }
 
 async function readParts(request: FastifyRequest, maxBytes: number): Promise<Partial<MultipartBody>> {
+  // @fastify/multipart would wait for ever on a request that closed during authentication.
+  if (request.raw.destroyed) throw new Error('The connection closed before the body was read');
+
   const limits = { files: 1, fileSize: maxBytes, fields: MAX_FIELD_COUNT, fieldSize: MAX_FIELD_BYTES };
   const fields: MultipartBody['fields'] = {};
   let file: ReceivedFile | undefined;
@@ -36,15 +39,20 @@ async function readParts(request: FastifyRequest, maxBytes: number): Promise<Par
   return { fields, file };
 }
 
+function createFileSizeError(maxBytes: number): DomainError {
+  return new DomainError(
+    'limit_exceeded',
+    `This file is larger than the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB.`,
+  );
+}
+
 /** Receives the whole body into memory, so an interrupted upload leaves nothing behind. */
 export async function receiveMultipartBody(request: FastifyRequest, maxBytes: number): Promise<MultipartBody> {
+  const maxBodyBytes = maxBytes + MAX_FIELD_COUNT * MAX_FIELD_BYTES;
+  if (Number(request.headers['content-length']) > maxBodyBytes) throw createFileSizeError(maxBytes);
+
   const { fields = {}, file } = await readParts(request, maxBytes).catch((error: unknown) => {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new DomainError(
-        'limit_exceeded',
-        `This file is larger than the limit of ${maxBytes / BYTES_PER_MEGABYTE} MB.`,
-      );
-    }
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw createFileSizeError(maxBytes);
     request.log.info({ err: error }, 'The multipart body is malformed or incomplete');
     throw createFieldError('file', 'The upload must be one complete file. Try again.');
   });

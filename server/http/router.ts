@@ -22,6 +22,7 @@ import type { Dependencies } from '@/server/dependencies';
 import { computeSha256 } from '@/server/hash';
 
 import type { SessionUser } from './authentication';
+import { throwRouteNotFound } from './errors';
 import { runIdempotently } from './idempotency';
 import { receiveMultipartBody, type ReceivedFile } from './multipart';
 
@@ -108,6 +109,8 @@ export function createRouter(api: FastifyInstance, dependencies: Dependencies): 
       config: { access: endpoint.access },
       schema: buildRouteSchema(name, endpoint),
       async preValidation(request) {
+        // A mistyped link reads as a missing record, not as a form error.
+        if (request.params.id !== undefined && !idSchema.safeParse(request.params.id).success) throwRouteNotFound();
         if (maxFileBytes !== undefined) {
           const { fields, file } = await receiveMultipartBody(request, maxFileBytes);
           request.body = fields;

@@ -6,6 +6,7 @@ import type { MailContent } from '@/server/mail/template';
 /** The payload of each task that a request can enqueue. */
 export type JobPayloads = {
   send_mail: MailContent;
+  vacuum_sites: Record<string, never>;
 };
 
 /** Adds one job for each of `payloads`. The jobs run only if `transaction` commits, and are retried with backoff. */

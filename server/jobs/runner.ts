@@ -1,16 +1,24 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type TaskList } from 'graphile-worker';
 
+import { isTransientDatabaseError } from '@/server/database/errors';
 import type { Dependencies } from '@/server/dependencies';
 import { renderMail } from '@/server/mail/template';
 
+import { deleteExpiredData } from './cleanUp';
 import type { JobPayloads } from './queue';
 
 const CONCURRENT_JOB_COUNT = 3;
+const HOURLY_CLEAN_UP_CRONTAB = '17 * * * * clean_up ?max=1';
 
-export function createTaskList({ mailer, config }: Dependencies): TaskList {
+export function createTaskList(dependencies: Dependencies): TaskList {
+  const { pool, mailer, config } = dependencies;
   return {
     send_mail: (payload) => mailer.sendMail(renderMail(payload as JobPayloads['send_mail'], config.publicUrl)),
+    async vacuum_sites() {
+      await pool.query('VACUUM (ANALYZE) sites');
+    },
+    clean_up: () => deleteExpiredData(dependencies),
   };
 }
 
@@ -23,13 +31,24 @@ export function createJobLogger(log: FastifyBaseLogger): Logger {
 
 /** Starts processing jobs. The returned function stops it once the running jobs have finished. */
 export async function startJobRunner(dependencies: Dependencies, log: FastifyBaseLogger): Promise<() => Promise<void>> {
+  // graphile-worker does not await the query that records a job's result, so an outage would end the process.
+  // The job stays locked instead, and runs again when its lock expires.
+  function handleUnhandledRejection(error: unknown): void {
+    if (!isTransientDatabaseError(error)) throw error;
+    log.error({ err: error }, 'The result of a job could not be recorded');
+  }
+  process.on('unhandledRejection', handleUnhandledRejection);
+
   const runner = await run({
     pgPool: dependencies.pool,
     taskList: createTaskList(dependencies),
-    parsedCronItems: [],
+    crontab: HOURLY_CLEAN_UP_CRONTAB,
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
     logger: createJobLogger(log),
   });
-  return () => runner.stop();
+  return async function stopJobRunner() {
+    await runner.stop();
+    process.off('unhandledRejection', handleUnhandledRejection);
+  };
 }

@@ -1,3 +1,4 @@
+import { extractSignInCode } from '@/dev/mailbox/mailbox';
 import type { Mail, Mailer } from '@/server/mail/mailer';
 
 export type RecordingMailer = Mailer & {
@@ -20,7 +21,7 @@ export function createRecordingMailer(): RecordingMailer {
     },
     readSignInCode(email) {
       const code = listMails(email)
-        .flatMap((mail) => mail.subject.match(/^\d{6}(?= is your)/) ?? [])
+        .flatMap((mail) => extractSignInCode(mail) ?? [])
         .at(-1);
       if (!code) throw new Error(`No sign-in code was sent to ${email}`);
       return code;

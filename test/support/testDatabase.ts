@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import type { PoolClient } from 'pg';
 
+import { getDatabaseUrl, replaceDatabaseName } from '@/dev/database';
 import { migrateDatabase } from '@/server/database/migrate';
 import { createPool } from '@/server/database/pool';
 import { computeSha256 } from '@/server/hash';
@@ -14,9 +15,7 @@ export type TestDatabase = { name: string; url: string; drop: () => Promise<void
 const TEMPLATE_NAME_PREFIX = 'frontage_template_';
 
 function buildDatabaseUrl(databaseName: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
-  url.pathname = databaseName;
-  return url.href;
+  return replaceDatabaseName(getDatabaseUrl(), databaseName);
 }
 
 async function runAsAdministrator(operation: (client: PoolClient) => Promise<unknown>): Promise<void> {

@@ -17,6 +17,7 @@ import { createJobLogger, createTaskList } from '@/server/jobs/runner';
 import type { Backend } from './actors';
 import { createRecordingMailer, type RecordingMailer } from './recordingMailer';
 import { createTestDatabase } from './testDatabase';
+import { TEST_ENVIRONMENT } from './testEnvironment';
 
 export type TestServer = Backend &
   Dependencies & {
@@ -28,16 +29,6 @@ export type TestServer = Backend &
   };
 
 export type TestServerOptions = { environment?: Record<string, string>; webBuildDirectory?: string };
-
-/** Every variable that the server needs, apart from DATABASE_URL and FILE_DIRECTORY. */
-export const TEST_ENVIRONMENT = {
-  DATABASE_POOL_SIZE: '6',
-  SMTP_URL: 'smtp://mail.invalid',
-  MAIL_FROM: 'frontage@example.com',
-  PUBLIC_URL: 'http://frontage.test',
-  ORG_CREATOR_EMAILS: '*',
-  LOG_LEVEL: 'warn',
-};
 
 function createInjectTransport(app: FastifyInstance): Transport {
   return async (request) => {

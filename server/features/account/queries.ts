@@ -1,7 +1,7 @@
 import type { OwnMembership, Profile, User } from '@/domain/api/account';
 import { selectPoint } from '@/server/database/fragments';
 import { executeSql, queryRow, queryRows, type Database } from '@/server/database/query';
-import { sql } from '@/server/database/sql';
+import { sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
 export type ProfileChanges = { displayName?: string; isEmailEnabled?: boolean };
@@ -50,6 +50,34 @@ export function selectOwnMemberships(database: Database, userId: string): Promis
       LEFT JOIN vendors ON vendors.id = memberships.vendor_id
       WHERE memberships.user_id = ${userId} AND memberships.active
       ORDER BY organisations.name, organisations.id`,
+  );
+}
+
+function buildAnonymisedValues(values: Sql): Sql {
+  return sql`
+    CASE WHEN ${values} ->> 'assigneeName' = ANY(known_names.names)
+      THEN ${values} || '{"assigneeName": "Deleted user"}' ELSE ${values} END`;
+}
+
+/** Removes the user's address, and their name unless a colleague shares it, from the audit entries of assignments. */
+export async function anonymiseAuditEntries(transaction: Transaction, userId: string): Promise<void> {
+  await executeSql(
+    transaction,
+    sql`
+      WITH known_names AS MATERIALIZED (
+        SELECT own.org_id, ARRAY(
+          SELECT unnest(ARRAY[users.email, users.visible_name])
+          EXCEPT
+          SELECT colleagues.visible_name FROM memberships JOIN users AS colleagues ON colleagues.id = memberships.user_id
+          WHERE memberships.org_id = own.org_id AND colleagues.id <> users.id) AS names
+        FROM memberships AS own JOIN users ON users.id = own.user_id
+        WHERE own.user_id = ${userId}
+      )
+      UPDATE audit_entries
+      SET old_values = ${buildAnonymisedValues(sql`old_values`)}, new_values = ${buildAnonymisedValues(sql`new_values`)}
+      FROM known_names
+      WHERE audit_entries.org_id = known_names.org_id
+        AND ARRAY[old_values ->> 'assigneeName', new_values ->> 'assigneeName'] && known_names.names`,
   );
 }
 

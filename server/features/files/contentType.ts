@@ -1,4 +1,6 @@
-import { fileTypeFromBuffer } from 'file-type';
+import path from 'node:path';
+
+import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 import sharp from 'sharp';
 
 import { DomainError } from '@/domain/errors';
@@ -43,11 +45,17 @@ async function assertWithinPixelLimit(bytes: Buffer): Promise<void> {
 }
 
 /** Returns the type found in `bytes`, whatever the client declared, and refuses a type that `kind` does not allow. */
-export async function requireContentType(bytes: Buffer, kind: UploadKind): Promise<string> {
+export async function requireFileType(bytes: Buffer, kind: UploadKind): Promise<FileTypeResult> {
   const { contentTypes, refusal } = UPLOAD_RULES[kind];
   const detectedType = await fileTypeFromBuffer(bytes).catch(throwUnreadableFile);
   if (!detectedType || !contentTypes.includes(detectedType.mime))
     throw new DomainError('unsupported_file_type', refusal);
   if (isImageType(detectedType.mime)) await assertWithinPixelLimit(bytes);
-  return detectedType.mime;
+  return detectedType;
+}
+
+/** Appends the extension of `fileType` unless `fileName` has it, so that a saved file opens as what it is. */
+export function ensureExtension(fileName: string, fileType: FileTypeResult): string {
+  const extension = path.extname(fileName).toLowerCase().replace('.jpeg', '.jpg');
+  return extension === `.${fileType.ext}` ? fileName : `${fileName}.${fileType.ext}`;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -16,13 +16,12 @@ export type FileStore = {
   /** Resolves to null when `key` does not exist. */
   openFile: (key: string) => Promise<Readable | null>;
   deleteFile: (key: string) => Promise<void>;
-  listKeysModifiedBefore: (cutoff: Date) => AsyncIterable<string>;
   /** The absolute path of `key`, for worker threads. */
   getPath: (key: string) => string;
 };
 
-function isMissingPathError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ENOENT';
+function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
 }
 
 function throwStoreError(cause: unknown): never {
@@ -30,7 +29,7 @@ function throwStoreError(cause: unknown): never {
 }
 
 function mapMissingPathToNull(error: unknown): null {
-  return isMissingPathError(error) ? null : throwStoreError(error);
+  return hasErrorCode(error, 'ENOENT') ? null : throwStoreError(error);
 }
 
 async function syncDirectory(directory: string): Promise<void> {
@@ -42,14 +41,23 @@ async function syncDirectory(directory: string): Promise<void> {
   }
 }
 
+/** Not recursive, so that a missing file directory, such as an unmounted volume, fails instead of being replaced. */
+async function createShardDirectory(shardDirectory: string): Promise<void> {
+  await mkdir(shardDirectory).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'EEXIST')) throw error;
+  });
+  await syncDirectory(path.dirname(shardDirectory));
+}
+
 async function writeFileDurably(filePath: string, bytes: Uint8Array): Promise<void> {
   const shardDirectory = path.dirname(filePath);
   try {
     await writeFile(filePath, bytes, { flush: true });
   } catch (error) {
-    if (!isMissingPathError(error)) throw error;
-    await mkdir(shardDirectory, { recursive: true });
-    await syncDirectory(path.dirname(shardDirectory));
+    // A full disk leaves a partial file.
+    await rm(filePath, { force: true });
+    if (!hasErrorCode(error, 'ENOENT')) throw error;
+    await createShardDirectory(shardDirectory);
     await writeFile(filePath, bytes, { flush: true });
   }
   await syncDirectory(shardDirectory);
@@ -78,14 +86,5 @@ export async function createDiskFileStore(fileDirectory: string): Promise<FileSt
       return handle?.createReadStream() ?? null;
     },
     deleteFile: (key) => rm(getPath(key), { force: true }).catch(throwStoreError),
-    async *listKeysModifiedBefore(cutoff) {
-      for await (const shard of await opendir(rootDirectory)) {
-        if (!shard.isDirectory() || shard.name.length !== 2) continue;
-        for await (const { name: key } of await opendir(path.join(rootDirectory, shard.name))) {
-          const stats = await stat(getPath(key)).catch(mapMissingPathToNull);
-          if (stats && stats.mtime < cutoff) yield key;
-        }
-      }
-    },
   };
 }

@@ -2,7 +2,7 @@ import { createFieldError } from '@/domain/errors';
 import type { Member } from '@/server/access/member';
 import { buildCostScope, buildProjectScope, buildSiteScope } from '@/server/access/scope';
 import { selectFileUrl } from '@/server/database/fragments';
-import { executeSql, queryOptionalRow, queryRows, type Database } from '@/server/database/query';
+import { queryOptionalRow, queryRows, type Database } from '@/server/database/query';
 import { preparedSql, sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
@@ -82,17 +82,14 @@ export async function isFileVisible(database: Database, member: Member, fileId: 
   return row !== null;
 }
 
-/** Deletes the rows of uploads that no record has referred to for seven days, skipping any that a write is attaching. */
-export async function deleteUnattachedUploads(database: Database): Promise<void> {
-  await executeSql(
+/** Deletes the rows of week-old uploads that no record refers to or is attaching, and returns their IDs. */
+export async function deleteUnattachedUploadRows(database: Database): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
     database,
     sql`
       DELETE FROM files WHERE id IN (
-        SELECT id FROM files WHERE created_at < now() - interval '7 days' AND ${IS_UNATTACHED} FOR UPDATE SKIP LOCKED)`,
+        SELECT id FROM files WHERE created_at < now() - interval '7 days' AND ${IS_UNATTACHED} FOR UPDATE SKIP LOCKED)
+      RETURNING id`,
   );
-}
-
-export async function selectExistingFileIds(database: Database, fileIds: string[]): Promise<Set<string>> {
-  const rows = await queryRows<{ id: string }>(database, sql`SELECT id FROM files WHERE id = ANY(${fileIds})`);
-  return new Set(rows.map((row) => row.id));
+  return rows.map((row) => row.id);
 }

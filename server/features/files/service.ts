@@ -3,16 +3,23 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
 import { colors } from '@/constants/theme';
+import { createClientRefReusedError } from '@/domain/clientRef';
 import { DomainError, requireRecord } from '@/domain/errors';
 import { findMembers, type Member } from '@/server/access/member';
 import type { Database } from '@/server/database/query';
 import type { Dependencies } from '@/server/dependencies';
-import { createClientRefReusedError } from '@/server/http/idempotency';
 import type { ReceivedFile } from '@/server/http/multipart';
 
-import { isImageType, requireContentType, throwUnreadableFile, type UploadKind } from './contentType';
+import { ensureExtension, isImageType, requireFileType, throwUnreadableFile, type UploadKind } from './contentType';
 import type { FileStore } from './fileStore';
-import { findFile, isFileVisible, upsertUpload, type FileRow, type UploadedFile } from './queries';
+import {
+  deleteUnattachedUploadRows,
+  findFile,
+  isFileVisible,
+  upsertUpload,
+  type FileRow,
+  type UploadedFile,
+} from './queries';
 
 const THUMBNAIL_LONG_EDGE_PIXELS = 480;
 
@@ -24,11 +31,17 @@ export async function storeUpload(
   member: Member,
   { bytes, ...upload }: Upload,
 ): Promise<UploadedFile> {
-  const contentType = await requireContentType(bytes, upload.kind);
+  const fileType = await requireFileType(bytes, upload.kind);
   const id = randomUUID();
   await fileStore.createFile(id, bytes);
 
-  const uploadedFile = await upsertUpload(pool, member, { ...upload, id, contentType, byteCount: bytes.length });
+  const uploadedFile = await upsertUpload(pool, member, {
+    ...upload,
+    id,
+    fileName: ensureExtension(upload.fileName, fileType),
+    contentType: fileType.mime,
+    byteCount: bytes.length,
+  });
   if (uploadedFile?.id !== id) await fileStore.deleteFile(id);
   if (!uploadedFile) throw createClientRefReusedError();
   return uploadedFile;
@@ -42,10 +55,14 @@ export async function getVisibleFile(database: Database, userId: string, fileId:
   return requireRecord(isVisible ? file : null, 'file');
 }
 
+function getThumbnailKey(fileId: string): string {
+  return `${fileId}.thumbnail`;
+}
+
 /** Returns the JPEG thumbnail of `file`, which is made on its first request and then kept. */
 export async function getThumbnail(fileStore: FileStore, file: FileRow): Promise<Buffer> {
   if (!isImageType(file.contentType)) throw new DomainError('unsupported_file_type', 'Only an image has a thumbnail.');
-  const thumbnailKey = `${file.id}.thumbnail`;
+  const thumbnailKey = getThumbnailKey(file.id);
   const storedThumbnail = await fileStore.readFile(thumbnailKey);
   if (storedThumbnail) return storedThumbnail;
 
@@ -58,4 +75,10 @@ export async function getThumbnail(fileStore: FileStore, file: FileRow): Promise
     .catch(throwUnreadableFile);
   await fileStore.replaceFile(thumbnailKey, thumbnail);
   return thumbnail;
+}
+
+export async function deleteUnattachedUploads({ pool, fileStore }: Dependencies): Promise<void> {
+  for (const fileId of await deleteUnattachedUploadRows(pool)) {
+    await Promise.all([fileStore.deleteFile(fileId), fileStore.deleteFile(getThumbnailKey(fileId))]);
+  }
 }

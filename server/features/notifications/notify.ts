@@ -23,6 +23,11 @@ function buildSubjectScope({ siteId }: NewNotification): Sql {
   return sql`EXISTS (SELECT FROM sites WHERE sites.id = ${siteId} AND ${buildSiteScope(MEMBERSHIP_ROW)})`;
 }
 
+/** Lets the app select the right organisation for a recipient who belongs to several. */
+function addOrganisationParameter(path: string, orgId: string): string {
+  return `${path}${path.includes('?') ? '&' : '?'}orgId=${orgId}`;
+}
+
 /**
  * Notifies the active members of `audience` who see the notification's site or, without one, its project.
  * Those who have not turned e-mail off also get a mail job.
@@ -33,7 +38,7 @@ export async function notifyMembers(
   notification: NewNotification,
 ): Promise<void> {
   const { kind, title, body, subjectPath, projectId, siteId } = notification;
-  const mailRecipients = await queryRows<{ email: string }>(
+  const mailRecipients = await queryRows<{ email: string; orgId: string }>(
     transaction,
     preparedSql`
       WITH inserted AS (
@@ -43,17 +48,17 @@ export async function notifyMembers(
         JOIN memberships ON memberships.org_id = projects.org_id AND memberships.active
         JOIN roles ON roles.id = memberships.role_id
         WHERE projects.id = ${projectId} AND ${buildAudienceCondition(audience)} AND ${buildSubjectScope(notification)}
-        RETURNING user_id
+        RETURNING org_id, user_id
       )
-      SELECT users.email FROM inserted JOIN users ON users.id = inserted.user_id
+      SELECT users.email, inserted.org_id FROM inserted JOIN users ON users.id = inserted.user_id
       WHERE users.is_email_enabled AND users.email IS NOT NULL`,
   );
 
-  const mails = mailRecipients.map(({ email }) => ({
+  const mails = mailRecipients.map(({ email, orgId }) => ({
     to: email,
     subject: title,
     paragraphs: [body],
-    link: { label: 'Open in Frontage', path: subjectPath },
+    link: { label: 'Open in Frontage', path: addOrganisationParameter(subjectPath, orgId) },
     footnote: 'You can turn these e-mails off in Frontage, under Profile.',
   }));
   await enqueueJobs(transaction, 'send_mail', mails);

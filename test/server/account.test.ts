@@ -1,0 +1,81 @@
+import { describe, expect, test } from 'vitest';
+
+import { createMember, createOrganisation, signIn } from '@/test/support/actors';
+import { createProject, createSite, submitRecce } from '@/test/support/builders';
+import { setUpServer } from '@/test/support/setUpServer';
+
+const CREATOR_EMAIL = 'owner@example.com';
+const server = await setUpServer({ environment: { ORG_CREATOR_EMAILS: CREATOR_EMAIL } });
+const administrator = await createOrganisation(server, { email: CREATOR_EMAIL });
+const project = await createProject(administrator);
+
+test('changes only the profile fields that are sent', async () => {
+  const user = await signIn(server);
+  await user.call('updateProfile', { body: { displayName: 'Meera Shah' } });
+
+  const profile = await user.call('updateProfile', { body: { isEmailEnabled: false } });
+
+  expect(profile).toMatchObject({ displayName: 'Meera Shah', isEmailEnabled: false });
+});
+
+test('offers to create an organisation only to the addresses in ORG_CREATOR_EMAILS', async () => {
+  const otherUser = await signIn(server);
+
+  const profiles = [await administrator.call('getProfile', {}), await otherUser.call('getProfile', {})];
+
+  expect(profiles.map((profile) => profile.canCreateOrganisation)).toEqual([true, false]);
+});
+
+test("omits a deactivated membership from the user's list", async () => {
+  const member = await createMember(administrator, 'Approver');
+
+  await administrator.call('updateMembership', { id: member.membershipId, body: { active: false } });
+
+  expect((await member.call('listOwnMemberships', {})).items).toEqual([]);
+});
+
+describe('deleting an account', async () => {
+  const surveyor = await createMember(administrator, 'Field executive', { displayName: 'Kiran Desai' });
+  const site = await createSite(administrator, project);
+  await administrator.call('assignSites', {
+    id: project.id,
+    body: { siteIds: [site.id], assigneeId: surveyor.userId },
+  });
+  await submitRecce(surveyor, site);
+  await surveyor.call('deleteAccount', { body: {} });
+
+  test('ends its sessions', async () => {
+    expect((await surveyor.send('getProfile', {})).statusCode).toBe(401);
+  });
+
+  test('removes the name, the address and the last location', async () => {
+    const { rows } = await server.pool.query('SELECT * FROM users WHERE id = $1', [surveyor.userId]);
+
+    expect(rows).toMatchObject([{ email: null, display_name: null, last_latitude: null, last_longitude: null }]);
+  });
+
+  test('removes the name from the audit log', async () => {
+    const { items } = await administrator.call('listAuditEntries', { query: { action: 'site.assign' } });
+
+    expect(items.map((entry) => entry.newValues)).toEqual([{ assigneeName: 'Deleted user' }]);
+  });
+
+  test('keeps the submitted evidence', async () => {
+    const { recce, elements } = await administrator.call('getSite', { id: site.id });
+
+    expect(recce?.userName).toBe('Deleted user');
+    expect(elements[0]?.photos).toHaveLength(1);
+  });
+
+  test('lets the address sign in again as a new user', async () => {
+    const newUser = await signIn(server, surveyor.email);
+
+    expect(newUser.userId).not.toBe(surveyor.userId);
+  });
+
+  test('is refused for the last administrator', async () => {
+    const response = await administrator.send('deleteAccount', { body: {} });
+
+    expect(response.body.code).toBe('last_administrator');
+  });
+});
