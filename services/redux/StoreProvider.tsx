@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import { baseApi } from '@/services/api/baseApi';
 import { startConnectionMonitor } from '@/services/connection/monitor';
 import type { DeviceServices } from '@/services/device/types';
 import { refreshSessionInBackground, restoreSession } from '@/services/session/actions';
@@ -22,6 +23,8 @@ function startBackgroundWork(): AppThunk<() => void> {
       stopConnectionMonitor();
       clearInterval(refreshTimer);
       outbox.sender.stop();
+      // Cancels RTK Query's polling and eviction timers.
+      dispatch(baseApi.util.resetApiState());
     };
   };
 }

@@ -1,9 +1,8 @@
-import { StackActions } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { showToast } from '@/components/common/toasts';
-import { useAppNavigation } from '@/components/layout/navigation';
+import { buildRouteAction, useAppNavigation } from '@/components/layout/navigation';
 import type { OutboxItem } from '@/services/outbox/item';
 import { useMember } from '@/services/session/hooks';
 
@@ -17,7 +16,7 @@ export function FailedItemActions({ item, onDiscard }: { item: OutboxItem; onDis
 
   function openForm({ name, params }: NonNullable<OutboxItem['formRoute']>) {
     if (item.orgId === member.orgId)
-      navigation.dispatch(StackActions.push(name, { ...params, outboxRef: item.clientRef }));
+      navigation.dispatch(buildRouteAction(name, { ...params, outboxRef: item.clientRef }));
     else showToast('This belongs to another organisation. Switch to it in Profile first.', 'info');
   }
 

@@ -4,15 +4,14 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { useIsSending } from '@/services/outbox/hooks';
-import type { OutboxItem, OutboxUpload } from '@/services/outbox/item';
+import type { OutboxItem } from '@/services/outbox/item';
 import { formatDateTime } from '@/utils/formatDate';
-import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
 import { FailedItemActions } from './FailedItemActions';
+import { UploadProgress } from './UploadProgress';
 
 const APPEARANCES = {
   queued: { label: 'Queued', icon: 'clock', tone: 'blue' },
@@ -23,18 +22,6 @@ const APPEARANCES = {
 function getAppearance(item: OutboxItem, isSending: boolean) {
   if (item.error) return APPEARANCES.failed;
   return isSending ? APPEARANCES.sending : APPEARANCES.queued;
-}
-
-function UploadProgress({ uploads }: { uploads: OutboxUpload[] }) {
-  const uploadedCount = uploads.filter((upload) => upload.isUploaded).length;
-  const noun = uploads.every((upload) => upload.endpointName === 'uploadPhoto') ? 'photo' : 'file';
-  const label = `${uploadedCount} of ${formatQuantity(uploads.length, noun)} sent`;
-  return (
-    <View className="gap-2.5">
-      <ProgressBar progress={uploadedCount / uploads.length} accessibilityLabel={label} />
-      <Text variant="caption">{label}</Text>
-    </View>
-  );
 }
 
 type OutboxCardProps = {

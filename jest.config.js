@@ -1,0 +1,46 @@
+// Keeps Node's fetch, with which tests arrange data, in place of Expo's native one.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+/** Name prefixes of the packages that ship JSX, Flow or ES modules. */
+const TRANSFORMED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'color',
+  'expo',
+  'immer',
+  'kdbush',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/app/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
+    ],
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/test/support/app/StubSvg.tsx',
+      '\\.css$': '<rootDir>/test/support/app/stubStylesheet.ts',
+      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/support/app/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/support/app/globalTeardown.ts',
+  testTimeout: 90_000,
+};
