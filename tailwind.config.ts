@@ -11,6 +11,7 @@ export default {
   content: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'],
   presets: [nativewindPreset],
   darkMode: 'class',
+  future: { hoverOnlyWhenSupported: true },
   // `font-medium` and `font-bold` select a font family: Android does not pick a custom font by weight.
   corePlugins: { fontWeight: false },
   theme: {

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
-import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { Modal, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,6 +48,8 @@ function BottomPanel({ onClose, children }: Pick<SheetProps, 'onClose' | 'childr
     <View className="flex-1" onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}>
       <Backdrop onPress={onClose} />
       <BottomSheet
+        // Keeps the container from clipping, which lets a browser scroll it to a control focused while it opens.
+        detached
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -81,43 +83,65 @@ function DialogPanel({ onClose, children }: Pick<SheetProps, 'onClose' | 'childr
   );
 }
 
-/**
- * A bottom sheet on a phone and a dialog in the wide layout. `children` are mounted only while it is open.
- * The enclosing Modal handles Android Back, Escape and the focus trap.
- */
-export function Sheet({ isOpen, title, subtitle, footer, isFlush, children, ...props }: SheetProps) {
+/** Lets a sheet tell the sheet that it was opened from to leave the accessibility tree. */
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+
+/** The Modal handles Android Back, Escape and the focus trap. */
+function SheetModal({ title, onClose, children }: Pick<SheetProps, 'title' | 'onClose' | 'children'>) {
   const Panel = useIsWide() ? DialogPanel : BottomPanel;
-  if (!isOpen) return null;
-  const closeSheet = () => props.onClose();
+  const setIsParentCovered = use(SetCoveredContext);
+  const [isCovered, setIsCovered] = useState(false);
+
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={closeSheet}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={Platform.OS === 'web' && isCovered}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={FILL_STYLE}>
         <View className="absolute inset-0 bg-black/40" />
         <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
-          <Panel onClose={closeSheet}>
-            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">
-              <View className="flex-1">
-                <Text role="heading" aria-level={2} variant="section" numberOfLines={3}>
-                  {title}
-                </Text>
-                {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-              </View>
-              <IconButton icon="close" iconSize={20} color="muted" label="Close" onPress={closeSheet} />
-            </View>
+          <SetCoveredContext value={setIsCovered}>
             <ScrollToViewContext value={null}>
-              {isFlush ? (
-                children
-              ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4 pt-2">
-                  {children}
-                </ScrollView>
-              )}
+              <Panel onClose={onClose}>{children}</Panel>
             </ScrollToViewContext>
-            {footer ? <View className="flex-row gap-3 px-4 pb-4 pt-2">{footer}</View> : null}
-          </Panel>
+          </SetCoveredContext>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+/** A bottom sheet on a phone and a dialog in the wide layout. `children` are mounted only while it is open. */
+export function Sheet({ isOpen, onClose, title, subtitle, footer, isFlush, children }: SheetProps) {
+  if (!isOpen) return null;
+  return (
+    <SheetModal title={title} onClose={() => onClose()}>
+      <View className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5">
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} variant="section" numberOfLines={3}>
+            {title}
+          </Text>
+          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        </View>
+        <IconButton icon="close" iconSize={20} color="muted" label="Close" onPress={onClose} />
+      </View>
+      {isFlush ? (
+        children
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4 pt-2">
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View className="flex-row gap-3 px-4 pb-4 pt-2">{footer}</View> : null}
+    </SheetModal>
   );
 }

@@ -6,6 +6,7 @@ import { type ComponentProps, type ComponentType, type ReactNode, useMemo, useSt
 import { Platform } from 'react-native';
 
 import { useIsWide } from '@/components/common/useIsWide';
+import { InterruptedVisitRedirect } from '@/components/pages/visits/InterruptedVisitRedirect';
 import { navigationTheme } from '@/constants/libraryThemes';
 import { layout } from '@/constants/theme';
 import { useMember } from '@/services/session/hooks';
@@ -40,16 +41,19 @@ function renderGuardedPage({ route, children }: ComponentProps<typeof RouteGuard
 function TabNavigator({ pages }: { pages: Pages }) {
   const member = useMember();
   return (
-    <Tabs.Navigator
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={renderGuardedPage}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      {TAB_NAMES.filter((name) => canOpenRoute(member, name)).map((name) => (
-        <Tabs.Screen key={name} name={name} component={pages[name] as ComponentType} />
-      ))}
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderGuardedPage}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TAB_NAMES.filter((name) => canOpenRoute(member, name)).map((name) => (
+          <Tabs.Screen key={name} name={name} component={pages[name] as ComponentType} />
+        ))}
+      </Tabs.Navigator>
+      <InterruptedVisitRedirect />
+    </>
   );
 }
 

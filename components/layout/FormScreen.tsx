@@ -18,11 +18,12 @@ type FormScreenProps<Values extends FieldValues, Output> = Omit<ScreenProps, 'fo
   hasUnsavedChanges?: boolean;
   /** Displayed above the buttons. Defaults to the form's `root` error. */
   errorMessage?: string | null;
+  note?: string;
 };
 
 /** Asks before unsaved input is lost. Navigation from inside the form's submit handler is not intercepted. */
 export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>) {
-  const { form, submitButton, secondaryButton, hasUnsavedChanges, errorMessage, ...screenProps } = props;
+  const { form, submitButton, secondaryButton, hasUnsavedChanges, errorMessage, note, ...screenProps } = props;
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
@@ -31,6 +32,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
     <>
       <ErrorNotice message={errorMessage ?? errors.root?.message} />
       <FooterButtons
+        note={note}
         primary={submitButton && { isLoading: isSubmitting, ...submitButton }}
         secondary={secondaryButton || (isWide && { label: 'Cancel', onPress: navigation.goBack })}
       />

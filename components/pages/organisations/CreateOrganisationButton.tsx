@@ -12,9 +12,10 @@ import { useSessionExit } from '@/components/layout/useSessionExit';
 import { organisationInputSchema } from '@/domain/api/organisations';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import { useOnlineWrite } from '@/services/api/useOnlineWrite';
-import { useSessionActions, useUser } from '@/services/session/hooks';
+import { useSession, useSessionActions, useUser } from '@/services/session/hooks';
 
 function CreateOrganisationSheet({ onClose }: { onClose: () => void }) {
+  const { memberships } = useSession();
   const { refreshSession } = useSessionActions();
   const { switchOrganisation } = useSessionExit();
   const { submit } = useOnlineWrite('createOrganisation');
@@ -30,7 +31,8 @@ function CreateOrganisationSheet({ onClose }: { onClose: () => void }) {
     // The organisation exists even if this refresh fails. It then appears with the next periodic refresh.
     await Promise.allSettled([refreshSession()]);
     onClose();
-    switchOrganisation(result.response.id);
+    // The session selects a first organisation by itself.
+    if (memberships.length > 0) switchOrganisation(result.response.id);
     showToast('Organisation created');
   });
 

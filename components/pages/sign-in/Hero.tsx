@@ -41,7 +41,7 @@ export function Hero() {
         <Text variant="display" color="white" maxFontSizeMultiplier={1.15}>
           Every site,{'\n'}from recce to sign-off
         </Text>
-        <Text variant="title" weight="regular" color="mutedInverse">
+        <Text variant="title" weight="regular" color="mutedInverse" className="max-w-96">
           Surveys, installs, approvals and costs in one place, with or without signal.
         </Text>
       </View>
