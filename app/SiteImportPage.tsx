@@ -1,8 +1,8 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { SiteImportScreen } from '@/components/pages/site-import/SiteImportScreen';
 
 type Params = { projectId: string };
 
 export function SiteImportPage({ route }: PageProps<Params>) {
-  return <Screen title="Import sites" />;
+  return <SiteImportScreen projectId={route.params.projectId} />;
 }

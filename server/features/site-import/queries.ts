@@ -1,0 +1,121 @@
+import type { Site } from '@/domain/api/sites';
+import { buildSearchKey } from '@/domain/sites';
+import { toComparisonKey } from '@/domain/text';
+import { MEMBER_JSON, type Member } from '@/server/access/member';
+import { buildSiteRestriction } from '@/server/access/scope';
+import { executeSql, queryRows, type Database } from '@/server/database/query';
+import { joinConditions, sql, type Sql } from '@/server/database/sql';
+import type { Transaction } from '@/server/database/transaction';
+import { ASSIGNED_VENDOR_COLUMNS, type AssignedVendor } from '@/server/features/sites/assignmentQueries';
+import { EDITABLE_COLUMNS, SITE_COLUMNS } from '@/server/features/sites/queries';
+import { buildVendorScope } from '@/server/features/vendors/queries';
+
+/** The people and vendors that the rows of an import can name. */
+export type Directory = { assigneesByEmail: Map<string, Member>; vendorsByKey: Map<string, AssignedVendor> };
+
+export type ExistingSite = Site & { storeKey: string; isInScope: boolean };
+
+const IMPORTED_COLUMNS = sql`${EDITABLE_COLUMNS}, assignee_id, vendor_id`;
+
+export async function getDirectory(database: Database, member: Member): Promise<Directory> {
+  const assignees = await queryRows<{ email: string; assignee: Member }>(
+    database,
+    sql`
+      SELECT users.email, ${MEMBER_JSON} AS assignee
+      FROM memberships
+      JOIN roles ON roles.id = memberships.role_id
+      JOIN users ON users.id = memberships.user_id
+      WHERE memberships.org_id = ${member.orgId} AND memberships.active
+        AND ${joinConditions([member.vendorId && sql`memberships.vendor_id = ${member.vendorId}`])}`,
+  );
+  const vendors = await queryRows<AssignedVendor>(
+    database,
+    sql`SELECT ${ASSIGNED_VENDOR_COLUMNS} FROM vendors WHERE ${buildVendorScope(member)}`,
+  );
+  return {
+    assigneesByEmail: new Map(assignees.map(({ email, assignee }) => [email, assignee])),
+    vendorsByKey: new Map(vendors.map((vendor) => [toComparisonKey(vendor.name), vendor])),
+  };
+}
+
+/** Runs the imports of one project in turn, and locks the sites that this one updates, in ID order. */
+export async function lockImportedSites(
+  transaction: Transaction,
+  projectId: string,
+  storeKeys: string[],
+): Promise<void> {
+  await executeSql(transaction, sql`SELECT pg_advisory_xact_lock(hashtextextended(${`site-import:${projectId}`}, 0))`);
+  if (storeKeys.length === 0) return;
+  await executeSql(
+    transaction,
+    sql`
+      SELECT count(*) FROM (
+        SELECT FROM sites WHERE project_id = ${projectId} AND store_key = ANY(${storeKeys})
+        ORDER BY id FOR NO KEY UPDATE
+      ) AS locked`,
+  );
+}
+
+export async function findSitesByStoreKey(
+  database: Database,
+  member: Member,
+  projectId: string,
+  storeKeys: string[],
+): Promise<Map<string, ExistingSite>> {
+  // LIMIT forces one index look-up for each key. The statistics do not know of the rows that this import has added.
+  const sites = await queryRows<ExistingSite>(
+    database,
+    sql`
+      SELECT matched.* FROM json_array_elements_text(${JSON.stringify(storeKeys)}) AS listed_key, LATERAL (
+        SELECT ${SITE_COLUMNS}, sites.store_key, ${buildSiteRestriction(member)} IS TRUE AS is_in_scope
+        FROM sites WHERE sites.project_id = ${projectId} AND sites.store_key = listed_key LIMIT 1
+      ) AS matched`,
+  );
+  return new Map(sites.map((site) => [site.storeKey, site]));
+}
+
+function buildRecordset(sites: Site[]): Sql {
+  const records = sites.map((site) => ({
+    site_id: site.id,
+    store_id: site.storeId,
+    store_key: toComparisonKey(site.storeId),
+    name: site.name,
+    city: site.city,
+    search_key: buildSearchKey(site),
+    address: site.address,
+    region: site.region,
+    region_key: toComparisonKey(site.region),
+    latitude: site.location?.latitude,
+    longitude: site.location?.longitude,
+    contact_role: site.contactRole,
+    contact_phone: site.contactPhone,
+    assignee_id: site.assigneeId,
+    vendor_id: site.vendorId,
+  }));
+  return sql`
+    json_to_recordset(${JSON.stringify(records)}) AS imported(
+      site_id uuid, store_id text, store_key text, name text, city text, search_key text, address text, region text,
+      region_key text, latitude float8, longitude float8, contact_role text, contact_phone text, assignee_id uuid,
+      vendor_id uuid)`;
+}
+
+export async function insertSites(transaction: Transaction, projectId: string, sites: Site[]): Promise<void> {
+  if (sites.length === 0) return;
+  await executeSql(
+    transaction,
+    sql`
+      INSERT INTO sites (id, project_id, ${IMPORTED_COLUMNS})
+      SELECT site_id, ${projectId}, ${IMPORTED_COLUMNS} FROM ${buildRecordset(sites)}`,
+  );
+}
+
+export async function updateSites(transaction: Transaction, sites: Site[]): Promise<void> {
+  if (sites.length === 0) return;
+  await executeSql(
+    transaction,
+    sql`
+      UPDATE sites
+      SET (${IMPORTED_COLUMNS}) = (SELECT ${IMPORTED_COLUMNS} FROM (SELECT imported.*) AS new_values), updated_at = now()
+      FROM ${buildRecordset(sites)} WHERE sites.id = imported.site_id`,
+  );
+}

@@ -1,0 +1,39 @@
+import { DomainError } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
+import { formatQuantity } from '@/domain/text';
+
+/** A row with at least one value. Its cells are trimmed, and `rowNumber` counts the empty rows above it. */
+export type SheetRow = { rowNumber: number; cells: string[] };
+
+export type Sheet = { sheetNames: string[]; sheetName: string | null; rows: SheetRow[] };
+
+/** The heading row is one of the first rows. */
+export const TOP_ROW_COUNT = 30;
+
+const MAX_COLUMN_COUNT = 500;
+// Control characters other than tab and line breaks, and the zero-width space.
+const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n\r]|\u200b/gu;
+
+function cleanCell(cell: string): string {
+  return cell.replace(INVISIBLE_CHARACTERS, '').replaceAll('\u00a0', ' ').trim();
+}
+
+/** Returns null for an empty row. */
+export function buildSheetRow(rowNumber: number, rawCells: string[]): SheetRow | null {
+  const cells = rawCells.map(cleanCell);
+  const columnCount = cells.findLastIndex(Boolean) + 1;
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new DomainError('limit_exceeded', `Row ${rowNumber} has more than the limit of ${MAX_COLUMN_COUNT} columns.`);
+  }
+  return columnCount === 0 ? null : { rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) };
+}
+
+export function assertWithinRowLimit(dataRowCount: number): void {
+  if (dataRowCount > LIMITS.importRowCount) {
+    const limit = formatQuantity(LIMITS.importRowCount, 'row');
+    throw new DomainError(
+      'limit_exceeded',
+      `This list has more than the limit of ${limit}. Split it into several files.`,
+    );
+  }
+}

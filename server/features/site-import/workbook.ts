@@ -1,0 +1,65 @@
+import readWorkbookSheets from 'read-excel-file/node';
+import { Parse, type Entry } from 'unzipper-esm';
+
+import { DomainError } from '@/domain/errors';
+import { BYTES_PER_MEGABYTE, LIMITS } from '@/domain/limits';
+
+import { buildSheetRow, type Sheet } from './sheet';
+
+/** Counts bytes while inflating, with the zip reader that read-excel-file uses. Declared sizes can be false. */
+function assertWithinInflatedLimit(bytes: Buffer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    let inflatedByteCount = 0;
+    const zipParser = Parse();
+
+    function countEntryBytes(entry: Entry): void {
+      entry.on('error', reject).on('data', (chunk: Buffer) => {
+        inflatedByteCount += chunk.length;
+        if (inflatedByteCount <= LIMITS.importInflatedBytes) return;
+        const limitMb = LIMITS.importInflatedBytes / BYTES_PER_MEGABYTE;
+        reject(
+          new DomainError('limit_exceeded', `This workbook is larger than the limit of ${limitMb} MB when unzipped.`),
+        );
+        entry.destroy();
+        zipParser.destroy();
+      });
+    }
+
+    zipParser.on('entry', countEntryBytes).on('error', reject).on('finish', resolve).end(bytes);
+  });
+}
+
+async function readSheets(bytes: Buffer) {
+  try {
+    await assertWithinInflatedLimit(bytes);
+    return await readWorkbookSheets(bytes);
+  } catch (error) {
+    if (error instanceof DomainError) throw error;
+    throw new DomainError(
+      'unreadable_file',
+      'This file is damaged or is not an XLSX workbook. Save it as XLSX or “CSV UTF-8”.',
+    );
+  }
+}
+
+function formatCell(cell: unknown): string {
+  return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? '');
+}
+
+/** Reads the sheet named `sheetName`, or the first sheet that has any rows. */
+export async function readWorkbook(bytes: Buffer, sheetName?: string): Promise<Sheet> {
+  const sheets = (await readSheets(bytes)).filter(({ data }) => data.length > 0);
+  const chosenSheet = sheetName === undefined ? sheets[0] : sheets.find(({ sheet }) => sheet.trim() === sheetName);
+  if (!chosenSheet) {
+    const message =
+      sheetName === undefined
+        ? 'This workbook has no rows.'
+        : `This workbook has no rows in a sheet named “${sheetName}”.`;
+    throw new DomainError('unreadable_file', message);
+  }
+  return {
+    sheetNames: sheets.map(({ sheet }) => sheet),
+    sheetName: chosenSheet.sheet,
+    rows: chosenSheet.data.flatMap((cells, index) => buildSheetRow(index + 1, cells.map(formatCell)) ?? []),
+  };
+}

@@ -1,0 +1,42 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { Actor } from '@/test/support/actors';
+import { test } from '@/test/support/browser/fixtures';
+import { openAs } from '@/test/support/browser/session';
+import { createProject, createVendor } from '@/test/support/builders';
+
+async function dropStoreList(page: Page, administrator: Actor, content: string): Promise<void> {
+  const project = await createProject(administrator);
+  await openAs(page, administrator, `/projects/${project.id}/import`);
+  const dataTransfer = await page.evaluateHandle((text) => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([text], 'stores.csv'));
+    return transfer;
+  }, content);
+  await page.getByText('Drop a store list here').dispatchEvent('drop', { dataTransfer });
+}
+
+test('imports a dropped list once its store ID column is mapped', async ({ page, administrator }) => {
+  await dropStoreList(page, administrator, 'SAP ref;Outlet Name;Town\n0071;Corner Mart;Pune');
+
+  await page.getByRole('button', { name: /^Store ID/ }).click();
+  await page.getByRole('radio', { name: 'SAP ref' }).click();
+  await page.getByRole('button', { name: 'Import 1 site' }).click();
+  await page.getByRole('button', { name: 'View sites' }).click();
+
+  await expect(page.getByRole('row', { name: /0071.*Corner Mart.*Not started/ })).toBeVisible();
+});
+
+test('imports its own error report once the cause is removed', async ({ page, administrator }) => {
+  await dropStoreList(page, administrator, 'Store ID,Name,Vendor\n0071,=Corner Mart,Sunrise Signs');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download error report' }).click();
+  const reportPath = await (await download).path();
+  await createVendor(administrator, { name: 'Sunrise Signs' });
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose another file' }).click();
+  await (await fileChooser).setFiles(reportPath);
+
+  await expect(page.getByRole('table', { name: 'Accepted rows' })).toContainText('0071=Corner Mart');
+});
