@@ -1,13 +1,16 @@
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
 const outputDirectory = process.argv[2] ?? 'dist/server';
+const workerPaths = readdirSync('server/features')
+  .map((featureName) => `server/features/${featureName}/worker.ts`)
+  .filter(existsSync);
 
 rmSync(outputDirectory, { recursive: true, force: true });
 buildSync({
-  entryPoints: ['server/main.ts', 'server/features/*/worker.ts'],
+  entryPoints: ['server/main.ts', ...workerPaths],
   outbase: 'server',
   outdir: outputDirectory,
   bundle: true,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import Fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 
 import { LIMITS } from '@/domain/limits';
 
@@ -19,6 +19,8 @@ export type ServerOptions = Dependencies & {
 export async function buildServer({ webApp, ...dependencies }: ServerOptions): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: dependencies.config.logLevel },
+    // The onResponse hook below writes one line for each request, where Fastify would write two.
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: dependencies.config.trustProxy,
     bodyLimit: LIMITS.jsonBodyBytes,
@@ -27,6 +29,12 @@ export async function buildServer({ webApp, ...dependencies }: ServerOptions): P
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
+  app.addHook('onResponse', async ({ log, method, url, ip, user }, { statusCode, elapsedTime }) => {
+    log.info(
+      { method, url, ip, userId: user?.id, statusCode, durationMs: Math.round(elapsedTime) },
+      'Request completed',
+    );
+  });
   await app.register(serveApi, { prefix: '/api', dependencies });
   if (webApp) await app.register(webApp);
   return app;

@@ -15,6 +15,7 @@ export function createTaskList(dependencies: Dependencies): TaskList {
   const { pool, mailer, config } = dependencies;
   return {
     send_mail: (payload) => mailer.sendMail(renderMail(payload as JobPayloads['send_mail'], config.publicUrl)),
+    // Refreshes the planner's statistics and the visibility map after a large import.
     async vacuum_sites() {
       await pool.query('VACUUM (ANALYZE) sites');
     },
