@@ -1,8 +1,8 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { ProjectCreateScreen } from '@/components/pages/projects/ProjectCreateScreen';
 
 type Params = { outboxRef?: string } | undefined;
 
 export function ProjectCreatePage({ route }: PageProps<Params>) {
-  return <Screen title="New project" />;
+  return <ProjectCreateScreen outboxRef={route.params?.outboxRef} />;
 }

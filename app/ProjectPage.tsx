@@ -1,9 +1,12 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
-import type { SiteFilter } from '@/domain/api/sites';
+import { ProjectLoader } from '@/components/pages/projects/ProjectLoader';
+import { ProjectScreen } from '@/components/pages/projects/ProjectScreen';
+import type { DashboardParams } from '@/components/pages/projects/useDashboard';
 
-type Params = { projectId: string; tab?: string } & SiteFilter;
-
-export function ProjectPage({ route }: PageProps<Params>) {
-  return <Screen title="Project" />;
+export function ProjectPage({ route }: PageProps<DashboardParams>) {
+  return (
+    <ProjectLoader projectId={route.params.projectId} title="Project">
+      {(project) => <ProjectScreen project={project} params={route.params} />}
+    </ProjectLoader>
+  );
 }

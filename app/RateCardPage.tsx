@@ -1,8 +1,13 @@
 import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
+import { ProjectLoader } from '@/components/pages/projects/ProjectLoader';
+import { RateCardScreen } from '@/components/pages/rates/RateCardScreen';
 
 type Params = { projectId: string; outboxRef?: string };
 
 export function RateCardPage({ route }: PageProps<Params>) {
-  return <Screen title="Rate card" />;
+  return (
+    <ProjectLoader projectId={route.params.projectId} title="Rate card">
+      {(project) => <RateCardScreen project={project} outboxRef={route.params.outboxRef} />}
+    </ProjectLoader>
+  );
 }

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { createFieldError, DomainError } from './errors';
 import { formatPlainAmount } from './money';
-import { canSeeBudget, type RightHolder } from './rights';
+import { canSeeBudget, hasRight, type RightHolder } from './rights';
 
 const WARNING_FRACTION = '0.9';
 
@@ -20,6 +20,11 @@ export function getBudget(project: {
 
 export function assertCanSeeBudget(holder: RightHolder): void {
   if (!canSeeBudget(holder)) throw new DomainError('forbidden', 'Your role does not allow you to see budget figures.');
+}
+
+/** Without a budget right, a member still sees the costs that they or their vendor's members submit. */
+export function canSeeCosts(member: RightHolder & { vendorId: string | null }): boolean {
+  return canSeeBudget(member) || hasRight(member, 'cost.add') || member.vendorId !== null;
 }
 
 export function getRemainingAmount(budget: Budget): string {

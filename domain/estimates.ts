@@ -5,13 +5,22 @@ import { type ElementSize, getElementArea, SQUARE_CM_PER_UNIT } from './elements
 import { getDecimalCount, sumAmounts } from './money';
 import { toComparisonKey } from './text';
 
+const MAX_MISSING_RATE_TYPE_COUNT = 20;
+
 /** The total area and number of pieces of one or more elements. */
 type Measure = { areaSqCm: Big.BigSource; qty: number };
 
 export type EstimatedElement = ElementSize & { id: string; type: string; qty: number };
 
-/** The elements of one type on all the sites that have a complete estimate, with the type's rate. */
-export type RatedMeasure = Measure & { unit: RateUnit; rate: string };
+/** The approved elements of one type, either on the sites that have a rate for every element or on the others. */
+export type ElementGroup = Measure & {
+  type: string;
+  unit: RateUnit | null;
+  rate: string | null;
+  isSiteFullyRated: boolean;
+  /** Counts each site only in the group of its first element. */
+  siteCount: number;
+};
 
 /** Multiplies before it divides, so that the result is exact whenever it has a finite number of decimals. */
 function priceMeasure(measure: Measure, unit: RateUnit, rate: Big.BigSource): Big {
@@ -43,17 +52,32 @@ export function estimateSite(
   return { lines, totalAmount: isComplete ? sumAmounts(amounts) : null };
 }
 
+function sumSiteCounts(groups: readonly ElementGroup[]): number {
+  return groups.reduce((total, group) => total + group.siteCount, 0);
+}
+
 /** Adds the average of the complete estimates for each other site, so that a missing rate never counts as zero. */
-export function getForecastAmounts(
-  measures: readonly RatedMeasure[],
-  estimatedSiteCount: number,
-  siteCount: number,
-): Forecast['amounts'] {
-  if (estimatedSiteCount === 0) return null;
-  const estimated = Big(sumAmounts(measures.map((measure) => priceMeasure(measure, measure.unit, measure.rate))));
-  return {
+export function buildForecast(groups: readonly ElementGroup[], siteCount: number): Forecast {
+  const ratedGroups = groups.filter((group) => group.isSiteFullyRated);
+  const surveyedSiteCount = sumSiteCounts(groups);
+  const estimatedSiteCount = sumSiteCounts(ratedGroups);
+  const missingRateTypes = groups.filter((group) => group.rate === null).map((group) => group.type);
+  const basis = {
+    estimatedSiteCount,
+    missingRateSiteCount: surveyedSiteCount - estimatedSiteCount,
+    unsurveyedSiteCount: siteCount - surveyedSiteCount,
+    missingRateTypes: missingRateTypes.slice(0, MAX_MISSING_RATE_TYPE_COUNT),
+  };
+  if (estimatedSiteCount === 0) return { ...basis, amounts: null };
+
+  const groupAmounts = ratedGroups.flatMap(({ unit, rate, ...measure }) =>
+    unit && rate ? priceMeasure(measure, unit, rate) : [],
+  );
+  const estimated = Big(sumAmounts(groupAmounts));
+  const amounts = {
     estimated: estimated.toFixed(0),
     averagePerSite: estimated.div(estimatedSiteCount).toFixed(0),
     forecast: estimated.times(siteCount).div(estimatedSiteCount).toFixed(0),
   };
+  return { ...basis, amounts };
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import type { Rate } from '@/domain/api/rates';
 import { toElementSize } from '@/domain/elements';
-import { estimateSite, getForecastAmounts } from '@/domain/estimates';
+import { buildForecast, estimateSite } from '@/domain/estimates';
 
 const board = {
   id: 'board',
@@ -39,11 +39,13 @@ test('has no total while a rate is missing', () => {
 });
 
 test('forecasts the average estimate for each remaining site', () => {
-  const amounts = getForecastAmounts([{ areaSqCm: 0, qty: 3, unit: 'piece', rate: '1000' }], 2, 10);
+  const standees = { type: 'Standee', areaSqCm: 0, qty: 3, unit: 'piece', rate: '1000' } as const;
+
+  const { amounts } = buildForecast([{ ...standees, isSiteFullyRated: true, siteCount: 2 }], 10);
 
   expect(amounts).toEqual({ estimated: '3000', averagePerSite: '1500', forecast: '15000' });
 });
 
 test('has no forecast without an estimate', () => {
-  expect(getForecastAmounts([], 0, 10)).toBeNull();
+  expect(buildForecast([], 10).amounts).toBeNull();
 });

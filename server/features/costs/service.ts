@@ -3,21 +3,16 @@ import { assertCanSeeBudget, assertWithinCap } from '@/domain/cap';
 import { DomainError, requireRecord } from '@/domain/errors';
 import { assertCurrencyPrecision, sumAmounts } from '@/domain/money';
 import type { Page, PageQuery } from '@/domain/primitives';
+import { assertProjectActive } from '@/domain/projectStatus';
 import { assertRight } from '@/domain/rights';
 import { hasSiteRestriction } from '@/domain/scope';
-import {
-  assertProjectActive,
-  getVisibleProject,
-  lockOpenProject,
-  lockSite,
-  type ProjectRow,
-} from '@/server/access/locks';
+import { getVisibleProject, lockOpenProject, lockSite, type ProjectRow } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import type { Database } from '@/server/database/query';
 import type { Transaction } from '@/server/database/transaction';
 import { insertApproval, withdrawApprovals } from '@/server/features/approvals/creation';
 import { insertAuditEntry } from '@/server/features/audit/writer';
-import { lockUploadedDocument } from '@/server/features/files/documents';
+import { lockUploadedDocument } from '@/server/features/files/queries';
 
 import { notifyIfThresholdCrossed } from './capWarning';
 import { buildCostCondition, findCost, findCostPage, insertCost, sumCosts } from './queries';

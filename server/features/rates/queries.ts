@@ -1,11 +1,11 @@
 import type { Rate } from '@/domain/api/rates';
 import { CM_PER_INCH } from '@/domain/elements';
-import type { EstimatedElement, RatedMeasure } from '@/domain/estimates';
+import type { ElementGroup, EstimatedElement } from '@/domain/estimates';
 import { toComparisonKey } from '@/domain/text';
 import type { Member } from '@/server/access/member';
-import { buildSiteRestriction, buildSiteScope } from '@/server/access/scope';
-import { type Database, executeSql, queryOptionalRow, queryRow, queryRows } from '@/server/database/query';
-import { preparedSql, sql } from '@/server/database/sql';
+import { buildSiteScope } from '@/server/access/scope';
+import { type Database, executeSql, queryOptionalRow, queryRows } from '@/server/database/query';
+import { preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { buildElementsJson, buildLatestSubmissionId } from '@/server/features/visits/visitJson';
 
@@ -49,46 +49,35 @@ export function findApprovedElements(
   );
 }
 
-type ForecastBasis = {
-  siteCount: number;
-  surveyedSiteCount: number;
-  missingRateSiteCount: number;
-  missingRateTypes: string[];
-  measures: RatedMeasure[];
-};
-
-/** Sums the approved recces' elements by type, so the result does not grow with the number of sites. */
-export function findForecastBasis(database: Database, member: Member, projectId: string): Promise<ForecastBasis> {
-  const isCountedSite = sql`sites.project_id = ${projectId} AND NOT sites.is_cancelled AND ${buildSiteRestriction(member)}`;
-  return queryRow(
+/** Sums the approved recces of the sites that match `siteCondition`. The most frequent type comes first. */
+export function sumApprovedElements(
+  database: Database,
+  projectId: string,
+  siteCondition: Sql,
+): Promise<ElementGroup[]> {
+  return queryRows(
     database,
     sql`
-      WITH approved_elements AS MATERIALIZED (
-        SELECT elements.visit_id, elements.type_key, elements.type, elements.qty, rates.rate IS NULL AS is_rate_missing,
-          elements.qty * coalesce(
-            width_inches * ${CM_PER_INCH} * height_inches * ${CM_PER_INCH}, width_cm * height_cm
-          ) AS area_sq_cm
-        FROM sites
-        JOIN elements ON elements.visit_id = ${buildLatestSubmissionId(sql`sites.id`, 'recce')}
+      WITH approved_recces AS (
+        SELECT DISTINCT ON (visits.site_id) visits.id
+        FROM sites JOIN visits ON visits.site_id = sites.id
+        WHERE ${siteCondition} AND sites.recce_status = 'approved'
+          AND visits.kind = 'recce' AND visits.submitted_at IS NOT NULL AND visits.outcome IS NULL
+        ORDER BY visits.site_id DESC, visits.submitted_at DESC
+      ), approved_elements AS (
+        SELECT elements.*, rates.unit, rates.rate, row_number() OVER recce = 1 AS is_first,
+          every(rates.rate IS NOT NULL) OVER recce AS is_site_fully_rated
+        FROM approved_recces
+        JOIN elements ON elements.visit_id = approved_recces.id
         LEFT JOIN rates ON rates.project_id = ${projectId} AND rates.type_key = elements.type_key
-        WHERE ${isCountedSite} AND sites.recce_status = 'approved'
-      ), unrated_elements AS (
-        SELECT visit_id, type_key, type FROM approved_elements WHERE is_rate_missing
-      ), measures AS (
-        SELECT type_key, sum(qty) AS qty, sum(area_sq_cm) AS area_sq_cm
-        FROM approved_elements
-        WHERE NOT EXISTS (SELECT FROM unrated_elements WHERE unrated_elements.visit_id = approved_elements.visit_id)
-        GROUP BY type_key
+        WINDOW recce AS (PARTITION BY elements.visit_id)
       )
-      SELECT count(*) AS site_count, count(*) FILTER (WHERE sites.recce_status = 'approved') AS surveyed_site_count,
-        (SELECT count(DISTINCT visit_id) FROM unrated_elements) AS missing_rate_site_count,
-        ARRAY(
-          SELECT min(type) FROM unrated_elements GROUP BY type_key ORDER BY count(*) DESC, type_key LIMIT 20
-        ) AS missing_rate_types,
-        ARRAY(
-          SELECT json_build_object('areaSqCm', area_sq_cm::text, 'qty', qty, 'unit', unit, 'rate', rate::text)
-          FROM measures JOIN rates USING (type_key) WHERE rates.project_id = ${projectId}
-        ) AS measures
-      FROM sites WHERE ${isCountedSite}`,
+      SELECT min(type COLLATE "C") AS type, unit, rate, is_site_fully_rated, count(*) FILTER (WHERE is_first) AS site_count,
+        sum(qty) AS qty,
+        coalesce(sum(qty::bigint * width_cm * height_cm) FILTER (WHERE width_inches IS NULL), 0)
+          + coalesce(sum(qty * width_inches * height_inches), 0) * ${CM_PER_INCH} * ${CM_PER_INCH} AS area_sq_cm
+      FROM approved_elements
+      GROUP BY type_key, unit, rate, is_site_fully_rated
+      ORDER BY count(*) DESC, type_key`,
   );
 }

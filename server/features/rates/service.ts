@@ -3,7 +3,7 @@ import { diffAuditValues } from '@/domain/auditValues';
 import { assertCanSeeBudget } from '@/domain/cap';
 import { USUAL_ELEMENT_TYPES } from '@/domain/elements';
 import { requireRecord } from '@/domain/errors';
-import { estimateSite, getForecastAmounts } from '@/domain/estimates';
+import { buildForecast, estimateSite } from '@/domain/estimates';
 import { assertCurrencyPrecision } from '@/domain/money';
 import { assertRight } from '@/domain/rights';
 import { getVisibleProject, lockOpenProject } from '@/server/access/locks';
@@ -11,8 +11,10 @@ import type { Member } from '@/server/access/member';
 import type { Database } from '@/server/database/query';
 import type { Transaction } from '@/server/database/transaction';
 import { insertAuditEntry } from '@/server/features/audit/writer';
+import { buildProjectSiteFilter } from '@/server/features/sites/filter';
+import { countSites } from '@/server/features/sites/list';
 
-import { deleteRates, findApprovedElements, findForecastBasis, findRates, insertRates } from './queries';
+import { deleteRates, findApprovedElements, findRates, insertRates, sumApprovedElements } from './queries';
 
 const USUAL_RATE_CARD: Rate[] = USUAL_ELEMENT_TYPES.map((type) => ({ type, unit: 'sq_ft', rate: null }));
 
@@ -75,13 +77,10 @@ export async function getSiteEstimate(database: Database, member: Member, siteId
 export async function getForecast(database: Database, member: Member, projectId: string): Promise<Forecast> {
   assertCanSeeBudget(member);
   await getVisibleProject(database, member, projectId);
-  const basis = await findForecastBasis(database, member, projectId);
-  const estimatedSiteCount = basis.surveyedSiteCount - basis.missingRateSiteCount;
-  return {
-    estimatedSiteCount,
-    missingRateSiteCount: basis.missingRateSiteCount,
-    unsurveyedSiteCount: basis.siteCount - basis.surveyedSiteCount,
-    missingRateTypes: basis.missingRateTypes,
-    amounts: getForecastAmounts(basis.measures, estimatedSiteCount, basis.siteCount),
-  };
+  const siteCondition = buildProjectSiteFilter(member, projectId, {});
+  const [groups, siteCount] = await Promise.all([
+    sumApprovedElements(database, projectId, siteCondition),
+    countSites(database, siteCondition),
+  ]);
+  return buildForecast(groups, siteCount);
 }

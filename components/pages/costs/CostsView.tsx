@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { QueryView } from '@/components/common/QueryView';
+import { CardsSkeleton } from '@/components/common/Skeleton';
+import { useHasRoomForColumns } from '@/components/pages/projects/useHasRoomForColumns';
+import type { CostFilter } from '@/domain/api/costs';
+import type { Project } from '@/domain/api/projects';
+import { useCostSummary } from '@/services/api/costs';
+
+import { BudgetLinks } from './blocks/BudgetLinks';
+import { CostBreakdownCard } from './blocks/CostBreakdownCard';
+import { CostLedger } from './blocks/CostLedger';
+import { CostTotalsCard } from './blocks/CostTotalsCard';
+import { CLEARED_COST_FILTER, type CostFilterParams } from './costFilterParams';
+import { toVendorOption } from './costOptions';
+
+export type CostsViewProps = {
+  project: Project;
+  filter: CostFilter;
+  onFilterChange: (changes: CostFilterParams) => void;
+};
+
+/** Fills its parent, which is the Costs screen or the dashboard's Costs tab. */
+export function CostsView(props: CostsViewProps & { addButton?: ReactNode }) {
+  const { project, onFilterChange } = props;
+  const hasRoomForColumns = useHasRoomForColumns();
+  const summaryResult = useCostSummary({ id: project.id });
+  const vendorOptions = summaryResult.data?.vendors.map(toVendorOption) ?? [];
+
+  const summaryCards = (
+    <QueryView isCompact result={summaryResult} skeleton={<CardsSkeleton count={2} />}>
+      {(summary) => (
+        <>
+          <CostTotalsCard project={project} totals={summary} />
+          {project.costCap !== null && <BudgetLinks project={project} />}
+          <CostBreakdownCard
+            summary={summary}
+            currency={project.currency}
+            onSelect={(filter) => onFilterChange({ ...CLEARED_COST_FILTER, ...filter })}
+          />
+        </>
+      )}
+    </QueryView>
+  );
+
+  if (!hasRoomForColumns)
+    return <CostLedger {...props} variant="cards" vendorOptions={vendorOptions} header={summaryCards} />;
+  return (
+    <View className="flex-1 flex-row gap-4">
+      <CostLedger {...props} variant="table" vendorOptions={vendorOptions} />
+      <View className="w-1/3 max-w-[368px]">
+        <ScrollView contentContainerClassName="gap-3">{summaryCards}</ScrollView>
+      </View>
+    </View>
+  );
+}

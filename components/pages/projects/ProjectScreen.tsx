@@ -1,0 +1,95 @@
+import { useState } from 'react';
+
+import { type Action, Button } from '@/components/common/Button';
+import { SegmentedTabs } from '@/components/common/SegmentedTabs';
+import { StatusBadge } from '@/components/common/StatusBadge';
+import { useIsWide } from '@/components/common/useIsWide';
+import { useAppNavigation } from '@/components/layout/navigation';
+import { Screen } from '@/components/layout/Screen';
+import { ProjectApprovalsTab } from '@/components/pages/approvals/ProjectApprovalsTab';
+import { CostsView } from '@/components/pages/costs/CostsView';
+import { useAddCostAction } from '@/components/pages/costs/useAddCostAction';
+import { SitesTab } from '@/components/pages/sites/SitesTab';
+import type { Project } from '@/domain/api/projects';
+import { useHasRight } from '@/services/session/hooks';
+import { formatDateRange } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/formatText';
+
+import { ProjectStatusBanner } from './blocks/ProjectStatusBanner';
+import { ProjectStatusSheet, STATUS_CHANGES, type StatusChange } from './blocks/ProjectStatusSheet';
+import { SummaryCards } from './blocks/SummaryCards';
+import { getClosedReason } from './disabledReasons';
+import { OverviewTab } from './tabs/OverviewTab';
+import { useChangeCap } from './useChangeCap';
+import { type DashboardParams, useDashboard } from './useDashboard';
+import { useSiteCreationActions } from './useSiteCreationActions';
+
+const STATUS_CHANGES_BY_STATUS = { draft: ['activate', 'close'], active: ['close'], closed: ['reopen'] } as const;
+
+export function ProjectScreen({ project, params }: { project: Project; params: DashboardParams }) {
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const canEdit = useHasRight('project.edit');
+  const dashboard = useDashboard(project, params);
+  const { importAction, addAction } = useSiteCreationActions(project);
+  const addCostAction = useAddCostAction(project);
+  const changeCap = useChangeCap(project);
+  const [statusChange, setStatusChange] = useState<StatusChange>();
+  const { activeTab, openList } = dashboard;
+
+  const editAction: Action = {
+    label: 'Edit project',
+    icon: 'edit',
+    disabledReason: getClosedReason(project),
+    onPress: () => navigation.navigate('ProjectEdit', { projectId: project.id }),
+  };
+  const statusActions = (canEdit ? STATUS_CHANGES_BY_STATUS[project.status] : []).map((change): Action => {
+    const { label, icon } = STATUS_CHANGES[change];
+    return { label, icon, onPress: () => setStatusChange(change) };
+  });
+
+  return (
+    <Screen
+      isFixed
+      title={project.name}
+      subtitle={project.client}
+      breadcrumbs={[{ label: joinDetails(project.client, formatDateRange(project.startDate, project.endDate)) }]}
+      badge={<StatusBadge status={project.status} />}
+      primaryAction={isWide && addAction}
+      actions={[
+        { label: 'Reports', icon: 'download', onPress: dashboard.openReports },
+        importAction,
+        !isWide && addAction,
+      ]}
+      menuActions={[addCostAction, canEdit && editAction, changeCap.action, ...statusActions]}
+    >
+      <ProjectStatusBanner project={project} action={statusActions[0]} />
+      {dashboard.isSummaryPinned && (
+        <SummaryCards project={project} onOpenList={openList} onOpenCosts={dashboard.openCosts} />
+      )}
+      <SegmentedTabs
+        accessibilityLabel="Project sections"
+        tabs={dashboard.tabs}
+        value={activeTab}
+        onChange={dashboard.selectTab}
+      />
+
+      {activeTab === 'overview' && <OverviewTab project={project} dashboard={dashboard} />}
+      {activeTab === 'sites' && <SitesTab project={project} filter={dashboard.siteFilter} onFilterChange={openList} />}
+      {activeTab === 'approvals' && <ProjectApprovalsTab projectId={project.id} />}
+      {activeTab === 'costs' && (
+        <CostsView
+          project={project}
+          filter={dashboard.costFilter}
+          onFilterChange={navigation.setParams}
+          addButton={addCostAction && <Button {...addCostAction} variant="secondary" />}
+        />
+      )}
+
+      {changeCap.sheet}
+      {statusChange && (
+        <ProjectStatusSheet project={project} change={statusChange} onClose={() => setStatusChange(undefined)} />
+      )}
+    </Screen>
+  );
+}
