@@ -8,6 +8,8 @@ import { outcomeTypeSchema, visitKindSchema } from '@/domain/statuses';
 
 import { defineEndpoints } from './endpoint';
 
+const EARTH_CIRCUMFERENCE_M = 40_075_000;
+
 const photoSourceSchema = z.enum(['camera', 'gallery']);
 
 export const photoSchema = z.object({
@@ -118,7 +120,7 @@ export const metricElementSchema = recceElementFieldsSchema.extend({
   widthCm: createCentimetresSchema('width'),
   heightCm: createCentimetresSchema('height'),
 });
-export const recceElementInputSchema = z.union([imperialElementSchema, metricElementSchema]);
+const recceElementInputSchema = z.union([imperialElementSchema, metricElementSchema]);
 export type RecceElementInput = z.infer<typeof recceElementInputSchema>;
 
 const deployElementFieldsSchema = z.object({
@@ -130,7 +132,7 @@ export const uninstalledElementSchema = deployElementFieldsSchema.extend({
   notInstalledReason: createRequiredTextSchema('Reason', LIMITS.textLength),
 });
 export const installedElementSchema = deployElementFieldsSchema.extend({ installDate: dateSchema });
-export const deployElementInputSchema = z.union([uninstalledElementSchema, installedElementSchema]);
+const deployElementInputSchema = z.union([uninstalledElementSchema, installedElementSchema]);
 export type DeployElementInput = z.infer<typeof deployElementInputSchema>;
 
 export const outcomeInputSchema = z.object({
@@ -146,7 +148,7 @@ export const checkInInputSchema = z.object({
   kind: visitKindSchema,
   checkInPoint: pointSchema,
   checkInAt: instantSchema,
-  accuracyM: z.number().min(0).nullish(),
+  accuracyM: z.number().min(0).max(EARTH_CIRCUMFERENCE_M).nullish(),
   isMocked: z.boolean().default(false),
 });
 export type CheckInInput = z.infer<typeof checkInInputSchema>;

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Point } from '@/domain/geo';
+import { instantSchema } from '@/domain/primitives';
 
 import type { PickedImage } from './types';
 
@@ -16,7 +17,7 @@ export function parseExifTime(exif: Exif): Date | null {
   if (!DATE_TIME_PATTERN.test(dateTime)) return null;
   const utcOffset = UTC_OFFSET_PATTERN.exec(String(exif?.OffsetTimeOriginal))?.[0] ?? '';
   const time = parseISO(dateTime.replace(DATE_TIME_PATTERN, '$1-$2-$3T$4') + utcOffset);
-  return isValid(time) ? time : null;
+  return isValid(time) && instantSchema.safeParse(time.toISOString()).success ? time : null;
 }
 
 /** iOS reports unsigned degrees with a hemisphere; Android reports signed degrees, also with a hemisphere. */

@@ -22,10 +22,6 @@ export const files: LocalFileStore = {
     return file;
   },
 
-  async hasFile(file) {
-    return resolveFile(file).exists;
-  },
-
   async deleteFile(file) {
     const storedFile = resolveFile(file);
     if (storedFile.exists) storedFile.delete();

@@ -22,10 +22,6 @@ export const files: LocalFileStore = {
     return file;
   },
 
-  async hasFile({ relativePath }) {
-    return (await get(relativePath, store)) !== undefined;
-  },
-
   async deleteFile({ relativePath }) {
     await del(relativePath, store);
     const objectUrl = objectUrls.get(relativePath);

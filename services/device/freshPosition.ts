@@ -3,7 +3,7 @@ import type { LocationService, Position } from './types';
 export const LAST_POSITION_MAX_AGE_MS = 30 * 60_000;
 export const POSITION_TIMEOUT_MS = 20_000;
 /** How long a coarse fix waits for a more accurate one. */
-export const REFINEMENT_TIMEOUT_MS = 5000;
+const REFINEMENT_TIMEOUT_MS = 5000;
 const FRESH_FIX_MAX_AGE_MS = 60_000;
 const SUFFICIENT_ACCURACY_M = 50;
 

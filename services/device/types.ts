@@ -48,7 +48,6 @@ export type LocalFile = {
 export type LocalFileStore = {
   /** Moves `source` to durable storage under a new `fileRef`. */
   saveFile(source: TemporaryFile): Promise<LocalFile>;
-  hasFile(file: LocalFile): Promise<boolean>;
   /** Does nothing when `file` does not exist. */
   deleteFile(file: LocalFile): Promise<void>;
   /** Returns a URI that an image view or `appendFilePart` can read, or null when `file` does not exist. */

@@ -51,7 +51,6 @@ function createFileStore(contentByUri: Map<string, Buffer>): LocalFileStore {
       contentByUri.delete(source.uri);
       return file;
     },
-    hasFile: async (file) => contentByUri.has(getUri(file)),
     deleteFile: async (file) => void contentByUri.delete(getUri(file)),
     getFileUri: async (file) => (contentByUri.has(getUri(file)) ? getUri(file) : null),
     async appendFilePart(formData, { uri, name, mimeType }) {
@@ -123,7 +122,7 @@ export function createStubDevice({ apiOrigin }: { apiOrigin: string }) {
     files: createFileStore(contentByUri),
     location: {
       requestPermission: mockPermission(),
-      hasServicesEnabled: jest.fn(async () => true),
+      hasServicesEnabled: jest.fn(async (): Promise<boolean> => true),
       watchPosition: jest.fn(async (onPosition: (position: Position) => void): Promise<() => void> => {
         onPosition(buildPosition(positionOverrides));
         return jest.fn();

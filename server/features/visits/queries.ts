@@ -1,11 +1,11 @@
 import type { CheckInInput, OutcomeInput, Visit, VisitInput } from '@/domain/api/visits';
 import type { DeployStatus, RecceStatus } from '@/domain/statuses';
+import { type Evidence, type EvidenceReferences, listPhotoRefs } from '@/domain/visitEvidence';
 import { selectPoint } from '@/server/database/fragments';
 import { executeSql, queryOptionalRow, queryRow } from '@/server/database/query';
 import { joinSql, preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
-import { type Evidence, type EvidenceReferences, listPhotoRefs } from './evidence';
 import { buildLatestSubmissionId } from './visitJson';
 
 const STATUS_COLUMNS = { recce: sql`recce_status`, deploy: sql`deploy_status` };

@@ -2,77 +2,25 @@ import { randomUUID } from 'node:crypto';
 
 import type { CheckInInput, OutcomeInput, Visit, VisitInput } from '@/domain/api/visits';
 import { getVisitFlags } from '@/domain/approvalFlags';
-import { diffAuditValues } from '@/domain/auditValues';
+import { assertProjectActive } from '@/domain/projectStatus';
 import { assertRight, VISIT_RIGHTS } from '@/domain/rights';
 import { OUTCOME_LABELS, TARGET_TYPE_LABELS, UNDER_WAY_STATUSES } from '@/domain/statuses';
+import { buildEvidence, NO_EVIDENCE } from '@/domain/visitEvidence';
+import { buildCheckIn, buildCheckInEntry, buildVisitEntries } from '@/domain/visitRecords';
 import {
   assertAssignedForVisit,
   assertStatusAllowsVisit,
-  getCheckInDistanceM,
   getStatusAfterCheckIn,
   requireDistanceReason,
-  VISIT_STATUS_FIELDS,
 } from '@/domain/visits';
-import { assertProjectActive, lockOrganisationSite, type SiteRow } from '@/server/access/locks';
+import { lockOrganisationSite, type SiteRow } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import type { Transaction } from '@/server/database/transaction';
 import { insertVisitApproval } from '@/server/features/approvals/creation';
-import { insertAuditEntries, insertAuditEntry, type NewAuditEntry } from '@/server/features/audit/writer';
+import { insertAuditEntries, insertAuditEntry } from '@/server/features/audit/writer';
 import { notifyMembers } from '@/server/features/notifications/notify';
 
-import { buildEvidence, NO_EVIDENCE } from './evidence';
 import { findVisitCoveringCheckIn, getSubmissionReferences, saveVisit } from './queries';
-
-function buildCheckIn(member: Member, site: SiteRow, input: CheckInInput): Visit {
-  return {
-    id: randomUUID(),
-    siteId: site.id,
-    kind: input.kind,
-    userId: member.userId,
-    clientRef: input.clientRef,
-    checkInPoint: input.checkInPoint,
-    checkInAt: new Date(input.checkInAt).toISOString(),
-    accuracyM: input.accuracyM ?? null,
-    isMocked: input.isMocked,
-    distanceM: getCheckInDistanceM(site, input.checkInPoint),
-    distanceReason: null,
-    submittedAt: null,
-    approvalId: null,
-  };
-}
-
-function getAuditSubject(site: SiteRow, visit: Visit) {
-  return { targetId: visit.id, projectId: site.projectId, siteId: site.id };
-}
-
-function buildCheckInEntry(site: SiteRow, visit: Visit): NewAuditEntry {
-  const statusField = VISIT_STATUS_FIELDS[visit.kind];
-  const change = diffAuditValues(site, { ...site, [statusField]: getStatusAfterCheckIn(site, visit.kind) });
-  return {
-    ...getAuditSubject(site, visit),
-    action: `${visit.kind}.check_in`,
-    oldValues: change?.oldValues,
-    newValues: { ...change?.newValues, distanceM: visit.distanceM ?? undefined },
-  };
-}
-
-function buildSubmissionEntry(site: SiteRow, visit: Visit): NewAuditEntry {
-  const statusField = VISIT_STATUS_FIELDS[visit.kind];
-  return {
-    ...getAuditSubject(site, visit),
-    action: `${visit.kind}.submit`,
-    oldValues: { [statusField]: UNDER_WAY_STATUSES[visit.kind] },
-    newValues: { [statusField]: 'submitted' },
-  };
-}
-
-function buildOutcomeEntry(site: SiteRow, visit: Visit, outcome: OutcomeInput): NewAuditEntry {
-  return {
-    ...getAuditSubject(site, visit),
-    action: 'visit.record_outcome',
-    newValues: { outcome: outcome.type, comment: outcome.note },
-  };
-}
 
 function notifyOfOutcome(
   transaction: Transaction,
@@ -106,7 +54,7 @@ export async function createCheckIn(transaction: Transaction, member: Member, in
   assertProjectActive(project);
   const status = getStatusAfterCheckIn(site, input.kind);
 
-  const visit = buildCheckIn(member, site, input);
+  const visit = buildCheckIn(randomUUID(), member.userId, site, input);
   await saveVisit(transaction, { visit, evidence: NO_EVIDENCE, status });
   await insertAuditEntry(transaction, member, buildCheckInEntry(site, visit));
   return visit;
@@ -120,10 +68,10 @@ export async function submitVisit(transaction: Transaction, member: Member, inpu
   assertProjectActive(project);
   assertStatusAllowsVisit(site, kind);
 
-  const checkIn = buildCheckIn(member, site, input);
+  const checkIn = buildCheckIn(randomUUID(), member.userId, site, input);
   const distanceReason = requireDistanceReason(checkIn.distanceM, input.distanceReason);
   const references = await getSubmissionReferences(transaction, member, input);
-  const evidence = buildEvidence(input, references);
+  const evidence = buildEvidence(input, references, randomUUID);
 
   const visit = {
     ...checkIn,
@@ -132,13 +80,11 @@ export async function submitVisit(transaction: Transaction, member: Member, inpu
     submittedAt: new Date().toISOString(),
   };
   await saveVisit(transaction, { visit, outcome, evidence, status: outcome ? UNDER_WAY_STATUSES[kind] : 'submitted' });
-
-  // A visit that was sent without its check-in passes through Draft or In progress, and both steps are audited.
-  const isCheckInAudited = references.isCheckInStored && site[VISIT_STATUS_FIELDS[kind]] === UNDER_WAY_STATUSES[kind];
-  await insertAuditEntries(transaction, member, [
-    ...(isCheckInAudited ? [] : [buildCheckInEntry(site, visit)]),
-    outcome ? buildOutcomeEntry(site, visit, outcome) : buildSubmissionEntry(site, visit),
-  ]);
+  await insertAuditEntries(
+    transaction,
+    member,
+    buildVisitEntries(site, visit, { outcome, isCheckInStored: references.isCheckInStored }),
+  );
 
   if (outcome) {
     await notifyOfOutcome(transaction, member, site, visit, outcome);

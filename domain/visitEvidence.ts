@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
-import type { DeployElementInput, PhotoInput, RecceElementInput, VisitInput } from '@/domain/api/visits';
-import { type ElementSize, toElementSize } from '@/domain/elements';
-import { DomainError } from '@/domain/errors';
-import { toComparisonKey } from '@/domain/text';
-import { requireDeployElements, requireOutcome, requireRecceElements } from '@/domain/visits';
+import type { DeployElementInput, PhotoInput, RecceElementInput, VisitInput } from './api/visits';
+import { type ElementSize, toElementSize } from './elements';
+import { DomainError } from './errors';
+import { toComparisonKey } from './text';
+import { requireDeployElements, requireOutcome, requireRecceElements } from './visits';
 
 type ElementRow = ElementSize & {
   id: string;
@@ -33,8 +31,8 @@ function attachPhotos(photos: PhotoInput[], elementId: string | null): ElementPh
   return photos.map((photo) => ({ ...photo, elementId }));
 }
 
-function buildRecceEvidence(inputs: RecceElementInput[]): Evidence<ElementPhoto> {
-  const elements = inputs.map((input) => ({ ...input, id: randomUUID() }));
+function buildRecceEvidence(inputs: RecceElementInput[], createId: () => string): Evidence<ElementPhoto> {
+  const elements = inputs.map((input) => ({ ...input, id: createId() }));
   return {
     elements: elements.map((element, position) => {
       const { id, type, qty, notes } = element;
@@ -53,15 +51,19 @@ function buildDeployEvidence(inputs: DeployElementInput[]): Evidence<ElementPhot
   };
 }
 
-function parseEvidence(input: VisitInput, approvedElementIds: string[]): Evidence<ElementPhoto> {
+function parseEvidence(
+  input: VisitInput,
+  approvedElementIds: string[],
+  createId: () => string,
+): Evidence<ElementPhoto> {
   if (input.outcome) return { ...NO_EVIDENCE, photos: attachPhotos(requireOutcome(input).photos, null) };
-  if (input.kind === 'recce') return buildRecceEvidence(requireRecceElements(input));
+  if (input.kind === 'recce') return buildRecceEvidence(requireRecceElements(input), createId);
   return buildDeployEvidence(requireDeployElements(input, approvedElementIds));
 }
 
 /** Checks the elements or the outcome of `input`, and resolves each `photoRef` to its file. */
-export function buildEvidence(input: VisitInput, references: EvidenceReferences): Evidence {
-  const evidence = parseEvidence(input, references.approvedElementIds);
+export function buildEvidence(input: VisitInput, references: EvidenceReferences, createId: () => string): Evidence {
+  const evidence = parseEvidence(input, references.approvedElementIds, createId);
   const photos = evidence.photos.map((photo, position) => {
     const fileId = references.fileIdsByPhotoRef[photo.photoRef];
     if (!fileId) throw new DomainError('photo_missing', 'A photo has not reached the server. Send the visit again.');
