@@ -20,6 +20,7 @@ describe('a list as people save it', () => {
     ['semicolons and decimal commas', 'Store ID;Name;Lat;Long\n007;Café One;18,5;73,8'],
     ['tabs', 'Store ID\tName\tLat\tLong\n007\tCafé One\t18.5\t73.8'],
     ['a byte order mark and CRLF', '\ufeff"Store ID",Name,Lat,Long\r\n007,Café One,18.5,73.8\r\n'],
+    ['coordinates with exponents', 'Store ID,Name,Lat,Long\n007,Café One,1.85E+01,7.38E+01'],
     ['CR line ends', 'Store ID,Name,Lat,Long\r007,Café One,18.5,73.8'],
     ['a delimiter hint', 'sep=;\nStore ID;Name;Lat;Long\n007;Café One;18.5;73.8'],
     [

@@ -5,13 +5,13 @@ type Axis = keyof Point;
 type Problem = { problem: string };
 
 const MISSING_VALUE = /^(|null|nil|none|nan|#?n\.?\/?a\.?|[-–—]+)$/i;
-const DEGREES = /^([+\-−]?)(\d*[.,]?\d+)\s*°?\s*([NSEW]?)$/i;
+const DEGREES = /^([+\-−]?)((?:\d*[.,])?\d+(?:e[+-]\d+)?) ?°? ?([NSEW]?)$/i;
 const HEMISPHERES: Record<Axis, string[]> = { latitude: ['', 'N', 'S'], longitude: ['', 'E', 'W'] };
 // In order of certainty. A bare comma comes last, because it can be a decimal comma.
 const PAIR_SEPARATORS = [/\s*;\s*/, /\s*,\s+/, /(?<=[\d°NS])\s+(?=[-+−\d])/i, /(?<=\..*),|,(?=.*\.)|(?<=^0),(?=0$)/];
 
 function parseDegrees(axis: Axis, text: string): number | Problem {
-  const [, sign = '', digits, letter = ''] = DEGREES.exec(text) ?? [];
+  const [, sign = '', digits, letter = ''] = DEGREES.exec(text.normalize('NFKC')) ?? [];
   const hemisphere = letter.toUpperCase();
   if (!digits || !HEMISPHERES[axis].includes(hemisphere) || (sign && hemisphere)) {
     return { problem: `${IMPORT_FIELD_LABELS[axis]} “${text}” is not a number in decimal degrees` };

@@ -1,8 +1,9 @@
 import type { ImportLayout, ImportRow } from '@/domain/api/siteImport';
 import { siteInputSchema } from '@/domain/api/sites';
 import type { Point } from '@/domain/geo';
-import { IMPORT_FIELDS, type ImportField, type ImportValues } from '@/domain/importFields';
-import { toComparisonKey } from '@/domain/text';
+import { IMPORT_FIELD_LABELS, IMPORT_FIELDS, type ImportField, type ImportValues } from '@/domain/importFields';
+import { LIMITS } from '@/domain/limits';
+import { formatQuantity, toComparisonKey } from '@/domain/text';
 
 import { parseLocation } from './coordinates';
 import type { SheetRow } from './sheet';
@@ -13,19 +14,27 @@ export type ParsedRow = ValidRow | (ImportRow & { problem: string });
 const GENERATED_ID_DIGIT_COUNT = 4;
 // A spreadsheet shortens a long number to this form when it saves a CSV file, and its last digits are lost.
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
-const LINE_BREAKS = /\s*[\r\n]\s*/g;
+const LINE_BREAK_OR_TAB = /[\r\n\t]/;
 
 const rowSchema = siteInputSchema.partial({ name: true });
 
 /** Joins the lines of a cell, so that a site's fields are single lines. */
 function joinLines(field: ImportField, cell: string): string {
-  if (field !== 'address') return cell.replace(LINE_BREAKS, ' ');
-  return cell.replace(LINE_BREAKS, (_lineBreak, offset: number) => (cell[offset - 1] === ',' ? ' ' : ', '));
+  if (!LINE_BREAK_OR_TAB.test(cell)) return cell;
+  const lines = cell
+    .split(LINE_BREAK_OR_TAB)
+    .map((line) => line.trim())
+    .filter(Boolean);
+  return field === 'address' ? lines.join(', ').replaceAll(',,', ',') : lines.join(' ');
 }
 
 function findValueProblem(values: ImportValues, layout: ImportLayout): string | undefined {
   if (values.storeId === layout.columnMapping.storeId && values.name === layout.columnMapping.name)
     return 'This row repeats the headings';
+  const overlongField = IMPORT_FIELDS.find((field) => (values[field]?.length ?? 0) > LIMITS.textLength);
+  if (overlongField) {
+    return `${IMPORT_FIELD_LABELS[overlongField]} has more than ${formatQuantity(LIMITS.textLength, 'character')}`;
+  }
   if (SCIENTIFIC_NOTATION.test(values.storeId ?? '')) {
     return `Store ID ${values.storeId} was shortened by a spreadsheet. Format its column as text, or upload the workbook`;
   }

@@ -4,7 +4,7 @@ import { SelectField } from '@/components/common/SelectField';
 import type { ImportLayout, ImportOptions } from '@/domain/api/siteImport';
 import { IMPORT_FIELD_LABELS, IMPORT_FIELDS, type ImportField } from '@/domain/importFields';
 
-const FIELD_CLASS_NAME = 'w-1/2 p-1 wide:w-[14.28%] wide:min-w-36';
+const FIELD_CLASS_NAME = 'w-1/2 p-1 wide:w-auto wide:min-w-36 wide:max-w-64';
 
 export type ImportSettingsProps = {
   layout: ImportLayout;
