@@ -5,6 +5,7 @@ import { deleteDraft } from '@/services/storage/drafts';
 import type { StorageOwner } from '@/services/storage/records';
 
 import { INITIAL_ATTEMPT_STATE, type OutboxItem, type OutboxUpload } from './item';
+import { itemDiscarded } from './slice';
 
 function getOwner({ userId, orgId }: OutboxItem): StorageOwner {
   return { userId, orgId };
@@ -43,6 +44,7 @@ export function completeItem(item: OutboxItem): AppThunk<Promise<void>> {
 /** Deletes `item` with its draft and files, and sends the items that waited for it. */
 export function discardItem(item: OutboxItem): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { outbox }) => {
+    dispatch(itemDiscarded(item.clientRef));
     await dispatch(deleteItemData(item));
     outbox.sender.wake();
   };

@@ -60,3 +60,7 @@ export function useQueuedWrites<Name extends WriteEndpointName>(name: Name): Que
 export function useIsSending(clientRef: string): boolean {
   return useAppSelector((state) => state.outbox.sendingRef === clientRef && state.connection.isOnline);
 }
+
+export function useIsDiscarded(clientRef: string): boolean {
+  return useAppSelector((state) => state.outbox.discardedRefs.includes(clientRef));
+}

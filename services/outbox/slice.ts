@@ -10,11 +10,13 @@ export type OutboxState = {
   itemsByUserId: Record<string, OutboxItem[]>;
   /** The `clientRef` of the item that has a request in flight. */
   sendingRef: string | null;
+  /** The items discarded since launch, which a screen must not take for sent ones. */
+  discardedRefs: string[];
 };
 
 const NO_ITEMS: OutboxItem[] = [];
 
-const initialState: OutboxState = { itemsByUserId: {}, sendingRef: null };
+const initialState: OutboxState = { itemsByUserId: {}, sendingRef: null, discardedRefs: [] };
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -27,10 +29,13 @@ export const outboxSlice = createSlice({
     sendingItemChanged(state, { payload: clientRef }: PayloadAction<string | null>) {
       state.sendingRef = clientRef;
     },
+    itemDiscarded(state, { payload: clientRef }: PayloadAction<string>) {
+      state.discardedRefs.push(clientRef);
+    },
   },
 });
 
-export const { itemsLoaded, sendingItemChanged } = outboxSlice.actions;
+export const { itemsLoaded, sendingItemChanged, itemDiscarded } = outboxSlice.actions;
 
 /** Selects the signed-in user's items across organisations, oldest first. */
 export function selectOutboxItems({ outbox, session }: RootState): OutboxItem[] {

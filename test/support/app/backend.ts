@@ -16,4 +16,7 @@ export const backend = {
   readSignInCode: (email: string) => callTestRoute(`sign-in-code/${email}`),
   /** Runs the jobs that are due, such as mail and reports. */
   runJobs: () => callTestRoute('run-jobs'),
+  expireSessions: (userId: string) => callTestRoute(`expire-sessions/${userId}`),
+  /** Ages the user's uploads and runs the clean-up job, which deletes those that no record refers to. */
+  expireUploads: (userId: string) => callTestRoute(`expire-uploads/${userId}`),
 };

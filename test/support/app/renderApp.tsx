@@ -1,5 +1,5 @@
 import { act, render, userEvent } from '@testing-library/react-native';
-import { Dimensions, Linking } from 'react-native';
+import { AppState, Dimensions, Linking } from 'react-native';
 
 import { createApp } from '@/app/_layout';
 import { saveStoredSession } from '@/services/session/sessionStorage';
@@ -41,6 +41,7 @@ export async function renderApp(
   /** Returns the function that kills the app. */
   async function launchApp(launchPath: string): Promise<() => Promise<void>> {
     jest.mocked(Linking.getInitialURL).mockResolvedValue(`frontage:/${launchPath}`);
+    jest.mocked(AppState.addEventListener).mockClear();
     const App = createApp({ ...device, apiOrigin: await network.open() });
     const { unmount } = render(<App />);
     return () => {
@@ -61,9 +62,14 @@ export async function renderApp(
       network.setOnline(isOnline);
       act(() => device.setOnline(isOnline));
     },
+    bringToForeground(): void {
+      const subscriptions = jest.mocked(AppState.addEventListener).mock.calls.filter(([type]) => type === 'change');
+      act(() => subscriptions.forEach(([, listener]) => listener('active')));
+    },
     /** Kills the app with its requests in flight, and launches it again. Storage, files and the token remain. */
-    async restart(launchPath = '/'): Promise<void> {
+    async restart(launchPath = '/', runWhileClosed?: () => void): Promise<void> {
       await killApp();
+      runWhileClosed?.();
       killApp = await launchApp(launchPath);
     },
   };

@@ -1,4 +1,7 @@
+import { deleteExpiredData } from '@/server/jobs/cleanUp';
 import { createTestServer } from '@/test/support/testServer';
+
+type UserRoute = { Params: { userId: string } };
 
 /** Serves the real API and the routes of `./backend` on loopback, until the parent process disconnects. */
 async function startServer(): Promise<void> {
@@ -9,6 +12,17 @@ async function startServer(): Promise<void> {
     server.readSignInCode(params.email),
   );
   server.app.post('/test/run-jobs', () => server.runJobs());
+  server.app.post<UserRoute>('/test/expire-sessions/:userId', async ({ params }) => {
+    await server.pool.query("UPDATE sessions SET last_used_at = now() - interval '31 days' WHERE user_id = $1", [
+      params.userId,
+    ]);
+  });
+  server.app.post<UserRoute>('/test/expire-uploads/:userId', async ({ params }) => {
+    await server.pool.query("UPDATE files SET created_at = now() - interval '31 days' WHERE uploaded_by = $1", [
+      params.userId,
+    ]);
+    await deleteExpiredData(server);
+  });
 
   process.send?.(await server.app.listen({ host: '127.0.0.1', port: 0 }));
 }
