@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 
+import type { OwnMembership } from '@/domain/api/account';
 import type { OfflineProject } from '@/domain/api/mySites';
 import type { SiteDetail } from '@/domain/api/sites';
 import { USUAL_ELEMENT_TYPES } from '@/domain/elements';
@@ -25,22 +26,30 @@ export function useOfflineProjects(): OfflineProject[] {
   return useAppSelector((state) => state.mySites.download?.projects ?? NO_PROJECTS);
 }
 
+/** Names come from the server, so a queued site has only IDs. */
+function describeQueuedAssignee(assigneeId: string | null | undefined, member: OwnMembership): string | null {
+  if (!assigneeId) return null;
+  return assigneeId === member.userId ? 'You' : 'Assigned';
+}
+
 function buildQueuedSite(
   { clientRef, request, queuedAt }: QueuedWrite<'createSite'>,
   projects: OfflineProject[],
-  orgCurrency: string,
+  member: OwnMembership,
 ): SiteDetail {
   // A project that is itself queued has not been downloaded.
   const project = projects.find(({ id }) => id === request.id) ?? {
     name: 'New project',
     client: '',
     status: 'active',
-    currency: orgCurrency,
+    currency: member.orgCurrency,
     requiresDesignApproval: false,
     elementTypes: USUAL_ELEMENT_TYPES,
   };
   return {
     ...buildNewSite(clientRef, request.id, request.body),
+    assigneeName: describeQueuedAssignee(request.body.assigneeId, member),
+    vendorName: request.body.vendorId ? (member.vendorName ?? 'Vendor chosen') : null,
     updatedAt: queuedAt,
     project,
     elements: [],
@@ -55,11 +64,8 @@ function buildQueuedSite(
 export function useQueuedSites(): SiteDetail[] {
   const writes = useQueuedWrites('createSite');
   const projects = useOfflineProjects();
-  const { orgCurrency } = useMember();
-  return useMemo(
-    () => writes.map((write) => buildQueuedSite(write, projects, orgCurrency)),
-    [writes, projects, orgCurrency],
-  );
+  const member = useMember();
+  return useMemo(() => writes.map((write) => buildQueuedSite(write, projects, member)), [writes, projects, member]);
 }
 
 /** Returns every site that is available without a connection: the queued new ones and the downloaded ones. */

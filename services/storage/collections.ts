@@ -9,7 +9,7 @@ import { saveDurableRecord } from './durableRecords';
 import { buildKey, deleteRecords, listKeys, readRecord } from './records';
 import { createSerialQueue } from './serialQueue';
 
-// AsyncStorage on Android holds 6 MB, and about 2 MB a key. As plain JSON, 2,000 surveyed sites take about 9 MB.
+// AsyncStorage on Android holds 6 MB, and about 2 MB a key. As plain JSON, 2,000 surveyed sites take about 7 MB.
 const ITEMS_PER_CHUNK = 50;
 
 /** `orgId` is omitted for a collection that spans the user's organisations. */

@@ -11,9 +11,9 @@ import { hasRight, VISIT_RIGHTS } from '@/domain/rights';
 import { getCurrentVisitKind } from '@/domain/sites';
 import { TARGET_TYPE_LABELS } from '@/domain/statuses';
 import { getVisitRefusal } from '@/domain/visits';
-import { isWriteTo, useOutboxItemsFor } from '@/services/outbox/hooks';
 import { useMember } from '@/services/session/hooks';
 import { useUnsentSubmissions } from '@/services/sites/localSites';
+import { useQueuedCheckIn } from '@/services/visits/queuedVisits';
 
 import { AssignSheet } from './AssignSheet';
 import { DeleteSiteSheet } from './blocks/DeleteSiteSheet';
@@ -24,7 +24,7 @@ import { buildSingleSiteBatch } from './siteBatch';
 export function useVisitAction(site: SiteDetail): Action | false {
   const navigation = useAppNavigation();
   const member = useMember();
-  const hasUnsentCheckIn = useOutboxItemsFor(site.id).some((item) => isWriteTo(item, 'createCheckIn'));
+  const queuedRecceCheckIn = useQueuedCheckIn({ siteId: site.id, kind: 'recce', isOutcome: false });
   const hasUnsentSubmission = useUnsentSubmissions().some(({ request }) => request.body.siteId === site.id);
 
   const kind = hasRight(member, VISIT_RIGHTS.recce) ? getCurrentVisitKind(site) : 'deploy';
@@ -40,7 +40,7 @@ export function useVisitAction(site: SiteDetail): Action | false {
       onPress: () => navigation.navigate('Deployment', { siteId: site.id }),
     };
   }
-  const label = site.recceStatus === 'draft' || hasUnsentCheckIn ? 'Continue recce' : 'Start recce';
+  const label = site.recceStatus === 'draft' || queuedRecceCheckIn ? 'Continue recce' : 'Start recce';
   return { label, disabledReason, onPress: () => navigation.navigate('Recce', { siteId: site.id }) };
 }
 

@@ -12,8 +12,9 @@ import {
   requireStatusAction,
   type ProjectFields,
 } from '@/domain/projects';
+import { assertProjectOpen } from '@/domain/projectStatus';
 import { assertRight } from '@/domain/rights';
-import { assertProjectOpen, lockProject } from '@/server/access/locks';
+import { lockProject } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import type { Database } from '@/server/database/query';
 import type { Transaction } from '@/server/database/transaction';

@@ -59,22 +59,27 @@ export async function listSites(
   const lastKey = decodeCursor(cursor, z.tuple([valueSchema, cursorTextSchema]));
   const condition = buildProjectSiteFilter(member, projectId, filter);
   const followsCursor = lastKey && sql`(${value}, sites.store_key) ${followsOperator} (${lastKey[0]}, ${lastKey[1]})`;
+  // A search has to read every match in order to sort them, so its first page counts them in the same pass.
+  const matchCount = filter.search && !lastKey ? sql`count(*) OVER ()` : sql`NULL`;
 
-  const rows = await queryRows<Site & { sortValue: string; storeKey: string }>(
+  // Sorting only the IDs is faster than sorting whole rows.
+  const rows = await queryRows<Site & { sortValue: string; storeKey: string; matchCount: number | null }>(
     database,
     sql`
-      SELECT ${SITE_COLUMNS}, sites.sort_value, sites.store_key
+      SELECT ${SITE_COLUMNS}, sites.store_key, page.sort_value, page.match_count
       FROM (
-        SELECT sites.*, ${value} AS sort_value FROM sites ${join}
+        SELECT sites.id, ${value} AS sort_value, ${matchCount} AS match_count FROM sites ${join}
         WHERE ${joinConditions([condition, followsCursor])}
         ORDER BY sort_value ${keyword}, sites.store_key ${keyword}
         LIMIT ${limit + 1}
-      ) AS sites
-      ORDER BY sites.sort_value ${keyword}, sites.store_key ${keyword}`,
+      ) AS page
+      JOIN sites ON sites.id = page.id
+      ORDER BY page.sort_value ${keyword}, sites.store_key ${keyword}`,
   );
   const page = buildPage(rows, limit, (row) => [row.sortValue, row.storeKey]);
   const isOnlyPage = !lastKey && !page.nextCursor;
-  return { ...page, totalCount: isOnlyPage ? rows.length : await countSites(database, condition) };
+  const knownCount = isOnlyPage ? rows.length : rows[0]?.matchCount;
+  return { ...page, totalCount: knownCount ?? (await countSites(database, condition)) };
 }
 
 export async function searchSites(

@@ -40,7 +40,14 @@ export function CommentForm({ site, outboxRef }: { site: SiteDetail; outboxRef?:
 
   return (
     <>
-      <FormTextField form={form} name="text" label="Add a comment" multiline isDisabled={Boolean(closedReason)} />
+      <FormTextField
+        form={form}
+        name="text"
+        label="Add a comment"
+        placeholder="Visible to everyone who sees this site"
+        multiline
+        isDisabled={Boolean(closedReason)}
+      />
       <Button
         label="Post comment"
         icon="send"

@@ -38,9 +38,7 @@ export function CommentsCard({ site, outboxRef }: { site: SiteDetail; outboxRef?
 
   return (
     <Card title="Comments" accessory={totalCount ? formatCount(totalCount) : undefined}>
-      {totalCount === 0 && queuedComments.length === 0 && (
-        <Text color="muted">No comments yet. Everyone who sees this site can read them.</Text>
-      )}
+      {totalCount === 0 && queuedComments.length === 0 && <Text color="muted">No comments yet.</Text>}
       <CommentForm site={site} outboxRef={outboxRef} />
       {queuedComments.reverse().map(({ clientRef, request }) => (
         <CommentRow

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import type { Action } from '@/components/common/Button';
 import { Divider } from '@/components/common/Divider';
+import { Icon } from '@/components/common/Icon';
 import { SiteStatusBadge } from '@/components/common/StatusBadge';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
@@ -42,11 +43,14 @@ export function SummaryCard({ site, assignAction }: { site: SiteDetail; assignAc
         <ContactButtons site={site} />
       </View>
       <Divider />
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row items-center gap-3 wide:gap-6">
         <AssigneeLabel name={site.assigneeName} />
-        <Text color="muted" numberOfLines={1} className="shrink">
-          {site.vendorName ?? 'No vendor'}
-        </Text>
+        <View className="shrink grow flex-row items-center gap-1.5">
+          <Icon name="vendor" size={18} color="muted" />
+          <Text color="muted" numberOfLines={1} className="shrink">
+            {site.vendorName ?? 'No vendor'}
+          </Text>
+        </View>
         {assignAction && <TextLink {...assignAction} isDisabled={Boolean(assignAction.disabledReason)} />}
       </View>
     </Card>

@@ -17,8 +17,9 @@ import { joinDetails } from '@/utils/formatText';
 
 const PAGE_SIZE = 8;
 
-/** The label of an entry's action already states these. */
-const IMPLIED_FIELDS = ['status', 'recceStatus', 'deployStatus', 'isCancelled'];
+/** The action's label implies the statuses, and the Costs card has the description. */
+const OMITTED_FIELDS = ['status', 'recceStatus', 'deployStatus', 'isCancelled', 'description'];
+const UNLABELLED_FIELDS = ['amount', 'category', 'outcome', 'elementType', 'comment'];
 
 function getEntryTone({ newValues }: AuditEntry): Tone {
   if (newValues?.outcome) return 'amber';
@@ -26,8 +27,17 @@ function getEntryTone({ newValues }: AuditEntry): Tone {
   return status ? STATUS_TONES[status] : 'grey';
 }
 
+/** For example "₹15,500 · Material" or "City: Pune". */
+function describeEntry(entry: AuditEntry): string {
+  if (entry.action === 'site.create') return '';
+  const details = formatAuditDetails(entry).filter(({ field }) => !OMITTED_FIELDS.includes(field));
+  return joinDetails(
+    ...details.map(({ field, label, text }) => (UNLABELLED_FIELDS.includes(field) ? text : `${label}: ${text}`)),
+  );
+}
+
 function TimelineEntry({ entry, isLast }: { entry: AuditEntry; isLast: boolean }) {
-  const details = entry.action === 'site.create' ? [] : formatAuditDetails(entry);
+  const description = describeEntry(entry);
   return (
     <View className="flex-row gap-3">
       <View className="items-center gap-1 pt-[5px]">
@@ -36,13 +46,11 @@ function TimelineEntry({ entry, isLast }: { entry: AuditEntry; isLast: boolean }
       </View>
       <View className={isLast ? 'flex-1' : 'flex-1 pb-3'}>
         <Text variant="label">{AUDIT_ACTION_LABELS[entry.action]}</Text>
-        {details
-          .filter(({ field }) => !IMPLIED_FIELDS.includes(field))
-          .map(({ field, label, text }) => (
-            <Text key={field} variant="caption" color="ink">
-              {label}: {text}
-            </Text>
-          ))}
+        {description ? (
+          <Text variant="caption" color="ink">
+            {description}
+          </Text>
+        ) : null}
         <Text variant="caption">{joinDetails(entry.userName, formatDateTime(entry.at))}</Text>
       </View>
     </View>

@@ -52,7 +52,10 @@ export function SelectionBar({ project, selection }: { project: Project; selecti
   };
 
   return (
-    <View className="flex-row items-center gap-1 rounded-card bg-card p-2 wide:gap-2" style={BAR_STYLE}>
+    <View
+      className="flex-row items-center gap-1 rounded-card border border-primary bg-card p-2 wide:gap-2"
+      style={BAR_STYLE}
+    >
       <IconButton icon="close" iconSize={20} label="Clear selection" onPress={clearSelection} />
       <View className="shrink grow items-start wide:mr-6 wide:flex-row wide:items-center wide:gap-3">
         <Text variant="label" aria-live="polite">

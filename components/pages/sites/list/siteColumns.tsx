@@ -11,7 +11,7 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
   {
     title: 'Store ID',
     sortKey: 'storeId',
-    width: 116,
+    width: 112,
     renderCell: (site) => (
       <Text variant="label" color="accent" numberOfLines={1}>
         {site.storeId}
@@ -21,7 +21,7 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
   {
     title: 'Name',
     sortKey: 'name',
-    flex: 2.2,
+    flex: 2,
     renderCell: (site) => (
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
         <Text variant="label" numberOfLines={1} className="shrink">
@@ -32,7 +32,7 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
     ),
   },
   { title: 'City', sortKey: 'city', minTableWidth: 800, renderCell: (site) => site.city },
-  { title: 'Region', sortKey: 'region', flex: 0.8, minTableWidth: 920, renderCell: (site) => site.region },
+  { title: 'Region', sortKey: 'region', flex: 0.75, minTableWidth: 920, renderCell: (site) => site.region },
   {
     title: 'Recce',
     sortKey: 'recceStatus',
@@ -54,7 +54,7 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
   {
     title: 'Vendor',
     sortKey: 'vendorName',
-    flex: 1.3,
+    flex: 1.55,
     minTableWidth: 1080,
     renderCell: (site) => site.vendorName ?? '',
   },

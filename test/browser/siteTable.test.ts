@@ -1,0 +1,34 @@
+import { expect } from '@playwright/test';
+
+import { test } from '@/test/support/browser/fixtures';
+import { openAs } from '@/test/support/browser/session';
+import { createProject } from '@/test/support/builders';
+import { createAssignedSites } from '@/test/support/siteLists';
+
+test.beforeEach(async ({ page, administrator }) => {
+  const project = await createProject(administrator);
+  await createAssignedSites(administrator, project, administrator, 250);
+  await openAs(page, administrator, `/projects/${project.id}?tab=sites`);
+});
+
+test('mounts fewer than 100 rows after scrolling through 250 sites', async ({ page }) => {
+  await page.getByRole('table', { name: 'Sites' }).hover();
+
+  // Store IDs sort as text, so ST-99 is the last.
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('ST-99', { exact: true })).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+  expect(await page.getByRole('row').count()).toBeLessThan(100);
+});
+
+test('keeps the search and the sort order after a reload', async ({ page }) => {
+  await page.getByRole('button', { name: 'Sort by Store ID' }).click();
+  await page.getByRole('searchbox').fill('st-12');
+  await page.waitForURL(/search=st-12/);
+
+  await page.reload();
+
+  await expect(page.getByRole('row').nth(1)).toContainText('ST-129');
+});
