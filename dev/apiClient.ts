@@ -1,3 +1,5 @@
+import type { FastifyInstance } from 'fastify';
+
 import { endpoints, type EndpointName, type EndpointRequest, type EndpointResponse } from '@/domain/api';
 import { buildPath, type Endpoint, type HttpMethod } from '@/domain/api/endpoint';
 import type { ErrorBody } from '@/domain/errors';
@@ -84,5 +86,12 @@ export function createFetchTransport(origin: string): Transport {
       headers: Object.fromEntries(response.headers),
       bytes: Buffer.from(await response.arrayBuffer()),
     };
+  };
+}
+
+export function createInjectTransport(app: FastifyInstance): Transport {
+  return async (request) => {
+    const { statusCode, headers, rawPayload } = await app.inject(request);
+    return { statusCode, headers, bytes: rawPayload };
   };
 }

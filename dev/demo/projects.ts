@@ -33,7 +33,7 @@ export type DemoProject = {
   sitePlans: SitePlan[];
 };
 
-function planSites(siteCounts: Partial<Record<Stage, number>>): SitePlan[] {
+export function planSites(siteCounts: Partial<Record<Stage, number>>): SitePlan[] {
   return Object.entries(siteCounts).flatMap(([stage, siteCount]) =>
     Array<SitePlan>(siteCount).fill({ stage: stage as Stage }),
   );

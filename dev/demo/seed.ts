@@ -25,13 +25,13 @@ function formatDateFromToday(dayOffset: number): string {
   return format(addDays(Date.now(), dayOffset), 'yyyy-MM-dd');
 }
 
-async function seedProject(team: Team, project: DemoProject): Promise<void> {
+/** Creates `project` with its sites, and returns its ID. */
+export async function seedProject(team: Team, project: DemoProject): Promise<string> {
   const { name, brand, costCap, requiresDesignApproval, sitePlans } = project;
   const dates = { startDate: formatDateFromToday(-30), endDate: formatDateFromToday(60) };
   const { id: projectId } = await team.manager.call('createProject', {
     body: { name, client: brand.name, costCap, requiresDesignApproval, ...dates },
   });
-  await team.manager.call('replaceRateCard', { id: projectId, body: { rates: RATES } });
 
   async function seedSite(plan: SitePlan, planIndex: number): Promise<void> {
     const index = (planIndex * STORE_INDEX_STEP) % sitePlans.length;
@@ -58,10 +58,14 @@ async function seedProject(team: Team, project: DemoProject): Promise<void> {
     body: { projectId, category: 'printing', amount: project.printingCost, description: 'Central print run' },
   });
   await approveSubmission(team.administrator, printingCost);
+  return projectId;
 }
 
 /** Creates a working agency through the API. */
 export async function seedDemoData(server: DemoServer): Promise<void> {
   const team = await createTeam(server);
-  for (const project of DEMO_PROJECTS) await seedProject(team, project);
+  for (const project of DEMO_PROJECTS) {
+    const projectId = await seedProject(team, project);
+    await team.manager.call('replaceRateCard', { id: projectId, body: { rates: RATES } });
+  }
 }
