@@ -24,13 +24,14 @@ import { useReview, type Review } from './useReview';
 
 function SubmissionCard({ approval }: { approval: Approval }) {
   const navigation = useAppNavigation();
-  const { siteId, submittedByName, submittedAt } = approval;
+  const { siteId, storeId, city, projectName, submittedByName, submittedAt } = approval;
   return (
     <Card onPress={siteId === null ? undefined : () => navigation.navigate('Site', { siteId })}>
       <View className="-mb-1 flex-row items-center gap-2">
-        <Text variant="title" className="flex-1">
-          {getSubjectName(approval)}
-        </Text>
+        <View className="flex-1">
+          <Text variant="title">{getSubjectName(approval)}</Text>
+          {siteId !== null && <Text variant="caption">{joinDetails(storeId, city, projectName)}</Text>}
+        </View>
         {siteId !== null && <Icon name="chevronRight" size={18} color="muted" />}
       </View>
       <View className="flex-row items-center gap-2">

@@ -1,8 +1,6 @@
-import type { Approval, ApprovalDetail, DecisionInput } from '@/domain/api/approvals';
+import type { Approval, ApprovalDetail } from '@/domain/api/approvals';
 import { RESTRICTION_MESSAGES } from '@/domain/approvals';
-import { TARGET_TYPE_LABELS, type TargetType } from '@/domain/statuses';
-import type { WriteDetails } from '@/services/outbox/enqueueWrite';
-import { joinDetails } from '@/utils/formatText';
+import type { TargetType } from '@/domain/statuses';
 
 export const SUBMISSION_TITLES: Record<TargetType, string> = {
   recce: 'Recce report',
@@ -19,17 +17,6 @@ export function getSubjectName(approval: Approval): string {
 /** The store ID, or the project's name for a cost without a site. */
 export function getSubjectReference(approval: Approval): string {
   return approval.storeId ?? approval.projectName;
-}
-
-/** Describes a decision for the outbox. */
-export function buildDecisionDetails(approval: Approval, status: DecisionInput['status']): WriteDetails {
-  const action = `${status === 'approved' ? 'Approve' : 'Reject'} ${TARGET_TYPE_LABELS[approval.targetType].toLowerCase()}`;
-  return {
-    title: joinDetails(action, approval.storeId),
-    subtitle: getSubjectName(approval),
-    siteId: approval.siteId ?? undefined,
-    targetIds: [approval.id],
-  };
 }
 
 function describeDeciders(names: readonly string[]): string {

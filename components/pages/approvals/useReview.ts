@@ -5,10 +5,11 @@ import type { DecisionInput } from '@/domain/api/approvals';
 import { TARGET_TYPE_LABELS } from '@/domain/statuses';
 import { useApproval } from '@/services/api/approvals';
 import { useDevice } from '@/services/device/context';
-import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useAppDispatch } from '@/services/redux/hooks';
 import { joinDetails } from '@/utils/formatText';
 
-import { buildDecisionDetails, getSubjectReference } from './approvalText';
+import { getSubjectReference } from './approvalText';
+import { enqueueDecision } from './enqueueDecision';
 import type { ApprovalQueue } from './useApprovalQueue';
 
 const PREFETCH_COUNT = 2;
@@ -39,7 +40,7 @@ export function useReview(
 ) {
   const { playHaptic } = useDevice();
   const result = useApproval(approvalId ? { id: approvalId } : null);
-  const { submit } = useOutboxWrite('decideApproval');
+  const dispatch = useAppDispatch();
   const doubleTapGuard = useDoubleTapGuard();
   // Each holds an approval's ID, so that neither carries over to the next item.
   const [rejectingApprovalId, setRejectingApprovalId] = useState<string>();
@@ -75,10 +76,7 @@ export function useReview(
     onSelect(upcomingApprovals[0]?.id);
     playHaptic('success');
 
-    const writeResult = await submit(
-      { id: approval.id, body: decision },
-      buildDecisionDetails(approval, decision.status),
-    );
+    const writeResult = await dispatch(enqueueDecision(approval, decision));
     const reference = getSubjectReference(approval);
     if (writeResult.status !== 'sent') queue.unmarkDecided(approval.id);
     if (writeResult.status === 'refused') showToast(`${reference}: ${writeResult.error.message}`, 'error');

@@ -8,9 +8,9 @@ import {
   shouldMovePin,
 } from '@/domain/approvals';
 import { DomainError, requireRecord } from '@/domain/errors';
+import { assertProjectOpen } from '@/domain/projectStatus';
 import type { TargetType } from '@/domain/statuses';
 import { applyTransitions, getDecisionTransitions } from '@/domain/statusTransitions';
-import { assertProjectOpen } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import type { Transaction } from '@/server/database/transaction';
 import { insertAuditEntries, type NewAuditEntry } from '@/server/features/audit/writer';

@@ -8,11 +8,6 @@ import { useApprovalRegions } from '@/services/api/approvals';
 import { useProjectList } from '@/services/api/projects';
 import { useMember } from '@/services/session/hooks';
 
-const FLAGGED_OPTIONS = [
-  { value: 'true', label: 'Yes', description: 'Something about the check-in or the photos needs a closer look' },
-  { value: 'false', label: 'No', description: 'Nothing unusual was found' },
-] as const;
-
 /** `onChange` receives only the fields that changed. */
 type FilterProps = { filter: ApprovalFilter; onChange: (changes: ApprovalFilter) => void };
 
@@ -42,6 +37,7 @@ function RegionFilter({ filter, onChange }: FilterProps) {
 /** Inside a project, whose dashboard already has tabs, a chip replaces the inbox's Decided tab. */
 export function ApprovalFilters({ filter, onChange, isProjectFixed }: FilterProps & { isProjectFixed: boolean }) {
   const member = useMember();
+  const isFlagged = filter.isFlagged === 'true';
   const isPending = filter.status === 'pending';
   const targetTypes = filter.isReviewer ? getReviewableTypes(member) : targetTypeSchema.options;
 
@@ -55,11 +51,11 @@ export function ApprovalFilters({ filter, onChange, isProjectFixed }: FilterProp
       />
       {!isProjectFixed && <ProjectFilter filter={filter} onChange={onChange} />}
       <RegionFilter filter={filter} onChange={onChange} />
-      <FilterChip
+      <Chip
+        role="checkbox"
         label="Flagged"
-        options={FLAGGED_OPTIONS}
-        value={filter.isFlagged}
-        onChange={(isFlagged) => onChange({ isFlagged })}
+        isSelected={isFlagged}
+        onPress={() => onChange({ isFlagged: isFlagged ? undefined : 'true' })}
       />
       {isProjectFixed && (
         <Chip

@@ -54,9 +54,12 @@ function useScrollToRow(index: number) {
   const listRef = useRef<FlashListRef<Approval>>(null);
   useEffect(() => {
     const list = listRef.current;
-    if (index < 0 || !list?.getLayout(index)) return;
-    const { startIndex, endIndex } = list.computeVisibleIndices();
-    if (index <= startIndex || index >= endIndex) list.scrollToIndex({ index, viewPosition: 0.5 });
+    const row = list?.getLayout(index);
+    if (!list || !row) return;
+    const scrollOffset = list.getAbsoluteLastScrollOffset();
+    const bottomAlignedOffset = row.y + row.height - list.getWindowSize().height;
+    if (scrollOffset > row.y) list.scrollToOffset({ offset: row.y, animated: false });
+    else if (scrollOffset < bottomAlignedOffset) list.scrollToOffset({ offset: bottomAlignedOffset, animated: false });
   }, [index]);
   return listRef;
 }

@@ -28,7 +28,7 @@ function RowContent({ approval }: { approval: Approval }) {
   return (
     <>
       {coverFileUrl ? (
-        <PhotoImage photo={{ fileUrl: coverFileUrl }} className="h-[52px] w-[52px]" />
+        <PhotoImage photo={{ fileUrl: coverFileUrl }} className="h-[52px] w-[52px] border border-divider" />
       ) : (
         <IconTile icon={targetType === 'cost' ? 'money' : 'design'} size={COVER_SIZE} />
       )}

@@ -6,13 +6,15 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { showWriteToast } from '@/components/common/toasts';
-import { buildDecisionDetails, getSubjectName } from '@/components/pages/approvals/approvalText';
+import { getSubjectName } from '@/components/pages/approvals/approvalText';
+import { enqueueDecision } from '@/components/pages/approvals/enqueueDecision';
 import type { ApprovalQueue } from '@/components/pages/approvals/useApprovalQueue';
 import type { ApprovalSelection } from '@/components/pages/approvals/useApprovalSelection';
 import type { Approval, SelectionResult } from '@/domain/api/approvals';
 import { TARGET_TYPE_LABELS, targetTypeSchema } from '@/domain/statuses';
 import { useIsOnline } from '@/services/connection/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useAppDispatch } from '@/services/redux/hooks';
 import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
@@ -49,15 +51,15 @@ function RefusalSheet({ report, onClose }: { report: RefusalReport; onClose: () 
 
 export function ApproveSelected({ queue, selection }: { queue: ApprovalQueue; selection: ApprovalSelection }) {
   const isOnline = useIsOnline();
-  const selectionWrite = useOutboxWrite('approveSelected');
-  const decisionWrite = useOutboxWrite('decideApproval');
+  const { submit } = useOutboxWrite('approveSelected');
+  const dispatch = useAppDispatch();
   // A copy of the selection, so that a refresh of the list does not change what the user is confirming.
   const [approvals, setApprovals] = useState<Approval[]>([]);
   const [report, setReport] = useState<RefusalReport>();
 
   async function approveTogether() {
     const approvalIds = approvals.map(({ id }) => id);
-    const result = await selectionWrite.submit(
+    const result = await submit(
       { body: { approvalIds } },
       {
         title: `Approve ${formatQuantity(approvals.length, 'item')}`,
@@ -76,12 +78,7 @@ export function ApproveSelected({ queue, selection }: { queue: ApprovalQueue; se
   // The outbox discards the response to a queued write, so only separate decisions can report a later refusal.
   async function approveSeparately() {
     const results = await Promise.all(
-      approvals.map((approval) =>
-        decisionWrite.submit(
-          { id: approval.id, body: { status: 'approved' } },
-          buildDecisionDetails(approval, 'approved'),
-        ),
-      ),
+      approvals.map((approval) => dispatch(enqueueDecision(approval, { status: 'approved' }))),
     );
     showWriteToast(results.find(({ status }) => status === 'refused') ?? { status: 'queued' }, 'Approved');
   }

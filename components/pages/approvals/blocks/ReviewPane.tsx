@@ -41,12 +41,12 @@ function PaneContent({ approval, review }: { approval: ApprovalDetail; review: R
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center gap-4 px-6 pb-4 pt-6">
+      <View className="flex-row flex-wrap items-start gap-4 px-6 pb-4 pt-6">
         <View className="min-w-52 flex-1">
           <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
             {getSubjectName(approval)}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row items-start gap-x-2">
             {siteId && storeId ? (
               <TextLink
                 label={storeId}

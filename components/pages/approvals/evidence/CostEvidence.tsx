@@ -11,10 +11,10 @@ import { formatMoney } from '@/utils/formatMoney';
 
 import { EvidenceBlock } from './EvidenceBlock';
 
-function CapEffect({ amount, budget }: { amount: string; budget: Budget }) {
+function CapEffect({ amount, budget, projectName }: { amount: string; budget: Budget; projectName: string }) {
   const remainingAmount = Big(budget.costCap).minus(budget.committedCost);
   return (
-    <EvidenceBlock title="Effect on the cap">
+    <EvidenceBlock title="Effect on the cap" summary={projectName}>
       <SpentBar budget={budget} />
       <View className="flex-row gap-3">
         <LabelledValue
@@ -33,7 +33,9 @@ function CapEffect({ amount, budget }: { amount: string; budget: Budget }) {
   );
 }
 
-export function CostEvidence({ cost, budget }: { cost: CostItem; budget: Budget | null }) {
+type CostEvidenceProps = { cost: CostItem; budget: Budget | null; projectName: string };
+
+export function CostEvidence({ cost, budget, projectName }: CostEvidenceProps) {
   const { amount, currency, category, description, vendorName, documentUrl, documentName, status, comment } = cost;
   return (
     <>
@@ -49,7 +51,7 @@ export function CostEvidence({ cost, budget }: { cost: CostItem; budget: Budget 
           <Text color="muted">No quote attached.</Text>
         )}
       </EvidenceBlock>
-      {budget && status === 'pending' && <CapEffect amount={amount} budget={budget} />}
+      {budget && status === 'pending' && <CapEffect amount={amount} budget={budget} projectName={projectName} />}
     </>
   );
 }

@@ -5,10 +5,22 @@ import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { useIsWide } from '@/components/common/useIsWide';
 
-type EvidenceBlockProps = { title: string; summary?: string; children: ReactNode };
+const WIDE_LAYOUTS = {
+  panel: 'gap-2.5 rounded-card border border-divider p-4',
+  full: 'w-full gap-2.5',
+  // Two in succession share a row, and one alone fills it.
+  half: 'grow basis-2/5 gap-2.5',
+};
+
+type EvidenceBlockProps = {
+  title: string;
+  summary?: string;
+  wideLayout?: keyof typeof WIDE_LAYOUTS;
+  children: ReactNode;
+};
 
 /** A card on the phone. In the wide layout the review pane is already a card. */
-export function EvidenceBlock({ title, summary, children }: EvidenceBlockProps) {
+export function EvidenceBlock({ title, summary, wideLayout = 'panel', children }: EvidenceBlockProps) {
   const isWide = useIsWide();
   const content = (
     <>
@@ -25,5 +37,5 @@ export function EvidenceBlock({ title, summary, children }: EvidenceBlockProps) 
       {children}
     </>
   );
-  return isWide ? <View className="gap-2.5">{content}</View> : <Card>{content}</Card>;
+  return isWide ? <View className={WIDE_LAYOUTS[wideLayout]}>{content}</View> : <Card>{content}</Card>;
 }

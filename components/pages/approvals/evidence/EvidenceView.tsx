@@ -1,10 +1,14 @@
 import { View } from 'react-native';
 
+import { LabelledValue } from '@/components/common/LabelledValue';
 import { Skeleton } from '@/components/common/Skeleton';
 import type { Review } from '@/components/pages/approvals/useReview';
 import { DesignPreview } from '@/components/pages/designs/DesignPreview';
 import type { ApprovalDetail } from '@/domain/api/approvals';
+import type { Submission } from '@/domain/api/visits';
 import { isImageArtwork } from '@/domain/designs';
+import { formatDateTime } from '@/utils/formatDate';
+import { formatDistance } from '@/utils/formatNumber';
 
 import { CostEvidence } from './CostEvidence';
 import { DecisionNotice } from './DecisionNotice';
@@ -27,22 +31,45 @@ export function EvidenceSkeleton() {
   );
 }
 
+function CheckInSummary({ visit: { checkInAt, distanceM, accuracyM } }: { visit: Submission }) {
+  return (
+    <EvidenceBlock title="Check-in" summary={formatDateTime(checkInAt)}>
+      <View className="flex-row gap-4">
+        <LabelledValue
+          label="Distance from the site"
+          value={distanceM === null ? 'No coordinates' : formatDistance(distanceM)}
+          className="flex-1"
+        />
+        <LabelledValue
+          label="GPS accuracy"
+          value={accuracyM === null ? 'Not reported' : `± ${formatDistance(accuracyM)}`}
+          className="flex-1"
+        />
+      </View>
+    </EvidenceBlock>
+  );
+}
+
 export function EvidenceView({ approval, review }: { approval: ApprovalDetail; review: Review }) {
   const { earlierRejection, siteLocation, design, cost, budget } = approval;
+  const visit = design ? null : (approval.deployment ?? approval.recce);
   return (
     <>
       <DecisionNotice approval={approval} />
-      <FlagNotices approval={approval} review={review} />
+      {visit && <FlagNotices approval={approval} visit={visit} review={review} />}
       {earlierRejection && <EarlierRejectionBlock rejection={earlierRejection} siteLocation={siteLocation} />}
       {design && !isImageArtwork(design) && (
         <EvidenceBlock title="Artwork">
           <DesignPreview design={design} title={design.fileName} />
         </EvidenceBlock>
       )}
-      {buildEvidenceSections(approval, approval).map((section) => (
-        <PhotoSection key={section.key} section={section} />
-      ))}
-      {cost && <CostEvidence cost={cost} budget={budget} />}
+      {cost && <CostEvidence cost={cost} budget={budget} projectName={approval.projectName} />}
+      <View className="gap-3 wide:flex-row wide:flex-wrap wide:gap-4">
+        {buildEvidenceSections(approval, approval).map((section) => (
+          <PhotoSection key={section.key} section={section} />
+        ))}
+      </View>
+      {visit && <CheckInSummary visit={visit} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
+import { joinClassNames } from '@/components/common/classNames';
 import { Icon } from '@/components/common/Icon';
 import { PhotoGridCell } from '@/components/common/PhotoGrid';
 import { PhotoImage } from '@/components/common/PhotoImage';
@@ -30,6 +31,7 @@ function WarningMark({ warning, isLead }: { warning: string; isLead?: boolean })
   );
 }
 
+/** A lead photo is never cropped, because the element can be at its edge. */
 function PhotoTile({ photo, isLead, onPress }: PhotoTileProps) {
   const hasRoomForDate = useIsWide() && isLead;
   return (
@@ -37,13 +39,13 @@ function PhotoTile({ photo, isLead, onPress }: PhotoTileProps) {
       role="button"
       aria-label={`View photo: ${photo.title}`}
       onPress={onPress}
-      className="flex-1 rounded-photo hover:opacity-90 active:opacity-70"
+      className={joinClassNames('rounded-photo hover:opacity-90 active:opacity-70', isLead ? 'aspect-[4/3]' : 'flex-1')}
     >
       <PhotoImage
         photo={photo}
         isFullSize={isLead}
-        contentFit={photo.label === 'Design' ? 'contain' : 'cover'}
-        className="flex-1"
+        contentFit={isLead ? 'contain' : 'cover'}
+        className="flex-1 border border-divider"
       />
       {photo.warning ? <WarningMark warning={photo.warning} isLead={isLead} /> : null}
       <View className="absolute bottom-1.5 left-1.5 rounded-badge bg-black/75 px-2 py-1">
@@ -58,15 +60,14 @@ function PhotoTile({ photo, isLead, onPress }: PhotoTileProps) {
 export function PhotoSection({ section }: { section: EvidenceSection }) {
   const { title, summary, note, warning, photos } = section;
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-  const leadClassName =
-    photos.length === 1 ? 'aspect-[4/3] w-full p-1 wide:w-2/3' : 'aspect-[8/7] w-1/2 p-1 wide:aspect-[4/3]';
+  const hasOnePhoto = photos.length === 1;
 
   return (
-    <EvidenceBlock title={title} summary={summary}>
+    <EvidenceBlock title={title} summary={summary} wideLayout={hasOnePhoto ? 'half' : 'full'}>
       <View className="-m-1 flex-row flex-wrap">
         {photos.map((photo, index) =>
           index < LEAD_PHOTO_COUNT ? (
-            <View key={index} className={leadClassName}>
+            <View key={index} className={hasOnePhoto ? 'w-full p-1' : 'w-1/2 p-1'}>
               <PhotoTile isLead photo={photo} onPress={() => setViewerIndex(index)} />
             </View>
           ) : (

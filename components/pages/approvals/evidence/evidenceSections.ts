@@ -1,6 +1,7 @@
 import { describeDesign } from '@/components/pages/designs/DesignPreview';
 import { getDesignTargetLabel } from '@/components/pages/designs/designTarget';
 import type { ApprovalDetail, Evidence } from '@/domain/api/approvals';
+import type { CostItem } from '@/domain/api/costs';
 import type { Design } from '@/domain/api/designs';
 import type { Photo, SiteElement, Submission } from '@/domain/api/visits';
 import { isImageArtwork } from '@/domain/designs';
@@ -13,11 +14,13 @@ import { joinDetails } from '@/utils/formatText';
 /** The number of a section's photos that are displayed large, side by side. */
 export const LEAD_PHOTO_COUNT = 2;
 
+const IMAGE_FILE_NAME_PATTERN = /\.(jpe?g|png|webp)$/i;
+
 export type EvidencePhoto = {
   fileUrl: string;
   title: string;
   caption: string;
-  label: 'Recce' | 'Before' | 'After' | 'Design';
+  label: 'Recce' | 'Before' | 'After' | 'Design' | 'Quote';
   takenAt: string;
   warning?: string;
 };
@@ -120,12 +123,25 @@ function buildDesignSection(
   };
 }
 
-/** Returns one section for each element of a visit, one for a design, and none for a cost. */
+function buildQuoteSections({ id, documentUrl, documentName, createdByName, createdAt }: CostItem): EvidenceSection[] {
+  if (!documentUrl || !documentName || !IMAGE_FILE_NAME_PATTERN.test(documentName)) return [];
+  const caption = joinDetails(createdByName, formatDateTime(createdAt));
+  const photo: EvidencePhoto = {
+    fileUrl: documentUrl,
+    title: documentName,
+    caption,
+    label: 'Quote',
+    takenAt: createdAt,
+  };
+  return [{ key: id, title: 'Quote', summary: '', note: '', photos: [photo] }];
+}
+
+/** Returns one section for each element of a visit, one for a design, and one for a quote that is an image. */
 export function buildEvidenceSections(
-  { recce, elements, deployment, design }: Evidence,
+  { recce, elements, deployment, design, cost }: Evidence & { cost?: CostItem | null },
   context: PhotoContext,
 ): EvidenceSection[] {
-  if (!recce) return [];
+  if (!recce) return cost ? buildQuoteSections(cost) : [];
   if (design) return [buildDesignSection(design, { recce, elements }, context)];
   if (deployment) return elements.map((element) => buildDeploymentSection(element, { recce, deployment }, context));
   return elements.map((element) => buildRecceSection(element, recce, context));
