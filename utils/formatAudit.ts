@@ -43,7 +43,7 @@ const FIELD_FORMATS: FieldFormats = {
   recceStatus: { label: 'Recce', formatValue: formatStatus },
   deployStatus: { label: 'Deployment', formatValue: formatStatus },
   outcome: { label: 'Outcome', formatValue: (outcome) => OUTCOME_LABELS[outcome] },
-  isCancelled: { label: 'Cancelled', formatValue: formatBoolean },
+  isCancelled: { label: 'Status', formatValue: (isCancelled) => formatStatus(isCancelled ? 'cancelled' : 'active') },
   active: { label: 'Status', formatValue: (isActive) => (isActive ? 'Active' : 'Deactivated') },
   client: { label: 'Client' },
   startDate: { label: 'Start date', formatValue: formatDate },

@@ -66,6 +66,7 @@ export function RoleForm({ initialValues, role, actions, outboxRef }: RoleFormPr
       form={form}
       title={role?.name ?? 'New role'}
       subtitle={role && formatQuantity(role.memberCount, 'person', 'people')}
+      breadcrumbs={[]}
       actions={actions}
       note={describeBudgetAccess({ rights })}
       submitButton={isEditable && { label: role ? 'Save role' : 'Create role', onPress: saveRole }}

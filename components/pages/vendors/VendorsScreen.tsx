@@ -26,11 +26,11 @@ import { VendorSheet } from './VendorSheet';
 /** `vendorId` opens that vendor's sheet. `outboxRef` fills the sheet from a failed write. */
 export type VendorsScreenProps = { vendorId?: string; outboxRef?: string };
 
-function VendorName({ vendor, subtitle }: { vendor: Vendor; subtitle?: string }) {
+function VendorName({ vendor, ...rowProps }: { vendor: Vendor; subtitle?: string; hasChevron?: boolean }) {
   const badge = <QueuedBadge targetId={vendor.id} />;
   return (
     <View className="wide:py-1">
-      <ListRow isFlush icon="vendor" title={vendor.name} subtitle={subtitle} trailing={badge} />
+      <ListRow {...rowProps} isFlush icon="vendor" title={vendor.name} trailing={badge} />
     </View>
   );
 }
@@ -79,7 +79,7 @@ export function VendorsScreen({ vendorId, outboxRef }: VendorsScreenProps) {
         getKey={(vendor) => vendor.id}
         columns={columns}
         renderCardContent={(vendor) => (
-          <VendorName vendor={vendor} subtitle={joinDetails(vendor.region, formatSiteCount(vendor))} />
+          <VendorName hasChevron vendor={vendor} subtitle={joinDetails(vendor.region, formatSiteCount(vendor))} />
         )}
         onItemPress={(vendor) => navigation.setParams({ vendorId: vendor.id })}
         empty={{

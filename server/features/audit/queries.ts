@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { AuditEntry, AuditFilter } from '@/domain/api/audit';
-import { isUnrestricted } from '@/domain/grants';
+import type { AuditField } from '@/domain/auditValues';
+import { getOwnVendorIds, isUnrestricted } from '@/domain/grants';
 import type { Page, PageQuery } from '@/domain/primitives';
 import { canSeeBudget } from '@/domain/rights';
 import type { Member } from '@/server/access/member';
@@ -31,6 +32,11 @@ function buildAmountAccess(member: Member): Sql {
       OR EXISTS (SELECT FROM costs WHERE costs.id = entries.target_id AND ${buildCostScope(member)}))`;
 }
 
+/** A site's earlier assignments would tell a vendor's member who their competitors are. */
+function getHiddenFields(member: Member): AuditField[] {
+  return getOwnVendorIds(member) ? ['vendorName'] : [];
+}
+
 export async function selectAuditEntries(
   database: Database,
   member: Member,
@@ -49,10 +55,14 @@ export async function selectAuditEntries(
     query.to && sql`entries.at <= ${query.to}`,
     lastSequenceNumber !== null && sql`entries.sequence_number < ${lastSequenceNumber}`,
   ]);
+  const hiddenFields = sql`${getHiddenFields(member)}::text[]`;
   const entries = await queryRows<AuditEntry & { sequenceNumber: number }>(
     database,
     sql`
-      SELECT entries.*, users.visible_name AS user_name, projects.name AS project_name, projects.currency,
+      SELECT entries.sequence_number, entries.id, entries.org_id, entries.user_id, entries.project_id, entries.site_id,
+        entries.action, entries.target_id, entries.at,
+        entries.old_values - ${hiddenFields} AS old_values, entries.new_values - ${hiddenFields} AS new_values,
+        users.visible_name AS user_name, projects.name AS project_name, projects.currency,
         (SELECT store_id FROM sites WHERE id = entries.site_id AND project_id = entries.project_id) AS store_id,
         (SELECT visible_name FROM memberships JOIN users ON users.id = memberships.user_id
           WHERE memberships.id = entries.target_id AND entries.action LIKE 'membership.%') AS stakeholder_name
