@@ -11,8 +11,10 @@ export type Stage =
   | 'recce_draft'
   | 'recce_submitted'
   | 'recce_rejected'
+  | 'recce_resubmitted'
   | 'design_submitted'
   | 'design_rejected'
+  | 'design_resubmitted'
   | 'deploy_pending'
   | 'deploy_in_progress'
   | 'deploy_submitted'
@@ -71,7 +73,8 @@ export const DEMO_PROJECTS: DemoProject[] = [
       deploy_submitted: 2,
       deploy_in_progress: 2,
       deploy_pending: 5,
-      design_submitted: 3,
+      design_submitted: 2,
+      design_resubmitted: 1,
       design_rejected: 1,
       assigned: 32,
       unassigned: 6,
@@ -99,7 +102,8 @@ export const DEMO_PROJECTS: DemoProject[] = [
         deploy_rejected: 3,
         deploy_in_progress: 6,
         deploy_pending: 12,
-        recce_submitted: 4,
+        recce_submitted: 3,
+        recce_resubmitted: 1,
         recce_rejected: 4,
         recce_draft: 5,
         store_closed: 2,

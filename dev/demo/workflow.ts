@@ -12,6 +12,9 @@ import {
 
 type Submission = { approvalId: string | null };
 
+const RECCE_REJECTION = 'The width looks short. Measure from pillar to pillar.';
+const DESIGN_REJECTION = 'The dealer name is too small to read from the road.';
+
 function getApprovalId({ approvalId }: Submission): string {
   if (!approvalId) throw new Error('submission.approvalId is null');
   return approvalId;
@@ -37,17 +40,17 @@ export async function advanceSite(site: DemoSite): Promise<void> {
   if (stage === 'store_closed') return submitOutcome(site);
   if (stage === 'recce_draft') return createCheckIn(site, 'recce');
 
+  if (stage === 'recce_resubmitted') await rejectSubmission(approver, await submitRecce(site), RECCE_REJECTION);
   const recce = await submitRecce(site);
   if (stage === 'recce_submitted') return;
-  if (stage === 'recce_rejected')
-    return rejectSubmission(approver, recce, 'The width looks short. Measure from pillar to pillar.');
+  if (stage === 'recce_rejected') return rejectSubmission(approver, recce, RECCE_REJECTION);
   await approveSubmission(approver, recce);
 
   if (site.project.requiresDesignApproval) {
+    if (stage === 'design_resubmitted') await rejectSubmission(approver, await submitDesign(site), DESIGN_REJECTION);
     const design = await submitDesign(site);
     if (stage === 'design_submitted') return;
-    if (stage === 'design_rejected')
-      return rejectSubmission(approver, design, 'The dealer name is too small to read from the road.');
+    if (stage === 'design_rejected') return rejectSubmission(approver, design, DESIGN_REJECTION);
     await approveSubmission(approver, design);
   }
   if (stage === 'deploy_pending') return;
