@@ -6,8 +6,6 @@ import { type CaptionedPhoto, PhotoViewer } from './PhotoViewer';
 
 type PhotoGridProps = {
   photos: readonly CaptionedPhoto[];
-  /** Distinguishes the thumbnails' accessible names from those of a nearby grid. */
-  photoName?: string;
   /** Lets the user remove a photo from the viewer. */
   onRemove?: (index: number) => void;
   /** Further `PhotoGridCell`s, placed after the photos. */
@@ -19,7 +17,7 @@ export function PhotoGridCell({ children }: { children: ReactNode }) {
 }
 
 /** Square thumbnails that open the viewer. */
-export function PhotoGrid({ photos, photoName = 'photo', onRemove, children }: PhotoGridProps) {
+export function PhotoGrid({ photos, onRemove, children }: PhotoGridProps) {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   return (
     <View className="-m-1 flex-row flex-wrap">
@@ -27,7 +25,7 @@ export function PhotoGrid({ photos, photoName = 'photo', onRemove, children }: P
         <PhotoGridCell key={index}>
           <Pressable
             role="button"
-            aria-label={`View ${photoName} ${index + 1} of ${photos.length}`}
+            aria-label={`View photo ${index + 1} of ${photos.length}`}
             onPress={() => setViewerIndex(index)}
             className="flex-1 rounded-photo hover:opacity-90 active:opacity-70"
           >

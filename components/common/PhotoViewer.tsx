@@ -13,6 +13,7 @@ import { useIsWide } from './useIsWide';
 import type { PhotoLocation } from './usePhotoSource';
 import { ZoomablePhoto, type ZoomHandle } from './ZoomablePhoto';
 
+const TOOLBAR_HEIGHT = 56;
 const ZOOM_STEP = 1.6;
 const ZOOM_PER_WHEEL_PIXEL = 0.003;
 const ROOT_STYLE = { flex: 1, backgroundColor: colors.black };
@@ -63,7 +64,10 @@ function OpenPhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoViewe
     if (Platform.OS !== 'web') return;
     function handleWheel(event: WheelEvent) {
       event.preventDefault();
-      zoomRef.current?.zoomBy(Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL), { x: event.clientX, y: event.clientY });
+      zoomRef.current?.zoomBy(Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL), {
+        x: event.clientX,
+        y: event.clientY - TOOLBAR_HEIGHT,
+      });
     }
     const controller = new AbortController();
     window.addEventListener('keydown', handleKeyDown, { capture: true, signal: controller.signal });
@@ -80,15 +84,8 @@ function OpenPhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoViewe
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Photo viewer" onRequestClose={onClose}>
       <StatusBar style="light" />
       <GestureHandlerRootView style={ROOT_STYLE}>
-        <ZoomablePhoto
-          key={index}
-          ref={zoomRef}
-          photo={photo}
-          accessibilityLabel={photo.title ?? `Photo ${positionText}`}
-          onSwipe={handleSwipe}
-        />
-        <View className="absolute inset-x-0 top-0 bg-black/70" style={{ paddingTop: insets.top }}>
-          <View className="h-14 flex-row items-center gap-1 px-2">
+        <View style={{ paddingTop: insets.top }}>
+          <View className="flex-row items-center gap-2 px-2" style={{ height: TOOLBAR_HEIGHT }}>
             <IconButton icon="close" color="white" label="Close photo viewer" onPress={onClose} />
             <Text variant="title" color="white" aria-live="polite" className="flex-1">
               {positionText}
@@ -98,7 +95,14 @@ function OpenPhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoViewe
             {onRemove && <IconButton icon="delete" color="white" label="Remove photo" onPress={removePhoto} />}
           </View>
         </View>
-        <View className="absolute inset-x-0 bottom-0 bg-black/70" style={{ paddingBottom: insets.bottom }}>
+        <ZoomablePhoto
+          key={index}
+          ref={zoomRef}
+          photo={photo}
+          accessibilityLabel={photo.title ?? `Photo ${positionText}`}
+          onSwipe={handleSwipe}
+        />
+        <View style={{ paddingBottom: insets.bottom }}>
           <View className="w-full max-w-form flex-row items-center gap-1 self-center px-2 py-3">
             {hasPaging && (
               <IconButton

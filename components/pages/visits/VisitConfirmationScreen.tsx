@@ -3,20 +3,26 @@ import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { EmptyState, type EmptyStateProps } from '@/components/common/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { FooterButtons } from '@/components/layout/FooterButtons';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
+import { UploadProgress } from '@/components/pages/outbox/UploadProgress';
 import { useIsOnline } from '@/services/connection/hooks';
-import { useOutboxItem } from '@/services/outbox/hooks';
+import { useIsDiscarded, useOutboxItem } from '@/services/outbox/hooks';
 import type { OutboxItem } from '@/services/outbox/item';
 import { useSite } from '@/services/sites/useSite';
 import type { VisitFormId } from '@/services/visits/visitDraft';
-import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
 import { getFormTitle } from './visitLabels';
+
+const DISCARDED_STATE: EmptyStateProps = {
+  icon: 'delete',
+  tone: 'grey',
+  title: 'Discarded',
+  message: 'This visit was removed from the outbox and was not sent.',
+};
 
 function describeDelivery(formId: VisitFormId, item: OutboxItem | undefined, isOnline: boolean): EmptyStateProps {
   const formTitle = getFormTitle(formId);
@@ -33,24 +39,14 @@ function describeDelivery(formId: VisitFormId, item: OutboxItem | undefined, isO
   return { icon: 'checkCircle', tone: 'green', title: `${formTitle} submitted`, message };
 }
 
-function UploadProgress({ uploads }: Pick<OutboxItem, 'uploads'>) {
-  const uploadedCount = uploads.filter((upload) => upload.isUploaded).length;
-  return (
-    <View className="gap-2">
-      <ProgressBar progress={uploadedCount / uploads.length} accessibilityLabel="Photos sent" />
-      <Text variant="caption">{`${uploadedCount} of ${formatQuantity(uploads.length, 'photo')} sent`}</Text>
-    </View>
-  );
-}
-
 /** Follows the outbox item `clientRef`, so a queued visit changes to submitted when it is sent. */
 export function VisitConfirmationScreen({ clientRef, ...formId }: VisitFormId & { clientRef: string }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const item = useOutboxItem(clientRef);
+  const isDiscarded = useIsDiscarded(clientRef);
   const site = useSite(formId.siteId).data;
 
-  // The outbox replaces this screen, which could not tell an item that was discarded there from one that was sent.
   const secondaryButton = item
     ? { label: 'Open outbox', onPress: () => navigation.replace('Outbox') }
     : { label: 'View site', onPress: () => navigation.popTo('Site', { siteId: formId.siteId }) };
@@ -63,20 +59,22 @@ export function VisitConfirmationScreen({ clientRef, ...formId }: VisitFormId & 
       subtitle={site?.storeId}
       footer={<FooterButtons primary={primaryButton} secondary={secondaryButton} />}
     >
-      <EmptyState {...describeDelivery(formId, item, isOnline)}>
-        {site && (
-          <Card className="mt-5 w-full max-w-96">
-            <View className="flex-row items-center gap-3">
-              <IconTile icon="store" />
-              <View className="flex-1">
-                <Text variant="title">{site.name}</Text>
-                <Text variant="caption">{joinDetails(site.storeId, site.city)}</Text>
+      <View className="grow rounded-card wide:bg-card">
+        <EmptyState {...(isDiscarded ? DISCARDED_STATE : describeDelivery(formId, item, isOnline))}>
+          {site && (
+            <Card className="mt-5 w-full max-w-96">
+              <View className="flex-row items-center gap-3">
+                <IconTile icon="store" />
+                <View className="flex-1">
+                  <Text variant="title">{site.name}</Text>
+                  <Text variant="caption">{joinDetails(site.storeId, site.city)}</Text>
+                </View>
               </View>
-            </View>
-            {item && !item.error && item.uploads.length > 0 && <UploadProgress uploads={item.uploads} />}
-          </Card>
-        )}
-      </EmptyState>
+              {item && !item.error && item.uploads.length > 0 && <UploadProgress uploads={item.uploads} />}
+            </Card>
+          )}
+        </EmptyState>
+      </View>
     </Screen>
   );
 }

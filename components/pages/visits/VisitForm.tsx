@@ -52,13 +52,14 @@ export function VisitForm({ formId, site, savedDraft, refusal, onRefusal }: Visi
     shouldFocusError: false,
   });
   const autosave = useDraftAutosave(form, getDraftKey(formId), savedDraft !== null);
-  const capture = usePhotoCapture(formId, form, autosave.saveValues);
   const submitVisit = useVisitSubmission(formId, site, form, onRefusal);
   const discardSheet = useDisclosure();
   const [expansion, setExpansion] = useState<Expansion>(() => ({
     index: Math.max(0, findIncompleteIndex(initialDraft)),
     scrollsIntoView: false,
   }));
+  const expandElement = (index: number) => setExpansion({ index, scrollsIntoView: true });
+  const capture = usePhotoCapture(formId, form, { saveValues: autosave.saveValues, expandElement });
   const [focusRequest, setFocusRequest] = useState<{ name: FieldPath<VisitDraft> }>();
   const { isSubmitting } = form.formState;
 
@@ -94,8 +95,17 @@ export function VisitForm({ formId, site, savedDraft, refusal, onRefusal }: Visi
   const title = getFormTitle(formId);
   const draftStatus = autosave.errorMessage ? 'Not saved' : autosave.isSaved && 'Draft saved';
   const isBusy = isSubmitting || capture.isBusy;
+  const outcomeAction =
+    !isOutcome &&
+    !refusal &&
+    ({ label: 'Can’t complete this visit', icon: 'prohibited', onPress: openOutcomeForm } as const);
+  const discardAction = {
+    label: 'Discard draft',
+    icon: 'delete',
+    isDestructive: true,
+    onPress: discardSheet.open,
+  } as const;
   const Fields = isOutcome ? OutcomeFields : ELEMENT_LISTS[kind];
-  const expandElement = (index: number) => setExpansion({ index, scrollsIntoView: true });
 
   return (
     <VisitFormContext value={{ formId, site, form, capture, expansion, expandElement }}>
@@ -107,10 +117,7 @@ export function VisitForm({ formId, site, savedDraft, refusal, onRefusal }: Visi
           { label: joinDetails(site.storeId, site.name), onPress: () => navigation.popTo('Site', { siteId }) },
         ]}
         badge={draftStatus && <Badge label={draftStatus} tone={autosave.errorMessage ? 'red' : 'navy'} />}
-        menuActions={[
-          autosave.isSaved &&
-            !isBusy && { label: 'Discard draft', icon: 'delete', isDestructive: true, onPress: discardSheet.open },
-        ]}
+        menuActions={isBusy ? [] : [outcomeAction, autosave.isSaved && discardAction]}
         hasUnsavedChanges={Boolean(autosave.errorMessage) && !discardSheet.isOpen}
         errorMessage={autosave.errorMessage}
         secondaryButton={{ label: 'Save draft', isDisabled: isSubmitting, onPress: saveAndClose }}
@@ -125,15 +132,7 @@ export function VisitForm({ formId, site, savedDraft, refusal, onRefusal }: Visi
           <VisitNotices />
           <CheckInSection />
           <Fields />
-          {!isOutcome && !refusal && (
-            <Button
-              variant="ghost"
-              size="small"
-              icon="prohibited"
-              label="Can’t complete this visit"
-              onPress={openOutcomeForm}
-            />
-          )}
+          {outcomeAction && <Button {...outcomeAction} variant="ghost" size="small" />}
         </View>
       </FormScreen>
       <DiscardDraftSheet isOpen={discardSheet.isOpen} onClose={discardSheet.close} />

@@ -47,10 +47,13 @@ function VisitLoader({ formId }: { formId: VisitFormId }) {
     );
   }
 
+  const viewSiteAction = { label: 'View site', onPress: () => navigation.popTo('Site', { siteId: formId.siteId }) };
+
   function renderContent() {
     if (isAlreadySubmitted) {
       const action = { label: 'Open outbox', onPress: () => navigation.replace('Outbox') };
-      if (!queuedVisit) return <EmptyState icon="checkCircle" tone="green" title="Already sent" />;
+      if (!queuedVisit)
+        return <EmptyState icon="clipboard" tone="grey" title="No longer in the outbox" action={viewSiteAction} />;
       return (
         <EmptyState
           icon="cloudUpload"
@@ -63,8 +66,9 @@ function VisitLoader({ formId }: { formId: VisitFormId }) {
     if (draftResult.error) return <ErrorState error={draftResult.error} onRetry={draftResult.refetch} />;
     if (siteResult.error && !site) return <ErrorState error={siteResult.error} onRetry={siteResult.refetch} />;
     if (!refusal || draftResult.data === undefined) return <CardsSkeleton count={3} />;
-    const action = { label: 'View site', onPress: () => navigation.popTo('Site', { siteId: formId.siteId }) };
-    return <EmptyState icon="clipboard" tone="grey" title="Nothing to fill in" message={refusal} action={action} />;
+    return (
+      <EmptyState icon="clipboard" tone="grey" title="Nothing to fill in" message={refusal} action={viewSiteAction} />
+    );
   }
 
   return (

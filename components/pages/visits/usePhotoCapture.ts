@@ -21,10 +21,12 @@ const PHOTO_ERROR_MESSAGE = 'A photo could not be added. Choose another, or free
 
 type PhotoTarget = Omit<PhotoRequest, 'formId'>;
 
+type FormActions = { saveValues: () => Promise<unknown>; expandElement: (index: number) => void };
+
 export type PhotoCapture = ReturnType<typeof usePhotoCapture>;
 
 /** Adds camera and gallery photos to the form's photo fields, one request at a time. */
-export function usePhotoCapture(formId: VisitFormId, form: DraftForm, saveValues: () => Promise<unknown>) {
+export function usePhotoCapture(formId: VisitFormId, form: DraftForm, { saveValues, expandElement }: FormActions) {
   const device = useDevice();
   const owner = useStorageOwner();
   const outboxItems = useOutboxItemsFor(formId.siteId);
@@ -74,9 +76,9 @@ export function usePhotoCapture(formId: VisitFormId, form: DraftForm, saveValues
   }
 
   const resumeRequest = useEffectEvent((request: PhotoRequest | null) => {
-    if (request && getDraftKey(request.formId) === getDraftKey(formId)) {
-      void runRequest(request, device.images.getPendingImages);
-    }
+    if (!request || getDraftKey(request.formId) !== getDraftKey(formId)) return;
+    if (!formId.isOutcome) expandElement(Number(request.fieldName.split('.')[1]));
+    void runRequest(request, device.images.getPendingImages);
   });
   useEffect(() => {
     void readPhotoRequest(owner).then(resumeRequest);

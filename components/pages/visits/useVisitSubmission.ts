@@ -15,7 +15,7 @@ import { joinDetails } from '@/utils/formatText';
 import type { DraftForm } from './visitFormContext';
 import { getFormTitle } from './visitLabels';
 
-const FORM_ROUTE_NAMES = ['Recce', 'Deployment', 'VisitOutcome'];
+const VISIT_ROUTE_NAMES = ['Recce', 'Deployment', 'VisitOutcome', 'VisitConfirmation'];
 
 /** Returns the form's submit handler, which queues the visit and opens the confirmation. */
 export function useVisitSubmission(formId: VisitFormId, site: SiteDetail, form: DraftForm, onRefusal: () => void) {
@@ -30,7 +30,7 @@ export function useVisitSubmission(formId: VisitFormId, site: SiteDetail, form: 
   function replaceFormsWithConfirmation(clientRef: string) {
     const params = { siteId: site.id, kind: formId.kind, clientRef, ...(formId.isOutcome && { isOutcome: 'true' }) };
     navigation.dispatch((state) => {
-      const routes = state.routes.filter((route) => !FORM_ROUTE_NAMES.includes(route.name));
+      const routes = state.routes.filter((route) => !VISIT_ROUTE_NAMES.includes(route.name));
       const confirmation = { key: clientRef, name: 'VisitConfirmation', params };
       return CommonActions.reset({ ...state, routes: [...routes, confirmation], index: routes.length });
     });

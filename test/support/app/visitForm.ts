@@ -1,15 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { enterText, pressButton } from './interactions';
 import type { TestApp } from './renderApp';
-
-/** Presses the button named `name` once it is shown and enabled. */
-export async function pressButton({ user }: TestApp, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export async function checkIn(app: TestApp): Promise<void> {
   await pressButton(app, 'Check in');
@@ -29,7 +21,7 @@ export async function addPhotos(app: TestApp, source: 'Camera' | 'Gallery' = 'Ca
 export async function fillElement(app: TestApp, photoCount = 1): Promise<void> {
   await pressButton(app, /^Type/);
   await app.user.press(await screen.findByRole('radio', { name: 'Glow sign board' }));
-  await fillField('Width (cm)', '366');
-  await fillField('Height (cm)', '91');
+  await enterText(app, 'Width (cm)', '366');
+  await enterText(app, 'Height (cm)', '91');
   for (let index = 0; index < photoCount; index++) await addPhotos(app);
 }

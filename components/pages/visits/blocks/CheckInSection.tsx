@@ -103,7 +103,7 @@ export function CheckInSection() {
               <IconTile icon="location" />
               <View className="flex-1">
                 <Text variant="title">At the store?</Text>
-                <Text variant="caption">Checking in records your position and the time.</Text>
+                <Text variant="caption">This records your position and the time.</Text>
               </View>
             </View>
             {failure && <FailureNotice failure={failure} />}

@@ -2,19 +2,17 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { FormDateField, FormTextField } from '@/components/common/FormFields';
-import { PhotoGrid } from '@/components/common/PhotoGrid';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { Text } from '@/components/common/Text';
-import { DesignPreview } from '@/components/pages/designs/DesignPreview';
 import { useVisitForm } from '@/components/pages/visits/visitFormContext';
 import type { SiteElement } from '@/domain/api/visits';
-import { findApprovedDesign } from '@/domain/designs';
 import { formatElementSummary } from '@/domain/elements';
 import { isInstallationComplete } from '@/services/visits/draftValidation';
-import { formatCalendarDate, formatDateTime, formatShortDate } from '@/utils/formatDate';
+import { formatCalendarDate, formatShortDate } from '@/utils/formatDate';
 import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
+import { ElementBrief } from './ElementBrief';
 import { ElementCard } from './ElementCard';
 import { PhotoField } from './PhotoField';
 
@@ -22,24 +20,6 @@ const STATUS_TABS = [
   { value: 'installed', label: 'Installed' },
   { value: 'not_installed', label: 'Not installed' },
 ] as const;
-
-/** What the installer works from: the recce's photos and notes, and the approved design. */
-function ElementBrief({ element }: { element: SiteElement }) {
-  const design = findApprovedDesign(useVisitForm().site.designs, element.id);
-  const photos = element.photos.map(({ fileUrl, takenAt }) => ({
-    fileUrl,
-    title: element.type,
-    caption: joinDetails('Before', formatDateTime(takenAt)),
-  }));
-  return (
-    <View className="gap-2 rounded-card bg-page p-3">
-      <Text variant="caption">From the recce</Text>
-      <PhotoGrid photos={photos} photoName="recce photo" />
-      {element.notes ? <Text>{element.notes}</Text> : null}
-      {design && <DesignPreview design={design} title="Approved design" />}
-    </View>
-  );
-}
 
 export function InstallationCard({ index, element }: { index: number; element: SiteElement }) {
   const { form } = useVisitForm();
