@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/utils/configureZod';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -15,7 +15,8 @@ export default {
   // `font-medium` and `font-bold` select a font family: Android does not pick a custom font by weight.
   corePlugins: { fontWeight: false },
   theme: {
-    colors: { ...colors, ...tones },
+    // Tailwind's base styles read gray-400 for placeholder text.
+    colors: { ...colors, ...tones, gray: { 400: colors.muted } },
     fontFamily: mapValues(fonts, (fontFamily) => [fontFamily, 'sans-serif']),
     fontSize: mapValues(typeScale, ({ fontSize, lineHeight }): [string, string] => [
       `${fontSize}px`,

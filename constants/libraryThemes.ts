@@ -1,11 +1,17 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-import { colors, fonts } from './theme';
+import { colors, fonts, typeScale } from './theme';
+
+const paperFonts = configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } });
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
-  fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
+  fonts: {
+    ...paperFonts,
+    bodySmall: { ...paperFonts.bodySmall, ...typeScale.body },
+    titleSmall: { ...paperFonts.titleSmall, ...typeScale.title, fontFamily: fonts.medium },
+  },
   colors: {
     ...MD3LightTheme.colors,
     primary: colors.primary,
@@ -18,7 +24,8 @@ export const paperTheme: MD3Theme = {
     surface: colors.card,
     surfaceVariant: colors.page,
     onSurface: colors.ink,
-    onSurfaceVariant: colors.muted,
+    // The calendar draws this at 70% opacity.
+    onSurfaceVariant: colors.ink,
     outline: colors.input,
     outlineVariant: colors.divider,
     error: colors.danger,

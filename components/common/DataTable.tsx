@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Card } from './Card';
 import { Checkbox } from './ChoiceRows';
 import { joinClassNames } from './classNames';
 import { Icon } from './Icon';
@@ -80,14 +79,18 @@ function HeaderCell<Item, SortKey extends string>(props: SortProps<SortKey> & { 
   );
 }
 
-type TableRowProps<Item> = Pick<DataTableProps<Item, string>, 'columns' | 'selection' | 'onRowPress'> & { item: Item };
+type TableRowProps<Item> = Pick<DataTableProps<Item, string>, 'columns' | 'selection' | 'onRowPress'> & {
+  item: Item;
+  isLast: boolean;
+};
 
-function TableRow<Item>({ item, columns, selection, onRowPress }: TableRowProps<Item>) {
+function TableRow<Item>({ item, isLast, columns, selection, onRowPress }: TableRowProps<Item>) {
   const isSelected = selection?.isSelected(item) ?? false;
   const className = joinClassNames(
     'min-h-12 flex-row items-center pr-2',
     !selection && 'pl-2',
-    isSelected && 'bg-tint',
+    isSelected ? 'bg-tint' : 'bg-card',
+    isLast && 'rounded-b-card',
   );
   const cells = (
     <>
@@ -130,12 +133,14 @@ export function DataTable<Item, SortKey extends string = string>(props: DataTabl
   const { accessibilityLabel, columns, toolbar, selection, onRowPress, sort, onSortChange, ...itemSource } = props;
   const [tableWidth, setTableWidth] = useState(Infinity);
   const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
-  const hasRows = Boolean(itemSource.result.data?.length);
+  const rowCount = itemSource.result.data?.length ?? 0;
+  const hasRows = rowCount > 0;
 
   return (
-    <Card isFlush className="flex-1">
+    // The rows carry the card's background, so a short table ends at its last row.
+    <View className={joinClassNames('flex-1 overflow-hidden rounded-card', !hasRows && 'bg-card')}>
       {toolbar ? (
-        <View className="flex-row flex-wrap items-center gap-2 border-b border-divider p-3">{toolbar}</View>
+        <View className="flex-row flex-wrap items-center gap-2 border-b border-divider bg-card p-3">{toolbar}</View>
       ) : null}
       <View
         role={hasRows ? 'table' : 'group'}
@@ -167,11 +172,17 @@ export function DataTable<Item, SortKey extends string = string>(props: DataTabl
         <ItemList
           {...itemSource}
           variant="rows"
-          renderItem={(item) => (
-            <TableRow item={item} columns={visibleColumns} selection={selection} onRowPress={onRowPress} />
+          renderItem={(item, index) => (
+            <TableRow
+              item={item}
+              isLast={index === rowCount - 1}
+              columns={visibleColumns}
+              selection={selection}
+              onRowPress={onRowPress}
+            />
           )}
         />
       </View>
-    </Card>
+    </View>
   );
 }

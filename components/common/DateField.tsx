@@ -40,7 +40,7 @@ export function DateField({ value, onChange, minDate, maxDate, ...fieldProps }: 
         onPress={sheet.open}
       />
       <Sheet isFlush isOpen={sheet.isOpen} onClose={sheet.close} title={fieldProps.label}>
-        <View className="h-[420px] w-full max-w-[400px] shrink self-center">
+        <View className="h-[440px] w-full max-w-[400px] shrink self-center px-2">
           <Calendar
             mode="single"
             locale={LOCALE}

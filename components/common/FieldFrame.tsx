@@ -8,6 +8,9 @@ import { Text } from './Text';
 /** Provided by the enclosing form's scroll view. Scrolls `view` into the viewport. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
+/** Provided by the enclosing sheet, which asks before it discards typed text. Called on each keystroke. */
+export const ReportTypingContext = createContext<(() => void) | null>(null);
+
 /** react-hook-form calls `focus` on the first invalid field. */
 export type FieldHandle = { focus: () => void };
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { layout } from '@/constants/theme';
 import type { ListResult } from '@/services/api/readHooks';
 
+import { Divider } from './Divider';
 import { EmptyState, type EmptyStateProps, NoResultsState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
@@ -65,7 +66,6 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
   const { result, getKey, renderItem, variant = 'cards', columnCount = 1, header, footer } = props;
   const hasCards = variant === 'cards';
   const cellStyle = hasCards ? CARD_CELL_STYLE : undefined;
-  const cellClassName = hasCards ? undefined : 'border-b border-divider';
 
   return (
     <View className={hasCards ? '-mx-4 flex-1' : 'flex-1'}>
@@ -73,12 +73,9 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
         ref={ref}
         data={result.data ?? []}
         keyExtractor={getKey}
+        ItemSeparatorComponent={hasCards ? undefined : Divider}
         numColumns={columnCount}
-        renderItem={({ item, index }) => (
-          <View className={cellClassName} style={cellStyle}>
-            {renderItem(item, index)}
-          </View>
-        )}
+        renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}
         contentContainerStyle={hasCards ? CARD_LIST_STYLE : ROW_LIST_STYLE}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

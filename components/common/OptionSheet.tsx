@@ -9,6 +9,7 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
+const MAX_UNSORTED_OPTION_COUNT = 20;
 
 export type SelectOption<Value extends string = string> = {
   value: Value;
@@ -51,9 +52,20 @@ function getVisibleOptions<Value extends string>(source: OptionSource<Value>, se
   return createTypedOption && !hasExactMatch ? [...matches, createTypedOption(search.trim())] : matches;
 }
 
+/** In a long list the selection would be off screen, so it moves to the top. */
+function moveSelectionFirst<Value extends string>(options: readonly SelectOption<Value>[], values: readonly Value[]) {
+  if (options.length <= MAX_UNSORTED_OPTION_COUNT) return options;
+  const valueSet = new Set(values);
+  return [
+    ...options.filter(({ value }) => valueSet.has(value)),
+    ...options.filter(({ value }) => !valueSet.has(value)),
+  ];
+}
+
 function OpenOptionSheet<Value extends string>(props: OptionSheetProps<Value>) {
   const { onClose, title, options, remoteSearch, selectedValues, onSelect, isMultiple, isLoading } = props;
   const [localSearch, setLocalSearch] = useState('');
+  const [initialValues] = useState(selectedValues);
   const search = remoteSearch ?? { value: localSearch, onChange: setLocalSearch, debounceMs: 0 };
   const isSearchable =
     Boolean(remoteSearch ?? props.createTypedOption) || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
@@ -89,7 +101,7 @@ function OpenOptionSheet<Value extends string>(props: OptionSheetProps<Value>) {
       )}
       {/* A FlatList, because a short list must size the sheet and FlashList has no intrinsic height. */}
       <FlatList
-        data={getVisibleOptions(props, localSearch)}
+        data={moveSelectionFirst(getVisibleOptions(props, localSearch), initialValues)}
         extraData={selectedValues}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => renderOption(item)}

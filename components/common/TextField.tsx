@@ -1,10 +1,10 @@
-import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactNode, use, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
 import { joinClassNames } from './classNames';
-import { FieldFrame, type FieldFrameProps, getFieldBoxClassName } from './FieldFrame';
+import { FieldFrame, type FieldFrameProps, getFieldBoxClassName, ReportTypingContext } from './FieldFrame';
 import { Text } from './Text';
 
 export type TextFieldProps = FieldFrameProps &
@@ -22,6 +22,7 @@ export function TextField({ ref, ...props }: TextFieldProps) {
     props;
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const reportTyping = use(ReportTypingContext);
   const isInvalid = Boolean(error);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
@@ -49,6 +50,10 @@ export function TextField({ ref, ...props }: TextFieldProps) {
             placeholderTextColor={colors.muted}
             textAlignVertical={inputProps.multiline ? 'top' : 'center'}
             {...inputProps}
+            onChangeText={(text) => {
+              reportTyping?.();
+              inputProps.onChangeText?.(text);
+            }}
             onFocus={(event) => {
               setIsFocused(true);
               inputProps.onFocus?.(event);

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { useIsWide } from '@/components/common/useIsWide';
 import { InterruptedVisitRedirect } from '@/components/pages/visits/InterruptedVisitRedirect';
+import { VisitThumbnailPrefetch } from '@/components/pages/visits/VisitThumbnailPrefetch';
 import { navigationTheme } from '@/constants/libraryThemes';
 import { layout } from '@/constants/theme';
 import { useMember } from '@/services/session/hooks';
@@ -53,6 +54,7 @@ function TabNavigator({ pages }: { pages: Pages }) {
         ))}
       </Tabs.Navigator>
       <InterruptedVisitRedirect />
+      <VisitThumbnailPrefetch />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { useCachedAt, useIsOnline } from '@/services/connection/hooks';
-import { useOutboxCount } from '@/services/outbox/hooks';
+import { useOutboxItems } from '@/services/outbox/hooks';
 import { formatRelativeTime } from '@/utils/formatDate';
 import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
@@ -17,20 +17,21 @@ export function OfflineBanner() {
   const route = useRoute();
   const isOnline = useIsOnline();
   const cachedAt = useCachedAt();
-  const outboxCount = useOutboxCount();
-  if (isOnline) return null;
+  const outboxItems = useOutboxItems();
+  const queuedCount = outboxItems.filter((item) => !item.error).length;
+  if (isOnline && !cachedAt) return null;
 
   return (
     <View role="status" className="flex-row items-center gap-2 bg-banner px-4 py-2 wide:px-8">
       <Icon name="offline" size={16} color="white" />
       <Text variant="caption" color="white" className="flex-1">
         {joinDetails(
-          'Offline',
-          outboxCount > 0 && `${formatQuantity(outboxCount, 'item')} will send when you reconnect`,
+          isOnline ? 'Saved copy' : 'Offline',
+          !isOnline && queuedCount > 0 && `${formatQuantity(queuedCount, 'item')} will send when you reconnect`,
           cachedAt && `Updated ${formatRelativeTime(cachedAt)}`,
         )}
       </Text>
-      {outboxCount > 0 && route.name !== 'Outbox' && (
+      {outboxItems.length > 0 && route.name !== 'Outbox' && (
         <TextLink label="Outbox" color="white" onPress={() => navigation.navigate('Outbox')} />
       )}
     </View>

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ActionList, compactActions, OverflowMenu } from '@/components/common/ActionSheet';
 import { type Action, Button } from '@/components/common/Button';
@@ -72,12 +73,13 @@ export function Screen(props: ScreenProps) {
   const { title, primaryAction } = props;
   const navigation = useAppNavigation();
   const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
 
   // React Navigation copies this option to the browser's document title.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <View role="main" className="flex-1 bg-page">
+    <View role="main" className="flex-1 bg-page" style={{ paddingTop: isWide ? insets.top : 0 }}>
       {!isWide && <PhoneScreenHeader {...props} />}
       <OfflineBanner />
       {isWide && <WideScreenHeader {...props} />}

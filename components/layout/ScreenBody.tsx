@@ -25,12 +25,9 @@ export type ScreenBodyProps = {
   children?: ReactNode;
 };
 
-type ScrollingContentProps = Pick<ScreenBodyProps, 'refresh' | 'children'> & {
-  footerHeight: number;
-  isCompact: boolean;
-};
+type ScrollingContentProps = Pick<ScreenBodyProps, 'refresh' | 'children'> & { footerHeight: number };
 
-function ScrollingContent({ refresh, footerHeight, isCompact, children }: ScrollingContentProps) {
+function ScrollingContent({ refresh, footerHeight, children }: ScrollingContentProps) {
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
 
@@ -46,7 +43,6 @@ function ScrollingContent({ refresh, footerHeight, isCompact, children }: Scroll
       ref={scrollViewRef}
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
-      style={{ flexGrow: isCompact ? 0 : 1 }}
       contentContainerStyle={{ flexGrow: 1 }}
       refreshControl={
         refresh && (
@@ -73,18 +69,24 @@ export function ScreenBody({ isFixed, isNarrow, refresh, footer, floatingButton,
   return (
     <View className="flex-1">
       {isFixed ? (
-        <View className="flex-1 px-4 pt-4 wide:px-8 wide:pb-6 wide:pt-0" style={{ marginBottom: contentInset }}>
+        <View
+          className={joinClassNames('flex-1 px-4 pt-4 wide:px-8 wide:pt-0', !footer && 'wide:pb-6')}
+          style={{ marginBottom: contentInset }}
+        >
           <View className={joinClassNames('flex-1 gap-3 wide:gap-4', widthClassName)}>{children}</View>
         </View>
       ) : (
-        <ScrollingContent refresh={refresh} footerHeight={footerHeight} isCompact={isWide && Boolean(footer)}>
-          <View
-            className={joinClassNames('grow gap-3 wide:gap-4', widthClassName)}
-            style={{ paddingBottom: contentInset + (floatingButton ? layout.floatingButtonClearance : 0) }}
-          >
-            {children}
-          </View>
-        </ScrollingContent>
+        // In the wide layout the footer follows short content instead of staying at the window's edge.
+        <View className={isWide && footer ? 'shrink' : 'flex-1'}>
+          <ScrollingContent refresh={refresh} footerHeight={footerHeight}>
+            <View
+              className={joinClassNames('grow gap-3 wide:gap-4', widthClassName)}
+              style={{ paddingBottom: contentInset + (floatingButton ? layout.floatingButtonClearance : 0) }}
+            >
+              {children}
+            </View>
+          </ScrollingContent>
+        </View>
       )}
       {floatingButton ? (
         <View
@@ -97,7 +99,7 @@ export function ScreenBody({ isFixed, isNarrow, refresh, footer, floatingButton,
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            className={isWide ? 'px-8' : 'border-t border-divider bg-card px-4 pt-3'}
+            className={isWide ? 'px-8 pt-2' : 'border-t border-divider bg-card px-4 pt-3'}
             style={{ paddingBottom: bottomInset + layout.pagePadding }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
