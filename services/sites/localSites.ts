@@ -6,6 +6,7 @@ import type { OfflineProject } from '@/domain/api/mySites';
 import type { SiteDetail } from '@/domain/api/sites';
 import { USUAL_ELEMENT_TYPES } from '@/domain/elements';
 import { buildNewSite } from '@/domain/sites';
+import { useCachedCopyReport, useIsOnline } from '@/services/connection/hooks';
 import { useQueuedWrites, type QueuedWrite } from '@/services/outbox/hooks';
 import { useAppSelector } from '@/services/redux/hooks';
 import type { RootState } from '@/services/redux/types';
@@ -20,6 +21,12 @@ const selectDownloadedSites = createSelector([(state: RootState) => state.mySite
     return project ? [{ ...site, project }] : [];
   });
 });
+
+/** Gives the offline banner the age of the download, while the enclosing screen `isShowingDownload`. */
+export function useDownloadAgeReport(isShowingDownload: boolean): void {
+  const isOnline = useIsOnline();
+  useCachedCopyReport(useAppSelector((state) => (isShowingDownload && !isOnline ? state.mySites.syncedAt : null)));
+}
 
 /** Returns the projects that accept new sites, as last downloaded. */
 export function useOfflineProjects(): OfflineProject[] {

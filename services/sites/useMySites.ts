@@ -3,19 +3,18 @@ import { useCallback, useState } from 'react';
 
 import type { SiteDetail } from '@/domain/api/sites';
 import type { ReadResult } from '@/services/api/readHooks';
-import { useCachedCopyReport, useIsOnline } from '@/services/connection/hooks';
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 
-import { useLocalSites } from './localSites';
+import { useDownloadAgeReport, useLocalSites } from './localSites';
 import { syncRequested } from './slice';
 
 /** Reads the member's sites from the device, and syncs them each time the enclosing screen gains focus. */
 export function useMySites(): ReadResult<SiteDetail[]> {
   const dispatch = useAppDispatch();
   const sites = useLocalSites();
-  const { download, syncedAt, needsSync, isSyncing, error } = useAppSelector((state) => state.mySites);
+  const { download, needsSync, isSyncing, error } = useAppSelector((state) => state.mySites);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  useCachedCopyReport(useIsOnline() ? null : syncedAt);
+  useDownloadAgeReport(download !== null);
   useFocusEffect(useCallback(() => void dispatch(syncRequested()), [dispatch]));
 
   const refetch = useCallback(async () => {

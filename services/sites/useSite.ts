@@ -5,7 +5,7 @@ import { isAccessError } from '@/services/api/apiError';
 import type { ReadResult } from '@/services/api/readHooks';
 import { useServerSite } from '@/services/api/sites';
 
-import { useLocalSites, useQueuedSites } from './localSites';
+import { useDownloadAgeReport, useLocalSites, useQueuedSites } from './localSites';
 
 /** True for a site that was added on this device and has not reached the server. */
 export function useIsQueuedSite(siteId: string): boolean {
@@ -23,6 +23,7 @@ export function useSite(siteId: string): ReadResult<SiteDetail> {
   const localSites = useLocalSites();
   const localCopy = useMemo(() => localSites.find((site) => site.id === siteId), [localSites, siteId]);
   const newestCopy = pickNewerCopy(read.data, localCopy);
+  useDownloadAgeReport(localCopy !== undefined && newestCopy === localCopy);
 
   // A new site has no copy between leaving the outbox and being read back. A form that is open must stay mounted.
   const [lastCopy, setLastCopy] = useState(newestCopy);

@@ -13,7 +13,7 @@ type CameraStatus = 'starting' | 'ready' | 'denied' | 'unavailable';
 
 const PROBLEMS = {
   denied: {
-    title: 'Camera access is needed to scan',
+    title: 'Scanning needs the camera',
     message: 'Allow the camera in your settings, or type the store ID below.',
   },
   unavailable: {

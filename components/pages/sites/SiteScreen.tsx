@@ -50,7 +50,7 @@ function WideLayout({ site, refresh, isOnServer, outboxRef }: LayoutProps) {
           <SummaryCard site={site} assignAction={assignAction} />
           <ElementsCard site={site} />
           <SiteDesignsCard site={site} />
-          <PhotosCard site={site} />
+          {(site.recce || site.outcomeVisit) && <PhotosCard site={site} />}
           {isOnServer && <SiteCostsCard site={site} />}
         </View>
         {isOnServer && (

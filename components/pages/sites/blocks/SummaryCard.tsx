@@ -43,13 +43,15 @@ export function SummaryCard({ site, assignAction }: { site: SiteDetail; assignAc
         <ContactButtons site={site} />
       </View>
       <Divider />
-      <View className="flex-row items-center gap-3 wide:gap-6">
-        <AssigneeLabel name={site.assigneeName} />
-        <View className="shrink grow flex-row items-center gap-1.5">
-          <Icon name="vendor" size={18} color="muted" />
-          <Text color="muted" numberOfLines={1} className="shrink">
-            {site.vendorName ?? 'No vendor'}
-          </Text>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          <AssigneeLabel name={site.assigneeName} />
+          <View className="shrink flex-row items-center gap-[9px] pl-[3px]">
+            <Icon name="vendor" size={18} color="muted" />
+            <Text color="muted" numberOfLines={1} className="shrink">
+              {site.vendorName ?? 'No vendor'}
+            </Text>
+          </View>
         </View>
         {assignAction && <TextLink {...assignAction} isDisabled={Boolean(assignAction.disabledReason)} />}
       </View>

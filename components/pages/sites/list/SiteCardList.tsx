@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
+import { ChipRow } from '@/components/common/Chip';
 import { FloatingButton } from '@/components/common/FloatingButton';
 import { ItemList } from '@/components/common/ItemList';
 import { Text } from '@/components/common/Text';
@@ -11,7 +12,7 @@ import { useDevice } from '@/services/device/context';
 
 import { SelectionBar } from './SelectionBar';
 import { SiteCard } from './SiteCard';
-import { SiteFilters } from './SiteFilters';
+import { SiteFilterChips, SiteSearchField } from './SiteFilters';
 import { useSitesTab, type SitesTabProps } from './useSitesTab';
 
 /** While `onBack` is set, Android Back calls it instead of leaving the screen. */
@@ -43,10 +44,18 @@ export function SiteCardList(props: SitesTabProps) {
 
   return (
     <View className="flex-1 gap-3">
-      <SiteFilters projectId={project.id} filter={filter} onChange={changeFilter} />
+      <SiteSearchField filter={filter} onChange={changeFilter} />
+      <ChipRow>
+        <SiteFilterChips projectId={project.id} filter={filter} onChange={changeFilter} />
+      </ChipRow>
       <View className="min-h-5 flex-row items-center justify-between">
         <Text color="muted">{countLabel}</Text>
-        {addAction && <TextLink {...addAction} isDisabled={Boolean(addAction.disabledReason)} />}
+        {addAction &&
+          (addAction.disabledReason ? (
+            <Text color="muted">{addAction.disabledReason}</Text>
+          ) : (
+            <TextLink {...addAction} />
+          ))}
       </View>
       <ItemList
         {...source}

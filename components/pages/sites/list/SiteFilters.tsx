@@ -1,4 +1,3 @@
-import { ChipRow } from '@/components/common/Chip';
 import { Dot } from '@/components/common/Dot';
 import { FilterChip } from '@/components/common/FilterChip';
 import type { SelectOption } from '@/components/common/OptionSheet';
@@ -55,7 +54,19 @@ type SiteFiltersProps = {
   onChange: (changes: SiteFilter) => void;
 };
 
-export function SiteFilters({ projectId, filter, onChange }: SiteFiltersProps) {
+export function SiteSearchField({ filter, onChange }: Omit<SiteFiltersProps, 'projectId'>) {
+  return (
+    <SearchField
+      value={filter.search ?? ''}
+      onChange={(search) => onChange({ search: search || undefined })}
+      placeholder="Store ID, name or city"
+      accessibilityLabel="Search sites"
+      className="wide:w-56"
+    />
+  );
+}
+
+export function SiteFilterChips({ projectId, filter, onChange }: SiteFiltersProps) {
   const { data: progress } = useProjectProgress({ id: projectId });
 
   function bindField<Field extends keyof SiteFilter>(field: Field) {
@@ -64,39 +75,26 @@ export function SiteFilters({ projectId, filter, onChange }: SiteFiltersProps) {
 
   return (
     <>
-      <SearchField
-        value={filter.search ?? ''}
-        onChange={(search) => onChange({ search: search || undefined })}
-        placeholder="Store ID, name or city"
-        accessibilityLabel="Search sites"
-        className="wide:w-60"
+      <FilterChip label="Recce" options={RECCE_OPTIONS} {...bindField('recceStatus')} />
+      <FilterChip label="Deployment" options={DEPLOY_OPTIONS} {...bindField('deployStatus')} />
+      <FilterChip
+        label="Assignee"
+        options={buildGroupOptions('Unassigned', progress?.assignees)}
+        {...bindField('assigneeId')}
       />
-      <ChipRow>
-        <FilterChip label="Recce" options={RECCE_OPTIONS} {...bindField('recceStatus')} />
-        <FilterChip label="Deployment" options={DEPLOY_OPTIONS} {...bindField('deployStatus')} />
-        <FilterChip
-          label="Assignee"
-          options={buildGroupOptions('Unassigned', progress?.assignees)}
-          {...bindField('assigneeId')}
-        />
-        <FilterChip
-          label="Region"
-          options={buildGroupOptions('No region', progress?.regions)}
-          {...bindField('region')}
-        />
-        <FilterChip
-          label="Vendor"
-          options={buildGroupOptions('No vendor', progress?.vendors)}
-          {...bindField('vendorId')}
-        />
-        <FilterChip label="Outcome" options={OUTCOME_OPTIONS} {...bindField('outcome')} />
-        <FilterChip
-          label="Show"
-          options={CONDITION_OPTIONS}
-          value={CONDITION_OPTIONS.find(({ value, fieldValue }) => filter[value] === fieldValue)?.value}
-          onChange={(field) => onChange(buildConditionFilter(field))}
-        />
-      </ChipRow>
+      <FilterChip label="Region" options={buildGroupOptions('No region', progress?.regions)} {...bindField('region')} />
+      <FilterChip
+        label="Vendor"
+        options={buildGroupOptions('No vendor', progress?.vendors)}
+        {...bindField('vendorId')}
+      />
+      <FilterChip label="Outcome" options={OUTCOME_OPTIONS} {...bindField('outcome')} />
+      <FilterChip
+        label="Show"
+        options={CONDITION_OPTIONS}
+        value={CONDITION_OPTIONS.find(({ value, fieldValue }) => filter[value] === fieldValue)?.value}
+        onChange={(field) => onChange(buildConditionFilter(field))}
+      />
     </>
   );
 }

@@ -7,7 +7,7 @@ import type { Site } from '@/domain/api/sites';
 
 import { SelectionBar } from './SelectionBar';
 import { SITE_COLUMNS } from './siteColumns';
-import { SiteFilters } from './SiteFilters';
+import { SiteFilterChips, SiteSearchField } from './SiteFilters';
 import { useSitesTab, type SitesTabProps } from './useSitesTab';
 
 export function SiteTable(props: SitesTabProps) {
@@ -24,8 +24,9 @@ export function SiteTable(props: SitesTabProps) {
     onToggleAll: areLoadedSitesSelected ? selection.clearSelection : selection.selectLoadedSites,
   };
   const toolbar = (
-    <View className="flex-1 flex-row items-start gap-2">
-      <SiteFilters projectId={project.id} filter={filter} onChange={changeFilter} />
+    <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <SiteSearchField filter={filter} onChange={changeFilter} />
+      <SiteFilterChips projectId={project.id} filter={filter} onChange={changeFilter} />
       <View className="grow flex-row items-center justify-end gap-1">
         <Text color="muted">{countLabel}</Text>
         <IconButton icon="scan" variant="tile" label="Scan store ID" onPress={openScanner} />

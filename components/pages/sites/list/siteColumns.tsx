@@ -11,9 +11,9 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
   {
     title: 'Store ID',
     sortKey: 'storeId',
-    width: 112,
+    width: 116,
     renderCell: (site) => (
-      <Text variant="label" color="accent" numberOfLines={1}>
+      <Text variant="label" color="accent" numberOfLines={2}>
         {site.storeId}
       </Text>
     ),
@@ -24,15 +24,15 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
     flex: 2,
     renderCell: (site) => (
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-        <Text variant="label" numberOfLines={1} className="shrink">
+        <Text variant="label" numberOfLines={2} className="shrink">
           {site.name}
         </Text>
         <SiteConditionBadges site={site} />
       </View>
     ),
   },
-  { title: 'City', sortKey: 'city', minTableWidth: 800, renderCell: (site) => site.city },
-  { title: 'Region', sortKey: 'region', flex: 0.75, minTableWidth: 920, renderCell: (site) => site.region },
+  { title: 'City', sortKey: 'city', minTableWidth: 860, renderCell: (site) => site.city },
+  { title: 'Region', sortKey: 'region', flex: 0.75, minTableWidth: 960, renderCell: (site) => site.region },
   {
     title: 'Recce',
     sortKey: 'recceStatus',
@@ -49,6 +49,7 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
     title: 'Assignee',
     sortKey: 'assigneeName',
     flex: 1.5,
+    minTableWidth: 700,
     renderCell: (site) => <AssigneeLabel name={site.assigneeName} />,
   },
   {

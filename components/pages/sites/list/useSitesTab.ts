@@ -36,6 +36,7 @@ export function useSitesTab({ project, filter: listFilter, onFilterChange }: Sit
   };
   const source: ItemSource<Site> = {
     result,
+    resetKey: JSON.stringify(listFilter),
     getKey: (site) => site.id,
     onClearFilters: Object.values(filter).some(Boolean) ? () => onFilterChange({ sort, direction }) : undefined,
     empty: {
