@@ -14,14 +14,14 @@ import type { RefusedResult, SentResult } from './writeRequest';
 export function useCostSubmission() {
   const dispatch = useAppDispatch();
   const { submit } = useOnlineWrite('createCost');
-  const uploadedQuote = useRef<{ file: TemporaryFile; documentRef: string }>(null);
+  const uploadedQuote = useRef<{ uri: string; documentRef: string }>(null);
 
   /** Uploads each file once, because a retry counts as the same request only with the same `documentRef`. */
   async function uploadQuote(file: TemporaryFile): Promise<string> {
-    if (uploadedQuote.current?.file === file) return uploadedQuote.current.documentRef;
+    if (uploadedQuote.current?.uri === file.uri) return uploadedQuote.current.documentRef;
     const documentRef = uuid.v4();
     await dispatch(callApi('uploadDocument', { body: { clientRef: documentRef } }, { file }));
-    uploadedQuote.current = { file, documentRef };
+    uploadedQuote.current = { uri: file.uri, documentRef };
     return documentRef;
   }
 

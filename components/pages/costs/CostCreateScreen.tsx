@@ -90,7 +90,7 @@ export function CostCreateScreen({ project, siteId }: { project: Project; siteId
     const result = await submitCost({ ...fields, projectId: project.id, siteId }, quote);
     device.playHaptic(result.status === 'sent' ? 'success' : 'error');
     if (result.status === 'refused') {
-      setIsOutcomeUnknown(isTransientError(result.error));
+      if (isTransientError(result.error)) setIsOutcomeUnknown(true);
       return applyFieldErrors(form, result.error);
     }
     showToast('Cost submitted for approval');

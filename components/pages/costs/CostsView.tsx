@@ -48,8 +48,10 @@ export function CostsView(props: CostsViewProps & { addButton?: ReactNode }) {
     return <CostLedger {...props} variant="cards" vendorOptions={vendorOptions} header={summaryCards} />;
   return (
     <View className="flex-1 flex-row gap-4">
-      <CostLedger {...props} variant="table" vendorOptions={vendorOptions} />
-      <View className="w-1/3 max-w-[368px]">
+      <View className="grow-[2] basis-4">
+        <CostLedger {...props} variant="table" vendorOptions={vendorOptions} />
+      </View>
+      <View className="flex-1">
         <ScrollView contentContainerClassName="gap-3">{summaryCards}</ScrollView>
       </View>
     </View>

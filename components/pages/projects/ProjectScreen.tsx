@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { type Action, Button } from '@/components/common/Button';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { StatusBadge } from '@/components/common/StatusBadge';
-import { useIsWide } from '@/components/common/useIsWide';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { ProjectApprovalsTab } from '@/components/pages/approvals/ProjectApprovalsTab';
@@ -24,11 +24,15 @@ import { useChangeCap } from './useChangeCap';
 import { type DashboardParams, useDashboard } from './useDashboard';
 import { useSiteCreationActions } from './useSiteCreationActions';
 
+/** In a narrower window the header's buttons move into its menu, which leaves the title its width. */
+const MIN_HEADER_BUTTONS_WINDOW_WIDTH = 1080;
+
 const STATUS_CHANGES_BY_STATUS = { draft: ['activate', 'close'], active: ['close'], closed: ['reopen'] } as const;
 
 export function ProjectScreen({ project, params }: { project: Project; params: DashboardParams }) {
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
+  const hasRoomForButtons = useWindowDimensions().width >= MIN_HEADER_BUTTONS_WINDOW_WIDTH;
+  const hasSiteButtons = hasRoomForButtons && project.status !== 'closed';
   const canEdit = useHasRight('project.edit');
   const dashboard = useDashboard(project, params);
   const { importAction, addAction } = useSiteCreationActions(project);
@@ -37,6 +41,7 @@ export function ProjectScreen({ project, params }: { project: Project; params: D
   const [statusChange, setStatusChange] = useState<StatusChange>();
   const { activeTab, openList } = dashboard;
 
+  const reportsAction: Action = { label: 'Reports', icon: 'download', onPress: dashboard.openReports };
   const editAction: Action = {
     label: 'Edit project',
     icon: 'edit',
@@ -55,13 +60,16 @@ export function ProjectScreen({ project, params }: { project: Project; params: D
       subtitle={project.client}
       breadcrumbs={[{ label: joinDetails(project.client, formatDateRange(project.startDate, project.endDate)) }]}
       badge={<StatusBadge status={project.status} />}
-      primaryAction={isWide && addAction}
-      actions={[
-        { label: 'Reports', icon: 'download', onPress: dashboard.openReports },
-        importAction,
-        !isWide && addAction,
+      primaryAction={hasSiteButtons && addAction}
+      actions={hasRoomForButtons ? [reportsAction, hasSiteButtons && importAction] : []}
+      menuActions={[
+        !hasRoomForButtons && reportsAction,
+        ...(hasSiteButtons ? [] : [importAction, addAction]),
+        addCostAction,
+        canEdit && editAction,
+        changeCap.action,
+        ...statusActions,
       ]}
-      menuActions={[addCostAction, canEdit && editAction, changeCap.action, ...statusActions]}
     >
       <ProjectStatusBanner project={project} action={statusActions[0]} />
       {dashboard.isSummaryPinned && (

@@ -1,25 +1,19 @@
-import { useWindowDimensions } from 'react-native';
-
 import type { Action } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
-import { ItemList } from '@/components/common/ItemList';
 import { ListRow } from '@/components/common/ListRow';
 import { QueuedBadge } from '@/components/common/QueuedBadge';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
-import { useIsWide } from '@/components/common/useIsWide';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
-import { layout } from '@/constants/theme';
 import { hasRight } from '@/domain/rights';
 import { type ProjectStatus, STATUS_LABELS } from '@/domain/statuses';
 import { useProjectList } from '@/services/api/projects';
 import { useQueuedWrites } from '@/services/outbox/hooks';
 import { useMember } from '@/services/session/hooks';
 
-import { ProjectCard } from './blocks/ProjectCard';
+import { ProjectList } from './blocks/ProjectList';
 
-const MIN_COLUMN_WIDTH = 380;
 const STATUS_TABS = (['active', 'draft', 'closed'] as const).map((value) => ({ value, label: STATUS_LABELS[value] }));
 
 const EMPTY_STATUS_MESSAGES: Record<ProjectStatus, string> = {
@@ -38,8 +32,6 @@ function buildNoProjectsState(createAction: Action | false): EmptyStateProps {
 export function ProjectsScreen({ status }: { status: ProjectStatus }) {
   const navigation = useAppNavigation();
   const member = useMember();
-  const sidebarWidth = useIsWide() ? layout.sidebarWidth : 0;
-  const columnCount = Math.max(1, Math.floor((useWindowDimensions().width - sidebarWidth) / MIN_COLUMN_WIDTH));
 
   const projects = useProjectList({ query: { status } });
   const projectsOfAnyStatus = useProjectList(projects.data?.length === 0 ? { query: { limit: 1 } } : null);
@@ -74,11 +66,8 @@ export function ProjectsScreen({ status }: { status: ProjectStatus }) {
           onChange={(nextStatus) => navigation.navigate('Tabs', { screen: 'Projects', params: { status: nextStatus } })}
         />
       )}
-      <ItemList
+      <ProjectList
         result={projectsOfAnyStatus.isLoading ? { data: undefined } : projects}
-        getKey={(project) => project.id}
-        renderItem={(project) => <ProjectCard project={project} />}
-        columnCount={columnCount}
         header={queuedRows.length > 0 && <Card isFlush>{queuedRows}</Card>}
         empty={emptyState}
       />

@@ -18,6 +18,12 @@ type DashboardTab = 'overview' | 'sites' | 'approvals' | 'costs';
 
 export type DashboardParams = { projectId: string; tab?: DashboardTab } & SiteListFilter & CostFilterParams;
 
+/** Ignores an invalid filter. `search` stays untrimmed, because the search field displays it during typing. */
+function parseSiteFilter({ search, ...params }: DashboardParams): SiteListFilter {
+  const filter = siteListFilterSchema.safeParse(params).data ?? {};
+  return search ? { ...filter, search } : filter;
+}
+
 /** The dashboard's tabs and filters, which are kept in the route's params and so in the URL. */
 export function useDashboard(project: Project, params: DashboardParams) {
   const navigation = useAppNavigation();
@@ -63,7 +69,7 @@ export function useDashboard(project: Project, params: DashboardParams) {
     tabs,
     activeTab,
     isSummaryPinned,
-    siteFilter: siteListFilterSchema.safeParse(params).data ?? {},
+    siteFilter: parseSiteFilter(params),
     costFilter: parseCostFilter(params),
     selectTab,
     openList,

@@ -28,7 +28,7 @@ function describeBasis(forecast: Forecast, amounts: ForecastAmounts, currency: s
 
   const average = formatMoney(amounts.averagePerSite, currency);
   const remainingWork = missingRateSiteCount > 0 ? 'survey or price' : 'survey';
-  return `${estimates}, plus the average of ${average} for ${formatQuantity(remainingSiteCount, 'site')} still to ${remainingWork}.`;
+  return `${estimates}, plus their average of ${average} a site for ${formatQuantity(remainingSiteCount, 'site')} still to ${remainingWork}.`;
 }
 
 function ForecastFigures({ forecast, budget }: { forecast: Forecast; budget: Budget }) {

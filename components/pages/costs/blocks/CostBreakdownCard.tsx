@@ -9,6 +9,8 @@ import { Text } from '@/components/common/Text';
 import type { CostFilterParams } from '@/components/pages/costs/costFilterParams';
 import { toVendorOption } from '@/components/pages/costs/costOptions';
 import { COST_CATEGORY_LABELS, type CostSummary, type CostTotals } from '@/domain/api/costs';
+import { BUDGET_RIGHTS } from '@/domain/rights';
+import { useHasRight } from '@/services/session/hooks';
 import { formatMoney } from '@/utils/formatMoney';
 
 const GROUPING_TABS = [
@@ -41,27 +43,30 @@ type CostBreakdownCardProps = { summary: CostSummary; currency: string; onSelect
 
 export function CostBreakdownCard({ summary, currency, onSelect }: CostBreakdownCardProps) {
   const [grouping, setGrouping] = useState<Grouping>('category');
+  const hasVendorGrouping = useHasRight(...BUDGET_RIGHTS);
   if (summary.categories.length === 0) return null;
 
   return (
-    <Card>
-      <View className="flex-row">
-        <SegmentedTabs
-          accessibilityLabel="Group costs"
-          tabs={GROUPING_TABS}
-          value={grouping}
-          onChange={setGrouping}
-          className="flex-1"
-        />
-      </View>
-      <View className="-my-1">
+    <Card title={hasVendorGrouping ? undefined : 'By category'}>
+      {hasVendorGrouping && (
+        <View className="flex-row">
+          <SegmentedTabs
+            accessibilityLabel="Group costs"
+            tabs={GROUPING_TABS}
+            value={grouping}
+            onChange={setGrouping}
+            className="flex-1"
+          />
+        </View>
+      )}
+      <View className="-mx-2 -my-1">
         {listGroups(summary, grouping).map(({ label, totals, filter }) => (
           <Pressable
             key={label}
             role="button"
             aria-label={`${label}: ${formatMoney(getCommittedAmount(totals), currency)}`}
             onPress={() => onSelect(filter)}
-            className="gap-1 py-2 hover:opacity-80 active:opacity-60"
+            className="gap-1 rounded-badge p-2 hover:bg-subtle active:bg-tint"
           >
             <View className="flex-row justify-between gap-3">
               <Text numberOfLines={1} className="shrink">

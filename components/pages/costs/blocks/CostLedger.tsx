@@ -64,6 +64,7 @@ export function CostLedger(props: CostLedgerProps) {
   const { project, filter, onFilterChange, vendorOptions, variant, header, addButton } = props;
   const result = useFullRefresh(useCostList({ id: project.id, query: filter }, { keepsPreviousData: true }));
   const [openCost, setOpenCost] = useState<CostItem>();
+  const totalCount = result.firstPage?.totalCount ?? 0;
   const isFiltered = Object.values(filter).some(Boolean);
 
   const source: ItemSource<CostItem> = {
@@ -72,7 +73,7 @@ export function CostLedger(props: CostLedgerProps) {
     empty: {
       icon: 'receipt',
       title: 'No costs yet',
-      message: 'Costs added to the project or its sites are listed here.',
+      message: 'Open a site to add a cost for it.',
     },
     onClearFilters: isFiltered ? () => onFilterChange(CLEARED_COST_FILTER) : undefined,
   };
@@ -104,7 +105,7 @@ export function CostLedger(props: CostLedgerProps) {
     <View
       className={variant === 'table' ? 'ml-auto flex-row items-center gap-3' : 'flex-row items-center justify-between'}
     >
-      <Text color="muted">{result.firstPage && formatQuantity(result.firstPage.totalCount, 'cost')}</Text>
+      <Text color="muted">{totalCount > 0 && formatQuantity(totalCount, 'cost')}</Text>
       {addButton}
     </View>
   );

@@ -17,6 +17,9 @@ const RING_WIDTH = 10;
 const CHART_STYLE = { margin: RING_RADIUS + RING_WIDTH / 2 - CHART_SIZE / 2 };
 const CHART_THEME = { background: colors.transparent };
 
+// The browser ignores adjustsFontSizeToFit, so a longer amount takes a smaller variant.
+const MAX_HEADLINE_LENGTH = 12;
+
 function CostRing({ budget }: { budget: Budget }) {
   const percent = getSpentPercent(budget);
   return (
@@ -48,14 +51,20 @@ type CostGaugeCardProps = { budget: Budget; onPress: () => void; className?: str
 
 export function CostGaugeCard({ budget, onPress, className }: CostGaugeCardProps) {
   const { committedCost, costCap, currency } = budget;
+  const spent = formatMoney(committedCost, currency);
   return (
     <Card onPress={onPress} className={className}>
       <View className="grow flex-row items-center gap-4">
         <CostRing budget={budget} />
         <View className="flex-1">
           <Text variant="caption">Spent</Text>
-          <Text variant="headline" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(committedCost, currency)}
+          <Text
+            variant={spent.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+            weight="bold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {spent}
           </Text>
           <Text color="muted">of {formatMoney(costCap, currency)} cap</Text>
           <View className="mt-1.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -26,7 +26,7 @@ const FILTER_KEYS = { regions: 'region', vendors: 'vendorId', assignees: 'assign
 const COUNT_COLUMNS = [
   {
     countField: 'recceApprovedCount',
-    title: 'Recce',
+    title: 'Surveyed',
     label: 'recce approved',
     tone: 'blue',
     filter: { recceStatus: 'approved' },
@@ -44,7 +44,7 @@ function ColumnHeadings() {
   return (
     <View className="flex-row justify-end pb-1.5">
       {COUNT_COLUMNS.map(({ title, tone }) => (
-        <View key={title} className="w-16 flex-row items-center justify-end gap-1 wide:w-20">
+        <View key={title} className="min-w-16 flex-row items-center justify-end gap-1 wide:min-w-20">
           <Dot tone={tone} />
           <Text variant="caption">{title}</Text>
         </View>
@@ -61,7 +61,7 @@ function GroupRow({ group, onOpenList }: { group: ProgressGroup; onOpenList: (fi
         role="button"
         aria-label={`${label}: ${formatQuantity(siteCount, 'site')}`}
         onPress={() => onOpenList({})}
-        className="flex-1 justify-center gap-1.5 py-2 hover:opacity-80 active:opacity-60"
+        className="flex-1 justify-center gap-1.5 py-2 hover:bg-subtle active:bg-tint"
       >
         <View className="flex-row items-center justify-between gap-2">
           <Text variant="label" numberOfLines={1} className="shrink">
@@ -84,7 +84,7 @@ function GroupRow({ group, onOpenList }: { group: ProgressGroup; onOpenList: (fi
           role="button"
           aria-label={`${label}, ${column.label}: ${formatQuantity(group[column.countField], 'site')}`}
           onPress={() => onOpenList(column.filter)}
-          className="w-16 items-end justify-center hover:opacity-80 active:opacity-60 wide:w-20"
+          className="w-16 items-end justify-center hover:bg-subtle active:bg-tint wide:w-20"
         >
           <Text variant="label" color="accent">
             {formatCount(group[column.countField])}

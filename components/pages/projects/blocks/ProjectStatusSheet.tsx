@@ -18,6 +18,7 @@ export const STATUS_CHANGES = {
     label: 'Activate project',
     question: 'Activate this project?',
     message: 'Visits and costs can start. It cannot go back to being a draft.',
+    confirmLabel: 'Activate',
     sentMessage: 'Project activated',
   },
   close: {
@@ -26,6 +27,7 @@ export const STATUS_CHANGES = {
     label: 'Close project',
     question: 'Close this project?',
     message: 'It becomes read-only, and its approvals leave the inbox. You can reopen it later.',
+    confirmLabel: 'Close project',
     sentMessage: 'Project closed',
   },
   reopen: {
@@ -34,6 +36,7 @@ export const STATUS_CHANGES = {
     label: 'Reopen project',
     question: 'Reopen this project?',
     message: 'Work can continue, and any approvals that were waiting return to the inbox.',
+    confirmLabel: 'Reopen',
     sentMessage: 'Project reopened',
   },
 } as const;
@@ -67,7 +70,7 @@ function PendingWorkNotice({ project }: { project: Project }) {
 type ProjectStatusSheetProps = { project: Project; change: StatusChange; onClose: () => void };
 
 export function ProjectStatusSheet({ project, change, onClose }: ProjectStatusSheetProps) {
-  const { status, label, question, message, sentMessage } = STATUS_CHANGES[change];
+  const { status, label, question, message, confirmLabel, sentMessage } = STATUS_CHANGES[change];
   const { submit } = useOutboxWrite('updateProject');
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -85,7 +88,7 @@ export function ProjectStatusSheet({ project, change, onClose }: ProjectStatusSh
       onClose={onClose}
       title={question}
       message={message}
-      confirmLabel={label}
+      confirmLabel={confirmLabel}
       onConfirm={changeStatus}
       errorMessage={errorMessage}
     >

@@ -32,14 +32,14 @@ export function StatusCard<SiteStatus extends Status>(props: StatusCardProps<Sit
   return (
     <Card title={title} accessory={summary} className={className}>
       <SegmentedBar segments={segments} />
-      <View className="-mx-2 -mb-3 -mt-2 flex-row flex-wrap wide:-my-1">
+      <View className="-mx-2.5 -mb-3 -mt-2 flex-row flex-wrap wide:-my-1">
         {segments.map(({ status, label, count, tone }) => (
           <Pressable
             key={status}
             role="button"
             aria-label={`${title} ${label}: ${formatQuantity(count, 'site')}`}
             onPress={() => onSelect(status)}
-            className="min-h-11 w-1/2 flex-row items-center gap-2 rounded-badge px-2 hover:bg-page active:bg-tint wide:min-h-7"
+            className="min-h-11 w-1/2 flex-row items-center gap-1.5 rounded-badge px-2.5 hover:bg-page active:bg-tint wide:min-h-7"
           >
             <Dot tone={tone} />
             <Text color="muted" className="flex-1">

@@ -2,6 +2,7 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { QueryView } from '@/components/common/QueryView';
 import { CardsSkeleton } from '@/components/common/Skeleton';
+import { Text } from '@/components/common/Text';
 import { useIsWide } from '@/components/common/useIsWide';
 import { ApprovalQueueCard } from '@/components/pages/approvals/ApprovalQueueCard';
 import { AttentionCard } from '@/components/pages/projects/blocks/AttentionCard';
@@ -19,6 +20,7 @@ import { hasAnyRight } from '@/domain/rights';
 import { useProject, useProjectProgress } from '@/services/api/projects';
 import { useFullRefresh } from '@/services/api/useFullRefresh';
 import { useMember } from '@/services/session/hooks';
+import { formatDateRange } from '@/utils/formatDate';
 
 /** True until a site has been assigned or visited. */
 function isBeingSetUp(project: Project, progress: ProjectProgress | undefined): boolean {
@@ -69,11 +71,11 @@ export function OverviewTab({ project, dashboard }: { project: Project; dashboar
         )}
         {hasRoomForColumns ? (
           <View className="flex-row gap-4">
-            <View className="flex-[3] gap-4">
+            <View className="grow-[2] basis-4 gap-4">
               {progressCard}
               {approvalsCard}
             </View>
-            <View className="flex-[2] gap-4">
+            <View className="flex-1 gap-4">
               {forecastCard}
               {attentionCard}
             </View>
@@ -85,6 +87,11 @@ export function OverviewTab({ project, dashboard }: { project: Project; dashboar
             {forecastCard}
             {progressCard}
           </>
+        )}
+        {!isWide && (
+          <Text variant="caption" className="text-center">
+            Project dates: {formatDateRange(project.startDate, project.endDate)}
+          </Text>
         )}
       </ScrollView>
     </View>
