@@ -29,6 +29,8 @@ export type ItemSource<Item> = {
   empty: EmptyStateProps;
   /** Set while a search or a filter is active. An empty list then shows "No results" instead of `empty`. */
   onClearFilters?: () => void;
+  /** A change remounts the list, `header` included, at its start. */
+  resetKey?: string;
 };
 
 type ItemListProps<Item> = ItemSource<Item> & {
@@ -70,6 +72,7 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
   return (
     <View className={hasCards ? '-mx-4 flex-1' : 'flex-1'}>
       <FlashList
+        key={props.resetKey}
         ref={ref}
         data={result.data ?? []}
         keyExtractor={getKey}

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+import { createOrganisation } from '@/test/support/actors';
+import { PHONE_VIEWPORT, test } from '@/test/support/browser/fixtures';
+import { openAs } from '@/test/support/browser/session';
+import { createProject } from '@/test/support/builders';
+
+test('opens an e-mailed link in its own organisation after sign-in', async ({ page, server, administrator }) => {
+  const otherMembership = await createOrganisation(server, { email: administrator.email, name: 'Southgate Signs' });
+  const project = await createProject(otherMembership, { name: 'Dealer Boards' });
+
+  await openAs(page, administrator, `/projects/${project.id}?orgId=${otherMembership.orgId}`);
+
+  await expect(page).toHaveTitle('Dealer Boards · Frontage');
+});
+
+test('returns to the previous section on Back', async ({ page, administrator }) => {
+  await openAs(page, administrator, '/roles');
+  await page.getByRole('button', { name: 'Projects', exact: true }).click();
+  await page.waitForURL('/projects');
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Roles' })).toBeVisible();
+});
+
+test('keeps typed text when the window changes to the phone layout', async ({ page, administrator }) => {
+  await openAs(page, administrator, '/projects/new');
+  await page.getByLabel('Project name').fill('Dealer Boards');
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+
+  await page.getByRole('button', { name: 'Back' }).waitFor();
+  await expect(page.getByLabel('Project name')).toHaveValue('Dealer Boards');
+});
+
+test('asks before a form with typed text is closed', async ({ page, administrator }) => {
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await openAs(page, administrator, '/projects/new');
+  await page.getByLabel('Project name').fill('Dealer Boards');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+});
+
+test('returns the focus to a field when Escape closes its dialog', async ({ page, administrator }) => {
+  await openAs(page, administrator, '/projects/new');
+  const currencyField = page.getByRole('button', { name: /^Currency/ });
+  await currencyField.press('Enter');
+  await page.getByRole('dialog', { name: 'Currency' }).waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(currencyField).toBeFocused();
+});
