@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +8,8 @@ export default defineConfig({
     include: ['test/{device,domain,outbox,server}/**/*.test.ts'],
     // The server's worker threads inherit this, and load their TypeScript sources through it.
     execArgv: ['--require', 'tsx/cjs'],
+    // More workers could exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 6),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },

@@ -1,6 +1,6 @@
 import type { Site } from '@/domain/api/sites';
 import { requireRecord } from '@/domain/errors';
-import { assertProjectActive, assertProjectOpen } from '@/domain/projectStatus';
+import { assertProjectOpen } from '@/domain/projectStatus';
 import type { ProjectStatus, VisitKind } from '@/domain/statuses';
 import { selectPoint } from '@/server/database/fragments';
 import { queryOptionalRow, type Database } from '@/server/database/query';
@@ -43,8 +43,6 @@ const PROJECT_JSON = sql`json_build_object(
   'endDate', projects.end_date, 'currency', projects.currency, 'costCap', projects.cost_cap::text,
   'committedCost', projects.committed_cost::text, 'status', projects.status,
   'requiresDesignApproval', projects.requires_design_approval)`;
-
-export { assertProjectActive, assertProjectOpen };
 
 async function selectProject(
   database: Database,

@@ -126,6 +126,12 @@ describe('a thumbnail', () => {
 
     expect((await downloadFile(administrator, photo, 'thumbnail')).statusCode).toBe(200);
   });
+
+  test('of a PDF is refused', async () => {
+    const document = await uploadDocument(administrator);
+
+    expect((await downloadFile(administrator, document, 'thumbnail')).body.code).toBe('unsupported_file_type');
+  });
 });
 
 describe('access to a file', () => {

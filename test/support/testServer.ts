@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { runOnce } from 'graphile-worker';
 
-import type { Transport } from '@/dev/apiClient';
+import { createInjectTransport } from '@/dev/apiClient';
 import { buildServer } from '@/server/app';
 import { parseConfig } from '@/server/config';
 import { createPool } from '@/server/database/pool';
@@ -29,13 +29,6 @@ export type TestServer = Backend &
   };
 
 export type TestServerOptions = { environment?: Record<string, string>; webBuildDirectory?: string };
-
-function createInjectTransport(app: FastifyInstance): Transport {
-  return async (request) => {
-    const { statusCode, headers, rawPayload } = await app.inject(request);
-    return { statusCode, headers, bytes: rawPayload };
-  };
-}
 
 /** Builds the real server on its own database and file directory, with a recording mailer. It does not listen. */
 export async function createTestServer({
