@@ -5,7 +5,6 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { useAppNavigation } from '@/components/layout/navigation';
 import type { Project } from '@/domain/api/projects';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
-import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
 import { useHasRight } from '@/services/session/hooks';
 import { getChangedFields } from '@/utils/changedFields';
 
@@ -13,6 +12,7 @@ import { ProjectFields } from './blocks/ProjectFields';
 import { getClosedReason } from './disabledReasons';
 import { type ProjectFormValues, useProjectForm } from './projectForm';
 import { useProjectBreadcrumb } from './useProjectBreadcrumb';
+import { useProjectUpdate } from './useProjectUpdate';
 
 function toFormValues(project: Project): ProjectFormValues {
   const { name, client, startDate, endDate, currency, requiresDesignApproval } = project;
@@ -27,20 +27,10 @@ export function ProjectEditScreen({ project, outboxRef }: { project: Project; ou
   // Fixed at opening, so that saving does not undo a change that someone else makes meanwhile.
   const [initialValues] = useState(() => toFormValues(project));
   const form = useProjectForm(initialValues, outboxRef);
-  const { submit } = useOutboxWrite('updateProject', outboxRef);
+  const updateProject = useProjectUpdate(project, outboxRef);
 
   async function saveProject(values: ProjectFormValues) {
-    const changes = getChangedFields(initialValues, values);
-    const result = await submit(
-      { id: project.id, body: changes },
-      {
-        title: 'Project changes',
-        subtitle: project.name,
-        targetIds: [project.id],
-        formRoute: { name: 'ProjectEdit', params: { projectId: project.id } },
-        formValues: changes,
-      },
-    );
+    const result = await updateProject(getChangedFields(initialValues, values));
     if (result.status === 'refused') return applyFieldErrors(form, result.error);
     showWriteToast(result, 'Project saved');
     navigation.goBack();

@@ -5,17 +5,17 @@ import { z } from 'zod';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { showWriteToast } from '@/components/common/toasts';
 import { AmountField } from '@/components/pages/costs/blocks/AmountField';
+import { useProjectUpdate } from '@/components/pages/projects/useProjectUpdate';
 import type { Project } from '@/domain/api/projects';
 import { getBudget } from '@/domain/cap';
 import { createTypedAmountSchema } from '@/domain/money';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
-import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
 
 import { SpentBar } from './SpentBar';
 
 /** Mount it only while it is open, so that each opening starts with an empty field. */
 export function ChangeCapSheet({ project, onClose }: { project: Project; onClose: () => void }) {
-  const { submit } = useOutboxWrite('updateProject');
+  const updateProject = useProjectUpdate(project);
   const budget = getBudget(project);
   const form = useForm({
     resolver: zodResolver(z.object({ costCap: createTypedAmountSchema(project.currency) })),
@@ -23,16 +23,7 @@ export function ChangeCapSheet({ project, onClose }: { project: Project; onClose
   });
 
   const saveCap = form.handleSubmit(async (values) => {
-    const result = await submit(
-      { id: project.id, body: values },
-      {
-        title: 'Cap change',
-        subtitle: project.name,
-        targetIds: [project.id],
-        formRoute: { name: 'ProjectEdit', params: { projectId: project.id } },
-        formValues: values,
-      },
-    );
+    const result = await updateProject(values);
     if (result.status === 'refused') return applyFieldErrors(form, result.error);
     showWriteToast(result, 'Cap changed');
     onClose();
