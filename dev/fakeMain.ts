@@ -1,8 +1,7 @@
 import { createInjectTransport } from './apiClient';
-import { DEMO_LOGINS } from './demo/people';
 import { startExpo } from './expo';
 import { buildFakeApi } from './fake-api/app';
-import { seedFakeApi } from './fake-api/seed';
+import { FAKE_API_LOGINS, seedFakeApi } from './fake-api/seed';
 import { printBanner, printSignInCode, waitForStopSignal } from './terminal';
 
 async function runFakeStack(): Promise<void> {
@@ -23,7 +22,7 @@ async function runFakeStack(): Promise<void> {
   isSeeded = true;
   await app.listen(address);
   await expo.waitUntilReady();
-  printBanner({ webUrl: `http://localhost:${address.port}`, phoneUrl: expo.phoneUrl, logins: DEMO_LOGINS });
+  printBanner({ webUrl: `http://localhost:${address.port}`, phoneUrl: expo.phoneUrl, logins: FAKE_API_LOGINS });
   console.log('This is the in-memory fake API. Its data is lost when it stops.\n');
 
   await stopSignal;

@@ -6,7 +6,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 import { showWriteToast } from './toasts';
 
 type DeleteRecordSheetProps = {
-  endpointName: 'deleteRole' | 'deleteVendor';
+  endpointName: 'deleteRole' | 'deleteSite' | 'deleteVendor';
   record: { id: string; name: string };
   message: string;
   onClose: () => void;

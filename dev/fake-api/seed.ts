@@ -1,6 +1,9 @@
+import type { ApiClient } from '@/dev/apiClient';
+import { DEMO_LOGINS } from '@/dev/demo/people';
 import { type DemoProject, planSites } from '@/dev/demo/projects';
 import { seedProject } from '@/dev/demo/seed';
 import { createTeam, type DemoServer } from '@/dev/demo/team';
+import { type Right, ROLE_TEMPLATES } from '@/domain/rights';
 
 const PROJECT: DemoProject = {
   name: 'Pilot Rollout',
@@ -17,13 +20,37 @@ const PROJECT: DemoProject = {
       deploy_pending: 3,
       recce_submitted: 3,
       recce_rejected: 1,
-      assigned: 12,
-      unassigned: 2,
+      assigned: 6,
+      unassigned: 8,
     }),
   ],
 };
 
+// The acceptance checks need these two people, whom the demo team lacks.
+const FIELD_APPROVER = {
+  displayName: 'Tara Bedi',
+  roleName: 'Field approver',
+  email: 'field-approver@kestrel.example',
+};
+const NORTH_VENDOR = { displayName: 'Manoj Rawat', roleName: 'Vendor (North)', email: 'north-vendor@kestrel.example' };
+
+export const FAKE_API_LOGINS = [...DEMO_LOGINS, FIELD_APPROVER, NORTH_VENDOR];
+
+async function inviteToNorth(
+  administrator: ApiClient,
+  { roleName, ...person }: { displayName: string; roleName: string; email: string },
+  rights: Right[],
+): Promise<void> {
+  const role = await administrator.call('createRole', { body: { name: roleName, rights } });
+  await administrator.call('createInvite', {
+    body: { ...person, roleId: role.id, scopeType: 'region', scopeIds: ['North'] },
+  });
+}
+
 /** Creates the demo team and one small project, using only calls that the fake API covers. */
 export async function seedFakeApi(server: DemoServer): Promise<void> {
-  await seedProject(await createTeam(server), PROJECT);
+  const team = await createTeam(server);
+  await inviteToNorth(team.administrator, FIELD_APPROVER, [...ROLE_TEMPLATES['Field executive'], 'approve.recce']);
+  await inviteToNorth(team.administrator, NORTH_VENDOR, [...ROLE_TEMPLATES.Vendor]);
+  await seedProject(team, PROJECT);
 }

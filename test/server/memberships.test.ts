@@ -118,6 +118,19 @@ describe('changing access', async () => {
     expect(await member.send('listProjects', {})).toMatchObject({ statusCode: 200 });
   });
 
+  test('a scope that lists a deleted site can still be changed', async () => {
+    const site = await createSite(administrator, await createProject(administrator));
+    const member = await createMember(administrator, 'Approver', { scopeType: 'sites', scopeIds: [site.id] });
+    await administrator.call('deleteSite', { id: site.id, body: {} });
+
+    const response = await administrator.send('updateMembership', {
+      id: member.membershipId,
+      body: { projectIds: [site.projectId] },
+    });
+
+    expect(response.statusCode).toBe(200);
+  });
+
   test('a change keeps the restrictions that it does not name', async () => {
     const restrictions = {
       projectIds: [(await createProject(administrator)).id],

@@ -19,8 +19,8 @@ function buildRestrictedAccess(member: Member): Sql {
   return sql`
     CASE
       WHEN entries.project_id IS NULL THEN entries.user_id = ${member.userId}
-      WHEN entries.action LIKE ANY('{project.%,budget.%}') THEN ${buildProjectScope(member)}
-      ELSE ${buildRecordScope(member, 'entries')}
+      WHEN entries.project_id NOT IN (SELECT id FROM projects WHERE ${buildProjectScope(member)}) THEN FALSE
+      ELSE entries.action LIKE ANY('{project.%,budget.%}') OR ${buildRecordScope(member, 'entries')}
     END`;
 }
 

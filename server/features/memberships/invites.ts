@@ -37,7 +37,7 @@ async function inviteNewMembers(
   const { organisation, member } = await lockAdministration(transaction, caller, 'user.manage');
   const scope = normaliseScope({ ...UNRESTRICTED_SCOPE, ...input });
   const role = await getGrantableRole(transaction, member, input.roleId);
-  await assertScopeGrantable(transaction, member, scope, null);
+  await assertScopeGrantable(transaction, member, scope);
 
   const displayName = input.emails.length === 1 && input.displayName ? input.displayName : null;
   await insertMissingUsers(transaction, input.emails, displayName);

@@ -23,15 +23,19 @@ export async function listMembershipsOutsideScope(database: Database, member: Me
   return memberships.filter((membership) => !isScopeWithin(membership, member, hiddenSiteIds));
 }
 
-/** `currentVendorId` is the vendor that the grantee already works for. */
+/** `currentScope` is the scope that `scope` replaces. It may list a site that has since been deleted. */
 export async function assertScopeGrantable(
   database: Database,
   member: Member,
   scope: Scope,
-  currentVendorId: string | null,
+  currentScope?: Scope,
 ): Promise<void> {
-  assertCanGrantScope(member, scope, await selectHiddenSiteIds(database, member, [scope]), currentVendorId);
-  if ((await countUnknownScopeIds(database, member.orgId, scope)) > 0) {
+  const hiddenSiteIds = await selectHiddenSiteIds(database, member, [scope]);
+  assertCanGrantScope(member, scope, hiddenSiteIds, currentScope?.vendorId ?? null);
+
+  const keptIds = new Set(currentScope?.scopeType === scope.scopeType ? currentScope.scopeIds : []);
+  const addedIds = scope.scopeIds.filter((id) => !keptIds.has(id));
+  if ((await countUnknownScopeIds(database, member.orgId, { ...scope, scopeIds: addedIds })) > 0) {
     throw new DomainError('not_found', 'One of the chosen projects, sites or vendors does not exist.');
   }
 }

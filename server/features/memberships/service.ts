@@ -103,7 +103,7 @@ export async function updateMembership(
   const { member } = await lockAdministration(transaction, caller, 'user.manage');
   const membership = await loadManagedMembership(transaction, member, membershipId);
   const changedScope = getChangedScope(membership, changes);
-  if (changedScope) await assertScopeGrantable(transaction, member, changedScope, membership.vendorId);
+  if (changedScope) await assertScopeGrantable(transaction, member, changedScope, membership);
   if (changes.roleId) await getGrantableRole(transaction, member, changes.roleId);
 
   await saveMembership(transaction, { ...membership, ...changes, ...changedScope });
