@@ -42,5 +42,8 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/support/app/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/app/globalTeardown.ts',
+  // A test spends much of its time waiting for timers and the server, so two cores can serve three workers.
+  maxWorkers: 3,
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 90_000,
 };

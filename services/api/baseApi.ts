@@ -2,6 +2,7 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 
 import { endpoints, type ReadEndpointName } from '@/domain/api';
 import type { Endpoint } from '@/domain/api/endpoint';
+import { connectionLost } from '@/services/connection/slice';
 import type { AppDispatch, AppThunk } from '@/services/redux/types';
 import { selectStorageOwner } from '@/services/session/slice';
 import { deleteCachedResponse, readCachedResponse, saveCachedResponse } from '@/services/storage/readCache';
@@ -25,17 +26,17 @@ function warnOfCacheFailure(error: unknown): null {
   return null;
 }
 
-async function readCachedCopy(owner: StorageOwner, read: Read): Promise<DatedResponse<unknown> | null> {
-  const entry = await readCachedResponse(owner, JSON.stringify(read)).catch(warnOfCacheFailure);
+async function readCachedCopy(owner: StorageOwner | null, read: Read): Promise<DatedResponse<unknown> | null> {
+  const entry = owner && (await readCachedResponse(owner, JSON.stringify(read)).catch(warnOfCacheFailure));
+  if (!entry) return null;
   const endpoint: Endpoint = endpoints[read.name];
   // An earlier version of the app may have stored another shape.
-  const result = endpoint.response?.safeParse(entry?.response);
-  return entry && result?.success ? { response: result.data, cachedAt: entry.savedAt } : null;
+  const result = endpoint.response?.safeParse(entry.response);
+  return result?.success ? { response: result.data, cachedAt: entry.savedAt } : null;
 }
 
-function readWithCache(read: Read): AppThunk<Promise<ReadOutcome>> {
+function readFromServer(owner: StorageOwner | null, read: Read): AppThunk<Promise<ReadOutcome>> {
   return async (dispatch, getState) => {
-    const owner = selectStorageOwner(getState());
     try {
       const response = await dispatch(callApiUnchecked(read.name, read.request));
       // Sign-out clears the cache, and a response that arrives afterwards must not refill it.
@@ -46,9 +47,24 @@ function readWithCache(read: Read): AppThunk<Promise<ReadOutcome>> {
     } catch (thrown) {
       const error = toApiError(thrown);
       if (owner && isAccessError(error)) deleteCachedResponse(owner, JSON.stringify(read)).catch(warnOfCacheFailure);
-      const cachedCopy = owner && isTransientError(error) ? await readCachedCopy(owner, read) : null;
-      return cachedCopy ? { data: cachedCopy } : { error };
+      return { error };
     }
+  };
+}
+
+function readWithCache(read: Read): AppThunk<Promise<ReadOutcome>> {
+  return async (dispatch, getState) => {
+    const owner = selectStorageOwner(getState());
+    // Spares each screen a timeout on an unresponsive link. Every read is repeated when the connection is restored.
+    const offlineCopy = getState().connection.isOnline ? null : await readCachedCopy(owner, read);
+    if (offlineCopy && !getState().connection.isOnline) return { data: offlineCopy };
+
+    const outcome = await dispatch(readFromServer(owner, read));
+    if ('data' in outcome || !isTransientError(outcome.error)) return outcome;
+    const cachedCopy = await readCachedCopy(owner, read);
+    if (!cachedCopy) return outcome;
+    dispatch(connectionLost());
+    return { data: cachedCopy };
   };
 }
 

@@ -23,7 +23,7 @@ export type WriteDetails = Pick<OutboxItem, 'title' | 'subtitle' | 'draftKey' | 
   supersededRef?: string;
 };
 
-export type WriteResult<Name extends WriteEndpointName> =
+type WriteResult<Name extends WriteEndpointName> =
   SentResult<Name> | { status: 'queued'; clientRef: string } | RefusedResult;
 
 type FormContext = {

@@ -11,10 +11,6 @@ export type QueuedWrite<Name extends WriteEndpointName> = OutboxItem & {
   request: EndpointRequest<Name>;
 };
 
-export function isWriteTo<Name extends WriteEndpointName>(item: OutboxItem, name: Name): item is QueuedWrite<Name> {
-  return item.endpointName === name;
-}
-
 /** Returns the user's unsent items across organisations, oldest first. An item with an `error` has failed. */
 export function useOutboxItems(): OutboxItem[] {
   return useAppSelector(selectOutboxItems);
@@ -52,7 +48,7 @@ export function useOutboxStatus(recordId: string): 'queued' | 'failed' | null {
 export function useQueuedWrites<Name extends WriteEndpointName>(name: Name): QueuedWrite<Name>[] {
   return useAppSelector((state) => {
     const items = selectOutboxItems(state).filter((item) => item.orgId === state.session.orgId);
-    return items.filter((item): item is QueuedWrite<Name> => isWriteTo(item, name));
+    return items.filter((item): item is QueuedWrite<Name> => item.endpointName === name);
   }, shallowEqual);
 }
 

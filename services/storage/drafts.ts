@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { saveDurableRecord } from './durableRecords';
-import { buildKey, deleteRecords, getLastSegment, listKeys, readRecord, type StorageOwner } from './records';
+import { buildKey, deleteRecords, readRecord, type StorageOwner } from './records';
 import { createSerialQueue } from './serialQueue';
 
 // Keeps autosaves in order, so that a slow save never overwrites a later one or restores a deleted draft.
@@ -26,9 +26,4 @@ export function saveDraft(owner: StorageOwner, draftKey: string, draft: unknown)
 
 export function deleteDraft(owner: StorageOwner, draftKey: string): Promise<void> {
   return runSerially(() => deleteRecords([buildDraftKey(owner, draftKey)]));
-}
-
-export async function listDraftKeys(owner: StorageOwner): Promise<string[]> {
-  const keys = await runSerially(() => listKeys(buildKey('draft', owner.userId, owner.orgId)));
-  return keys.map(getLastSegment);
 }

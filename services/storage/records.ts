@@ -13,10 +13,6 @@ export function buildKey(namespace: Namespace, ...segments: string[]): string {
   return `${['frontage', namespace, ...segments.map(encodeURIComponent)].join('/')}/`;
 }
 
-export function getLastSegment(key: string): string {
-  return decodeURIComponent(key.slice(key.lastIndexOf('/', key.length - 2) + 1, -1));
-}
-
 export async function listKeys(prefix: string): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.startsWith(prefix));

@@ -1,3 +1,4 @@
+import { isToday } from 'date-fns/isToday';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
@@ -7,7 +8,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Text } from '@/components/common/Text';
 import { useIsSending } from '@/services/outbox/hooks';
 import type { OutboxItem } from '@/services/outbox/item';
-import { formatDateTime } from '@/utils/formatDate';
+import { formatDay, formatTime } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
 
 import { FailedItemActions } from './FailedItemActions';
@@ -43,7 +44,7 @@ export function OutboxCard({ item, blockingItem, onDiscard }: OutboxCardProps) {
             {item.title}
           </Text>
           <Text variant="caption" numberOfLines={3}>
-            {joinDetails(item.subtitle, formatDateTime(item.queuedAt))}
+            {joinDetails(item.subtitle, isToday(item.queuedAt) ? formatTime(item.queuedAt) : formatDay(item.queuedAt))}
           </Text>
         </View>
         <Badge label={appearance.label} tone={appearance.tone} />

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
+import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { ItemList } from '@/components/common/ItemList';
 import { showToast } from '@/components/common/toasts';
+import { useIsWide } from '@/components/common/useIsWide';
 import { FooterButtons } from '@/components/layout/FooterButtons';
 import { Screen } from '@/components/layout/Screen';
 import { toApiError } from '@/services/api/apiError';
@@ -50,6 +52,7 @@ function DiscardSheet({ item, onClose }: { item: OutboxItem; onClose: () => void
 }
 
 export function OutboxScreen() {
+  const isWide = useIsWide();
   const items = useOutboxItems();
   const [discardRef, setDiscardRef] = useState<string>();
   const itemToDiscard = useOutboxItem(discardRef);
@@ -62,7 +65,8 @@ export function OutboxScreen() {
       isNarrow
       title="Outbox"
       subtitle={items.length > 0 ? `${items.length} not sent yet` : undefined}
-      footer={items.length > 0 && <FooterButtons primary={retryButton} />}
+      headerAccessory={items.length > 0 && <Button {...retryButton} />}
+      footer={items.length > 0 && !isWide && <FooterButtons primary={retryButton} />}
     >
       <ItemList
         result={{ data: items }}

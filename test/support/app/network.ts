@@ -20,8 +20,6 @@ function matchesEndpoint({ method, url = '' }: IncomingMessage, name: EndpointNa
   );
 }
 
-export type Network = ReturnType<typeof createNetwork>;
-
 /** The link between the app and `serverOrigin`: a loopback proxy that a test can cut or make faulty. */
 export function createNetwork(serverOrigin: string) {
   const faultsByEndpoint = new Map<EndpointName, Required<FaultSchedule> & { fault: Fault }>();

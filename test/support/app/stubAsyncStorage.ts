@@ -1,5 +1,7 @@
 import { Buffer } from 'node:buffer';
 
+import { addTeardown } from './teardown';
+
 const MAX_TOTAL_BYTES = 6 * 1024 * 1024;
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
@@ -13,6 +15,9 @@ export function getStoredBytes(keyPrefix = ''): number {
 /** Leaves the app a total of `capacityBytes`, counting what it has already stored. */
 export function limitStorage(capacityBytes = 0): void {
   entriesByKey.set('filler', { value: '', sizeBytes: MAX_TOTAL_BYTES - capacityBytes });
+  // The app logs a warning for each response that it then fails to cache.
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
+  addTeardown(async () => consoleWarn.mockRestore());
 }
 
 /** AsyncStorage with the limits that it has on Android. */
