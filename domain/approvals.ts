@@ -40,7 +40,7 @@ export function assertUnflagged({ flags }: Pick<Approval, 'flags'>): void {
   if (flags.length > 0) throw new DomainError('invalid_status', 'This item is flagged, so review it on its own.');
 }
 
-export function canMovePin(approval: Pick<Approval, 'flags'>): boolean {
+function canMovePin(approval: Pick<Approval, 'flags'>): boolean {
   return approval.flags.includes('distant_check_in');
 }
 

@@ -7,19 +7,19 @@ import { VISIT_STATUS_FIELDS } from './visits';
 type SiteStatuses = Pick<Site, 'recceStatus' | 'deployStatus'>;
 
 /** One change of a site's status, in the form of its audit entry. */
-export type StatusTransition = {
+type StatusTransition = {
   action: AuditAction;
   oldValues: Partial<SiteStatuses>;
   newValues: Partial<SiteStatuses> & { comment?: string };
 };
 
-export const UNBLOCK_TRANSITION: StatusTransition = {
+const UNBLOCK_TRANSITION: StatusTransition = {
   action: 'deploy.unblock',
   oldValues: { deployStatus: 'blocked' },
   newValues: { deployStatus: 'pending' },
 };
 
-export function buildBlockTransition(deployStatus: DeployStatus): StatusTransition {
+function buildBlockTransition(deployStatus: DeployStatus): StatusTransition {
   return { action: 'deploy.block', oldValues: { deployStatus }, newValues: { deployStatus: 'blocked' } };
 }
 

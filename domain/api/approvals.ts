@@ -31,10 +31,10 @@ export const approvalFlagSchema = z.enum([
 ]);
 export type ApprovalFlag = z.infer<typeof approvalFlagSchema>;
 
-export const decisionRestrictionSchema = z.enum(['missing_right', 'own_submission', 'own_vendor']);
+const decisionRestrictionSchema = z.enum(['missing_right', 'own_submission', 'own_vendor']);
 export type DecisionRestriction = z.infer<typeof decisionRestrictionSchema>;
 
-export const approvalSchema = z.object({
+const approvalSchema = z.object({
   id: z.string(),
   projectId: z.string(),
   projectName: z.string(),
@@ -89,7 +89,7 @@ const earlierRejectionSchema = evidenceSchema.extend({
 });
 export type EarlierRejection = z.infer<typeof earlierRejectionSchema>;
 
-export const approvalDetailSchema = approvalSchema.extend({
+const approvalDetailSchema = approvalSchema.extend({
   ...evidenceSchema.shape,
   cost: costSchema.nullable(),
   /** The project's figures, for a cost and a caller who may see them. */
@@ -103,7 +103,7 @@ export const approvalDetailSchema = approvalSchema.extend({
 });
 export type ApprovalDetail = z.infer<typeof approvalDetailSchema>;
 
-export const decisionInputSchema = z.discriminatedUnion('status', [
+const decisionInputSchema = z.discriminatedUnion('status', [
   writeSchema.extend({
     status: z.literal('approved'),
     comment: createTextSchema('Comment').optional(),

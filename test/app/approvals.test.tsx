@@ -139,7 +139,7 @@ test("the viewer's caption says who took an after photo, when and how far from t
 
   await pressButton(app, 'View photo: Glow sign board · After');
 
-  expect(await screen.findByText(/^Meera Nair · .+\d\d:\d\d · Checked in 40 m from the site$/)).toBeVisible();
+  expect(await screen.findByText(/^Meera Nair · .+\d\d:\d\d\sChecked in 40 m from the site$/)).toBeVisible();
 });
 
 test('the wide inbox opens a resubmission beside its earlier rejection', async () => {

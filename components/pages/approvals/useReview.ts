@@ -18,6 +18,14 @@ const DOUBLE_TAP_WINDOW_MS = 350;
 
 export type Review = ReturnType<typeof useReview>;
 
+/** Loads the list's next page before the approver runs out of items. After a failure it waits for a refresh. */
+function useNextPage({ error, fetchNextPage }: ApprovalQueue['list'], remainingCount: number): void {
+  const isNeeded = remainingCount < NEXT_PAGE_THRESHOLD && !error;
+  useEffect(() => {
+    if (isNeeded) fetchNextPage();
+  }, [isNeeded, fetchNextPage]);
+}
+
 /** The next item appears under the same button, so the second tap of a double tap would decide it unseen. */
 function useDoubleTapGuard() {
   const [isActive, setIsActive] = useState(false);
@@ -46,10 +54,7 @@ export function useReview(
   const [rejectingApprovalId, setRejectingApprovalId] = useState<string>();
   const [pinMoveApprovalId, setPinMoveApprovalId] = useState<string>();
 
-  const {
-    approvals,
-    list: { fetchNextPage },
-  } = queue;
+  const { approvals } = queue;
   const approval = result.data;
   const index = approvals.findIndex(({ id }) => id === approvalId);
   const laterApprovals = approvals.slice(index + 1);
@@ -62,11 +67,7 @@ export function useReview(
     close: () => setRejectingApprovalId(undefined),
   };
 
-  const isNearPageEnd =
-    (canDecide ? laterApprovals.filter(queue.canDecide) : laterApprovals).length < NEXT_PAGE_THRESHOLD;
-  useEffect(() => {
-    if (isNearPageEnd) fetchNextPage();
-  }, [isNearPageEnd, fetchNextPage]);
+  useNextPage(queue.list, (canDecide ? laterApprovals.filter(queue.canDecide) : laterApprovals).length);
 
   async function submitDecision(decision: DecisionInput) {
     if (!canDecide) return;

@@ -6,12 +6,8 @@ import { PhotoViewer } from '@/components/common/PhotoViewer';
 import { useDisclosure } from '@/components/common/useDisclosure';
 import type { Design } from '@/domain/api/designs';
 import { isImageArtwork } from '@/domain/designs';
-import { formatShortDate } from '@/utils/formatDate';
-import { joinDetails } from '@/utils/formatText';
 
-export function describeDesign({ version, createdByName, createdAt }: Design): string {
-  return joinDetails(`Version ${version}`, createdByName, formatShortDate(createdAt));
-}
+import { describeDesign } from './designText';
 
 /** A row that opens an image in the viewer, or a PDF outside the app. */
 export function DesignPreview({ design, title }: { design: Design; title: string }) {
@@ -28,7 +24,7 @@ export function DesignPreview({ design, title }: { design: Design; title: string
         title={title}
         subtitle={caption}
         accessibilityLabel={`View ${title}, version ${design.version}`}
-        leading={<PhotoImage photo={{ fileUrl }} contentFit="contain" className="h-12 w-16" />}
+        leading={<PhotoImage photo={{ fileUrl }} contentFit="contain" className="h-12 w-16 border border-divider" />}
         trailing={<Icon name="zoomIn" color="accent" />}
         hasChevron={false}
         onPress={viewer.open}

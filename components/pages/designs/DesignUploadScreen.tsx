@@ -32,7 +32,7 @@ import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
 import { useSite } from '@/services/sites/useSite';
 import { joinDetails } from '@/utils/formatText';
 
-import { WHOLE_SITE_LABEL } from './designTarget';
+import { WHOLE_SITE_LABEL } from './designText';
 
 const TITLE = 'Upload design';
 const WHOLE_SITE_TARGET = 'site';

@@ -19,7 +19,7 @@ import { useQueuedWrites } from '@/services/outbox/hooks';
 import { useHasRight } from '@/services/session/hooks';
 
 import { DesignPreview } from './DesignPreview';
-import { getDesignTargetLabel } from './designTarget';
+import { getDesignTargetLabel } from './designText';
 
 function describeAwaitedStep(designs: readonly Design[]): string {
   if (designs.some((design) => design.status === 'pending')) return 'Deployment opens as soon as a design is approved.';

@@ -74,7 +74,7 @@ export async function markApprovalsDecided(
   );
 }
 
-export type ReviewedSite = Pick<Site, 'id' | 'recceStatus' | 'deployStatus' | 'location' | 'rejection'>;
+type ReviewedSite = Pick<Site, 'id' | 'recceStatus' | 'deployStatus' | 'location' | 'rejection'>;
 
 export type VisitedSite = Omit<ReviewedSite, 'rejection'> & {
   projectId: string;

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { CheckboxMark } from '@/components/common/ChoiceRows';
 import { joinClassNames } from '@/components/common/classNames';
+import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { getSpaceKeyProps } from '@/components/common/keyboardActivation';
 import { PhotoImage } from '@/components/common/PhotoImage';
@@ -13,6 +14,7 @@ import { getSubjectName } from '@/components/pages/approvals/approvalText';
 import { getFlagBadgeLabel } from '@/components/pages/approvals/evidence/flagText';
 import type { Approval } from '@/domain/api/approvals';
 import { TARGET_TYPE_LABELS } from '@/domain/statuses';
+import { useOutboxStatus } from '@/services/outbox/hooks';
 import { formatRelativeTime } from '@/utils/formatDate';
 import { formatMoney } from '@/utils/formatMoney';
 import { joinDetails } from '@/utils/formatText';
@@ -20,10 +22,24 @@ import { joinDetails } from '@/utils/formatText';
 const COVER_SIZE = 52;
 const ROW_CLASS_NAME = 'flex-row items-center gap-3 px-4 py-3.5 active:bg-tint web:-outline-offset-2';
 
-function RowContent({ approval }: { approval: Approval }) {
-  const { id, coverFileUrl, targetType, status, amount, currency, submittedAt, decidedAt } = approval;
-  const submitterName = approval.restriction === 'own_submission' ? 'You' : approval.submittedByName;
+/** A decision takes the badge, and reduces a flag to an icon. */
+function RowBadge({ approval }: { approval: Approval }) {
+  const hasUnsentDecision = useOutboxStatus(approval.id) !== null;
+  const isPending = approval.status === 'pending';
   const flagLabel = getFlagBadgeLabel(approval);
+
+  if (isPending && !hasUnsentDecision) return flagLabel !== null && <Badge label={flagLabel} tone="amber" />;
+  return (
+    <>
+      {flagLabel !== null && <Icon name="warning" size={16} tone="amber" />}
+      {isPending ? <QueuedBadge targetId={approval.id} /> : <StatusBadge status={approval.status} />}
+    </>
+  );
+}
+
+function RowContent({ approval }: { approval: Approval }) {
+  const { coverFileUrl, targetType, amount, currency, submittedAt, decidedAt } = approval;
+  const submitterName = approval.restriction === 'own_submission' ? 'You' : approval.submittedByName;
 
   return (
     <>
@@ -33,17 +49,21 @@ function RowContent({ approval }: { approval: Approval }) {
         <IconTile icon={targetType === 'cost' ? 'money' : 'design'} size={COVER_SIZE} />
       )}
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
-          {getSubjectName(approval)}
-        </Text>
-        <Text variant="caption" numberOfLines={2}>
-          {joinDetails(TARGET_TYPE_LABELS[targetType], submitterName, formatRelativeTime(decidedAt ?? submittedAt))}
-        </Text>
-      </View>
-      <View className="items-end gap-1">
-        {amount !== null && <Text variant="label">{formatMoney(amount, currency)}</Text>}
-        {flagLabel !== null && <Badge label={flagLabel} tone="amber" />}
-        {status === 'pending' ? <QueuedBadge targetId={id} /> : <StatusBadge status={status} />}
+        <View className="min-h-6 flex-row items-center gap-2">
+          <Text variant="label" numberOfLines={1} className="flex-1">
+            {getSubjectName(approval)}
+          </Text>
+          {amount !== null && <Text variant="label">{formatMoney(amount, currency)}</Text>}
+          <RowBadge approval={approval} />
+        </View>
+        <View className="mt-0.5 flex-row gap-1">
+          <Text variant="caption" numberOfLines={1} className="shrink">
+            {joinDetails(TARGET_TYPE_LABELS[targetType], submitterName)}
+          </Text>
+          <Text variant="caption" className="shrink-0">
+            · {formatRelativeTime(decidedAt ?? submittedAt)}
+          </Text>
+        </View>
       </View>
     </>
   );

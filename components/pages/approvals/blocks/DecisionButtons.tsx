@@ -30,7 +30,7 @@ export function DecisionButtons({ approval, review }: { approval: ApprovalDetail
         onPress={review.approveSubmission}
         className={isWide ? undefined : 'flex-1'}
       />
-      {isIgnoringTaps && <View collapsable={false} className="absolute inset-0" />}
+      {isIgnoringTaps && <View collapsable={false} className="absolute inset-0 web:select-none" />}
       {rejectSheet.isOpen && (
         <RejectSheet approval={approval} onReject={review.rejectSubmission} onClose={rejectSheet.close} />
       )}

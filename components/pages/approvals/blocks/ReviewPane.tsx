@@ -19,7 +19,7 @@ import { DecisionButtons } from './DecisionButtons';
 
 function ShortcutHints() {
   return (
-    <View className="flex-row flex-wrap gap-x-5 border-t border-divider px-6 py-2.5">
+    <View className="flex-row flex-wrap gap-x-3 border-t border-divider px-6 py-2.5">
       {SHORTCUT_HINTS.map(({ key, label }) => (
         <View key={key} className="flex-row items-center gap-1.5">
           <View className="min-w-5 items-center rounded border border-input bg-subtle py-px">

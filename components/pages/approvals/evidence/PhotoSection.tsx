@@ -39,7 +39,10 @@ function PhotoTile({ photo, isLead, onPress }: PhotoTileProps) {
       role="button"
       aria-label={`View photo: ${photo.title}`}
       onPress={onPress}
-      className={joinClassNames('rounded-photo hover:opacity-90 active:opacity-70', isLead ? 'aspect-[4/3]' : 'flex-1')}
+      className={joinClassNames(
+        'overflow-hidden rounded-photo hover:opacity-90 active:opacity-70',
+        isLead ? 'aspect-[4/3] max-h-[504px] w-full' : 'flex-1',
+      )}
     >
       <PhotoImage
         photo={photo}
@@ -48,7 +51,12 @@ function PhotoTile({ photo, isLead, onPress }: PhotoTileProps) {
         className="flex-1 border border-divider"
       />
       {photo.warning ? <WarningMark warning={photo.warning} isLead={isLead} /> : null}
-      <View className="absolute bottom-1.5 left-1.5 rounded-badge bg-black/75 px-2 py-1">
+      <View
+        className={joinClassNames(
+          'absolute bg-black/75',
+          isLead ? 'bottom-1.5 left-1.5 rounded-badge px-2 py-1' : 'inset-x-0 bottom-0 items-center',
+        )}
+      >
         <Text variant="caption" weight="medium" color="white" maxFontSizeMultiplier={1.1}>
           {joinDetails(photo.label, hasRoomForDate && formatShortDate(photo.takenAt))}
         </Text>

@@ -1,5 +1,4 @@
-import { describeDesign } from '@/components/pages/designs/DesignPreview';
-import { getDesignTargetLabel } from '@/components/pages/designs/designTarget';
+import { describeDesign, getDesignTargetLabel } from '@/components/pages/designs/designText';
 import type { ApprovalDetail, Evidence } from '@/domain/api/approvals';
 import type { CostItem } from '@/domain/api/costs';
 import type { Design } from '@/domain/api/designs';
@@ -54,7 +53,7 @@ function describePhotos(
     return {
       fileUrl: photo.fileUrl,
       title: joinDetails(element.type, label, warning),
-      caption: joinDetails(visit.userName, formatDateTime(photo.takenAt), describeDistance(photo, visit, context)),
+      caption: `${joinDetails(visit.userName, formatDateTime(photo.takenAt))}\n${describeDistance(photo, visit, context)}`,
       label,
       takenAt: photo.takenAt,
       warning,
