@@ -9,7 +9,7 @@ const SUFFICIENT_ACCURACY_M = 50;
 
 export type PositionFailure = 'permission_denied' | 'services_off' | 'timeout';
 
-export type PositionResult = { position: Position } | { failure: PositionFailure };
+type PositionResult = { position: Position } | { failure: PositionFailure };
 
 function getAccuracyM(position: Position): number {
   return position.accuracyM ?? Infinity;

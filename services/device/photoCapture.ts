@@ -7,7 +7,7 @@ import type { DeviceServices, ImageSize, LocalFile, PickedImage } from './types'
 export const JPEG_QUALITY = 0.75;
 export const JPEG_FILE = { name: 'photo.jpg', mimeType: 'image/jpeg' };
 
-export type CapturedPhoto = { file: LocalFile; takenAt: string; point: Point | null };
+type CapturedPhoto = { file: LocalFile; takenAt: string; point: Point | null };
 
 function getCompressedSize({ width, height }: ImageSize): ImageSize {
   const scale = Math.min(1, LIMITS.photoLongEdgePixels / Math.max(width, height));

@@ -104,7 +104,7 @@ export type ImageService = {
 
 export type PickedDocument = TemporaryFile & { sizeBytes: number | null };
 
-export type RemoteFile = { url: string; headers: Record<string, string>; fileName: string };
+type RemoteFile = { url: string; headers: Record<string, string>; fileName: string };
 
 /** Exporting opens the share sheet on the phone and starts a download in the browser. */
 export type DocumentService = {

@@ -6,6 +6,7 @@ import { createMember, createOrganisation } from '@/test/support/actors';
 import {
   approveSubmission,
   buildCheckInBody,
+  buildRecceBody,
   createProject,
   createSite,
   getPointAtDistance,
@@ -80,4 +81,29 @@ test("the newest check-in is the user's last location, whatever the order of arr
   });
 
   expect(await traveller.call('getProfile', {})).toMatchObject({ lastLocation: newestPoint });
+});
+
+describe('distance', () => {
+  test('200 m needs no reason', async () => {
+    const site = await createSite(admin, project);
+
+    expect(await submitRecce(surveyor, site, { checkInPoint: getPointAtDistance(200) })).toMatchObject({
+      distanceM: 200,
+    });
+  });
+
+  test('201 m with a blank reason is refused', async () => {
+    const site = await createSite(admin, project);
+    const body = await buildRecceBody(surveyor, site, { checkInPoint: getPointAtDistance(201), distanceReason: '  ' });
+
+    const response = await surveyor.send('submitVisit', { body });
+
+    expect(response).toMatchObject({ statusCode: 400, body: { fieldErrors: { distanceReason: expect.any(String) } } });
+  });
+
+  test('a site without coordinates needs no reason', async () => {
+    const site = await createSite(admin, project, { location: null });
+
+    expect(await submitRecce(surveyor, site)).toMatchObject({ distanceM: null });
+  });
 });

@@ -135,31 +135,6 @@ describe('recce', () => {
   });
 });
 
-describe('distance', () => {
-  test('200 m needs no reason', async () => {
-    const site = await createSite(admin, project);
-
-    expect(await submitRecce(surveyor, site, { checkInPoint: getPointAtDistance(200) })).toMatchObject({
-      distanceM: 200,
-    });
-  });
-
-  test('201 m with a blank reason is refused', async () => {
-    const site = await createSite(admin, project);
-    const body = await buildRecceBody(surveyor, site, { checkInPoint: getPointAtDistance(201), distanceReason: '  ' });
-
-    const response = await surveyor.send('submitVisit', { body });
-
-    expect(response).toMatchObject({ statusCode: 400, body: { fieldErrors: { distanceReason: expect.any(String) } } });
-  });
-
-  test('a site without coordinates needs no reason', async () => {
-    const site = await createSite(admin, project, { location: null });
-
-    expect(await submitRecce(surveyor, site)).toMatchObject({ distanceM: null });
-  });
-});
-
 describe('resubmission', () => {
   test('clears the rejection', async () => {
     const site = await createSite(admin, project);

@@ -33,7 +33,7 @@ export function findVisitCoveringCheckIn(
   );
 }
 
-export type SubmissionReferences = EvidenceReferences & {
+type SubmissionReferences = EvidenceReferences & {
   /** The stored check-in that the submission completes. */
   openVisitId: string | null;
   /** Also true for a resubmission that keeps the check-in of an earlier submission. */
@@ -68,7 +68,7 @@ export function getSubmissionReferences(
   );
 }
 
-export type VisitChange = {
+type VisitChange = {
   visit: Visit;
   outcome?: OutcomeInput;
   evidence: Evidence;
