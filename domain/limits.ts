@@ -20,4 +20,8 @@ export const LIMITS = {
   ratesPerProject: 200,
   offlineSiteCount: 2500,
   siteDetailsPerRequest: 100,
+  sitesPerDeck: 100,
+  photosPerDeck: 600,
+  unfinishedReportsPerUser: 10,
+  reportFileDays: 7,
 } as const;

@@ -86,6 +86,8 @@ CREATE TABLE reports (
   kind text NOT NULL CHECK (kind IN ('recce_deck', 'completion_deck', 'tracker')),
   filter jsonb NOT NULL,
   time_zone text NOT NULL,
+  -- What the requester could see when the job started, from computeAccessHash (server/features/reports/access.ts).
+  access_hash bytea,
   status text NOT NULL DEFAULT 'queued' CHECK (status IN ('queued', 'running', 'completed', 'failed')),
   site_count integer NOT NULL DEFAULT 0,
   processed_site_count integer NOT NULL DEFAULT 0,
