@@ -93,7 +93,13 @@ export function PickerField(props: PickerFieldProps & { valueText?: string; icon
           <Text variant="caption" numberOfLines={1}>
             {label}
           </Text>
-          <Text variant="title" weight="regular" color={valueText && !isDisabled ? 'ink' : 'muted'} numberOfLines={1}>
+          <Text
+            variant="title"
+            weight="regular"
+            color={valueText && !isDisabled ? 'ink' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {valueText || placeholder}
           </Text>
         </View>

@@ -34,11 +34,11 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
             aria-label={tab.badgeCount ? `${tab.label}, ${tab.badgeCount}` : tab.label}
             onPress={selectTab}
             {...getSpaceKeyProps(selectTab)}
-            className="min-h-11 min-w-14 shrink grow rounded-[10px] py-[3px] active:opacity-70 wide:min-w-28"
+            className="min-w-14 shrink grow rounded-[10px] py-[3px] active:opacity-70 wide:min-w-28"
           >
             <View
               className={joinClassNames(
-                'grow flex-row items-center justify-center gap-1.5 rounded-[7px] px-2 wide:px-4',
+                'min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-[7px] px-2 wide:px-4',
                 isSelected ? 'bg-card' : 'bg-track',
               )}
             >
@@ -46,7 +46,7 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
                 weight={isSelected ? 'medium' : 'regular'}
                 color={isSelected ? 'primary' : 'ink'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.15}
                 className="shrink"
               >
                 {tab.label}

@@ -23,7 +23,7 @@ export function FooterButtons({ primary, secondary, note }: FooterButtonsProps) 
           {caption}
         </Text>
       ) : null}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap-reverse gap-x-3 gap-y-2">
         {secondary && <FooterButton variant="secondary" className="grow wide:grow-0" {...secondary} />}
         {primary && <FooterButton className="shrink grow-[8] wide:grow-0" {...primary} />}
       </View>
