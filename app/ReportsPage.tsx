@@ -1,9 +1,22 @@
-import type { PageProps } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
-import type { SiteFilter } from '@/domain/api/sites';
+import { type PageProps, useAppNavigation } from '@/components/layout/navigation';
+import { ProjectLoader } from '@/components/pages/projects/ProjectLoader';
+import { ReportsScreen } from '@/components/pages/reports/ReportsScreen';
+import { type SiteFilter, siteFilterSchema } from '@/domain/api/sites';
 
 type Params = { projectId: string } & SiteFilter;
 
 export function ReportsPage({ route }: PageProps<Params>) {
-  return <Screen title="Reports" />;
+  const navigation = useAppNavigation();
+  const { projectId } = route.params;
+  return (
+    <ProjectLoader projectId={projectId} title="Reports">
+      {(project) => (
+        <ReportsScreen
+          project={project}
+          filter={siteFilterSchema.safeParse(route.params).data ?? {}}
+          onFilterChange={(filter) => navigation.replaceParams({ projectId, ...filter })}
+        />
+      )}
+    </ProjectLoader>
+  );
 }

@@ -6,6 +6,7 @@ import type { MailContent } from '@/server/mail/template';
 /** The payload of each task that a request can enqueue. */
 export type JobPayloads = {
   send_mail: MailContent;
+  build_report: { reportId: string };
   vacuum_sites: Record<string, never>;
 };
 

@@ -3,6 +3,7 @@ import { Logger, run, type TaskList } from 'graphile-worker';
 
 import { isTransientDatabaseError } from '@/server/database/errors';
 import type { Dependencies } from '@/server/dependencies';
+import { buildReport } from '@/server/features/reports/job';
 import { renderMail } from '@/server/mail/template';
 
 import { deleteExpiredData } from './cleanUp';
@@ -15,6 +16,8 @@ export function createTaskList(dependencies: Dependencies): TaskList {
   const { pool, mailer, config } = dependencies;
   return {
     send_mail: (payload) => mailer.sendMail(renderMail(payload as JobPayloads['send_mail'], config.publicUrl)),
+    build_report: (payload, helpers) =>
+      buildReport(dependencies, (payload as JobPayloads['build_report']).reportId, helpers),
     // Refreshes the planner's statistics and the visibility map after a large import.
     async vacuum_sites() {
       await pool.query('VACUUM (ANALYZE) sites');
@@ -40,16 +43,20 @@ export async function startJobRunner(dependencies: Dependencies, log: FastifyBas
   }
   process.on('unhandledRejection', handleUnhandledRejection);
 
-  const runner = await run({
-    pgPool: dependencies.pool,
-    taskList: createTaskList(dependencies),
-    crontab: HOURLY_CLEAN_UP_CRONTAB,
-    concurrency: CONCURRENT_JOB_COUNT,
-    noHandleSignals: true,
-    logger: createJobLogger(log),
-  });
+  // Reports take minutes and much memory, so they have their own runner: they run one at a time and never delay mail.
+  const { build_report, ...shortTasks } = createTaskList(dependencies);
+  const options = { pgPool: dependencies.pool, noHandleSignals: true, logger: createJobLogger(log) };
+  const runners = [
+    await run({
+      ...options,
+      taskList: shortTasks,
+      concurrency: CONCURRENT_JOB_COUNT,
+      crontab: HOURLY_CLEAN_UP_CRONTAB,
+    }),
+    await run({ ...options, taskList: { build_report }, concurrency: 1, parsedCronItems: [] }),
+  ];
   return async function stopJobRunner() {
-    await runner.stop();
+    await Promise.all(runners.map((runner) => runner.stop()));
     process.off('unhandledRejection', handleUnhandledRejection);
   };
 }

@@ -4,6 +4,12 @@ import { getWorkerPath } from '@/server/paths';
 
 export class WorkerTimeoutError extends Error {}
 
+/** Whether a task was ended for exceeding its timeout or its heap limit. */
+export function isResourceLimitError(error: unknown): boolean {
+  if (error instanceof WorkerTimeoutError) return true;
+  return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
+}
+
 export type WorkerPool<Input, Output> = {
   /** Rejects with `WorkerTimeoutError`, and ends the thread, when the task is not finished within the timeout. */
   runTask: (input: Input, transferList?: ArrayBuffer[]) => Promise<Output>;

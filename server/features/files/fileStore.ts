@@ -16,8 +16,6 @@ export type FileStore = {
   /** Resolves to null when `key` does not exist. */
   openFile: (key: string) => Promise<Readable | null>;
   deleteFile: (key: string) => Promise<void>;
-  /** The absolute path of `key`, for worker threads. */
-  getPath: (key: string) => string;
 };
 
 function hasErrorCode(error: unknown, code: string): boolean {
@@ -73,7 +71,6 @@ export async function createDiskFileStore(fileDirectory: string): Promise<FileSt
   }
 
   return {
-    getPath,
     createFile: (key, bytes) => writeFileDurably(getPath(key), bytes).catch(throwStoreError),
     async replaceFile(key, bytes) {
       const temporaryPath = getPath(`${randomUUID()}.tmp`);

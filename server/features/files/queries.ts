@@ -1,10 +1,11 @@
 import { createFieldError } from '@/domain/errors';
 import type { Member } from '@/server/access/member';
-import { buildCostScope, buildProjectScope, buildSiteScope } from '@/server/access/scope';
+import { buildCostScope, buildSiteScope } from '@/server/access/scope';
 import { selectFileUrl } from '@/server/database/fragments';
 import { queryOptionalRow, queryRows, type Database } from '@/server/database/query';
 import { preparedSql, sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
+import { buildReportFileAccess, buildReportScope } from '@/server/features/reports/access';
 
 import type { UploadKind } from './contentType';
 
@@ -75,8 +76,8 @@ export async function isFileVisible(database: Database, member: Member, fileId: 
           WHERE designs.file_id = ${fileId} AND ${buildSiteScope(member)})
         OR EXISTS (SELECT FROM costs WHERE costs.document_file_id = ${fileId} AND ${buildCostScope(member)})
         OR EXISTS (
-          SELECT FROM reports JOIN projects ON projects.id = reports.project_id
-          WHERE reports.id = files.report_id AND reports.requested_by = ${member.userId} AND ${buildProjectScope(member)})
+          SELECT FROM reports
+          WHERE reports.id = files.report_id AND ${buildReportScope(member)} AND ${buildReportFileAccess(member)})
         OR (files.uploaded_by = ${member.userId} AND ${IS_UNATTACHED}))`,
   );
   return row !== null;

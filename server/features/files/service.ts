@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
-
-import { colors } from '@/constants/theme';
 import { createClientRefReusedError } from '@/domain/clientRef';
 import { DomainError, requireRecord } from '@/domain/errors';
 import { findMembers, type Member } from '@/server/access/member';
@@ -20,6 +17,7 @@ import {
   type FileRow,
   type UploadedFile,
 } from './queries';
+import { resizeToJpeg } from './resize';
 
 const THUMBNAIL_LONG_EDGE_PIXELS = 480;
 
@@ -67,12 +65,7 @@ export async function getThumbnail(fileStore: FileStore, file: FileRow): Promise
   if (storedThumbnail) return storedThumbnail;
 
   const original = requireRecord(await fileStore.readFile(file.id), 'file');
-  const thumbnail = await sharp(original, { failOn: 'none', autoOrient: true })
-    .resize(THUMBNAIL_LONG_EDGE_PIXELS, THUMBNAIL_LONG_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: colors.white })
-    .jpeg()
-    .toBuffer()
-    .catch(throwUnreadableFile);
+  const { data: thumbnail } = await resizeToJpeg(original, THUMBNAIL_LONG_EDGE_PIXELS).catch(throwUnreadableFile);
   await fileStore.replaceFile(thumbnailKey, thumbnail);
   return thumbnail;
 }

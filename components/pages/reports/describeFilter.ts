@@ -1,0 +1,26 @@
+import type { ProgressGroup, ProjectProgress } from '@/domain/api/projects';
+import { NO_VALUE_FILTER, type SiteFilter } from '@/domain/api/sites';
+import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/statuses';
+import { joinDetails } from '@/utils/formatText';
+
+function findGroupLabel(filterValue: string, groups: ProgressGroup[] = []): string | undefined {
+  return groups.find((group) => group.filterValue === filterValue)?.label;
+}
+
+/** For example "Recce: Approved · North". `progress` supplies the names of assignees and vendors. */
+export function describeFilter(filter: SiteFilter, progress: ProjectProgress | undefined): string {
+  const { search, storeId, recceStatus, deployStatus, assigneeId, vendorId, region, outcome } = filter;
+  return joinDetails(
+    search && `“${search}”`,
+    storeId,
+    recceStatus && `Recce: ${STATUS_LABELS[recceStatus]}`,
+    deployStatus && `Deployment: ${STATUS_LABELS[deployStatus]}`,
+    assigneeId && (findGroupLabel(assigneeId, progress?.assignees) ?? 'By assignee'),
+    region === NO_VALUE_FILTER ? 'No region' : region,
+    vendorId && (findGroupLabel(vendorId, progress?.vendors) ?? 'By vendor'),
+    outcome && (outcome === 'any' ? 'Could not be visited' : OUTCOME_LABELS[outcome]),
+    filter.hasLocation === 'false' && 'Missing coordinates',
+    filter.isRejected === 'true' && 'Rejected work',
+    filter.isCancelled === 'true' && 'Cancelled sites',
+  );
+}
