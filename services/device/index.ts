@@ -8,6 +8,7 @@ import { images } from './images';
 import { links } from './links';
 import { location } from './location';
 import { runWithLock } from './lock';
+import { TileMap } from './map/tileMap';
 import { tokenStore } from './tokenStore';
 import type { DeviceServices } from './types';
 
@@ -25,5 +26,6 @@ export const deviceServices: DeviceServices = {
   images,
   documents,
   links,
+  TileMap,
   playHaptic,
 };

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { Point } from '@/domain/geo';
 
+import type { TileMapProps } from './map/types';
+
 /** Everything that differs between the phone, the browser and a test. `createApp` receives one implementation. */
 export type DeviceServices = {
   /** The server's origin, without `/api` or a trailing slash. */
@@ -16,6 +18,8 @@ export type DeviceServices = {
   images: ImageService;
   documents: DocumentService;
   links: LinkService;
+  /** Google's map, which fills its parent and may suspend. Null when the build has no API key. */
+  TileMap: ComponentType<TileMapProps> | null;
   playHaptic(kind: 'success' | 'error' | 'selection'): void;
 };
 

@@ -153,6 +153,8 @@ export function createStubDevice({ apiOrigin }: { apiOrigin: string }) {
       openDialer: jest.fn().mockResolvedValue(undefined),
       openDirections: jest.fn().mockResolvedValue(undefined),
     },
+    /** A test assigns `StubMap` to stand for a build with a Google Maps key. */
+    TileMap: null as DeviceServices['TileMap'],
     playHaptic: jest.fn(),
   } satisfies DeviceServices;
 

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ProjectApprovalsTab } from '@/components/pages/approvals/ProjectApprovalsTab';
 import { CostsView } from '@/components/pages/costs/CostsView';
 import { useAddCostAction } from '@/components/pages/costs/useAddCostAction';
+import { MapTab } from '@/components/pages/map/MapTab';
 import { SitesTab } from '@/components/pages/sites/SitesTab';
 import type { Project } from '@/domain/api/projects';
 import { useHasRight } from '@/services/session/hooks';
@@ -84,6 +85,9 @@ export function ProjectScreen({ project, params }: { project: Project; params: D
 
       {activeTab === 'overview' && <OverviewTab project={project} dashboard={dashboard} />}
       {activeTab === 'sites' && <SitesTab project={project} filter={dashboard.siteFilter} onFilterChange={openList} />}
+      {activeTab === 'map' && (
+        <MapTab project={project} params={params} onParamsChange={navigation.setParams} onOpenList={openList} />
+      )}
       {activeTab === 'approvals' && <ProjectApprovalsTab projectId={project.id} />}
       {activeTab === 'costs' && (
         <CostsView

@@ -4,6 +4,7 @@ import type { SegmentedTab } from '@/components/common/SegmentedTabs';
 import { useIsWide } from '@/components/common/useIsWide';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { type CostFilterParams, parseCostFilter } from '@/components/pages/costs/costFilterParams';
+import type { MapParams } from '@/components/pages/map/MapTab';
 import type { Project } from '@/domain/api/projects';
 import { siteFilterSchema, type SiteListFilter, siteListFilterSchema } from '@/domain/api/sites';
 import { canSeeCosts } from '@/domain/cap';
@@ -14,9 +15,9 @@ import { useHasRoomForColumns } from './useHasRoomForColumns';
 /** In a lower window the summary cards move into the Overview tab, which leaves the sites table its height. */
 const MIN_PINNED_SUMMARY_WINDOW_HEIGHT = 820;
 
-type DashboardTab = 'overview' | 'sites' | 'approvals' | 'costs';
+type DashboardTab = 'overview' | 'sites' | 'map' | 'approvals' | 'costs';
 
-export type DashboardParams = { projectId: string; tab?: DashboardTab } & SiteListFilter & CostFilterParams;
+export type DashboardParams = { projectId: string; tab?: DashboardTab } & SiteListFilter & CostFilterParams & MapParams;
 
 /** Ignores an invalid filter. `search` stays untrimmed, because the search field displays it during typing. */
 function parseSiteFilter({ search, ...params }: DashboardParams): SiteListFilter {
@@ -37,6 +38,7 @@ export function useDashboard(project: Project, params: DashboardParams) {
   const tabs: SegmentedTab<DashboardTab>[] = [
     { value: 'overview', label: 'Overview' },
     { value: 'sites', label: 'Sites' },
+    { value: 'map', label: 'Map' },
     {
       value: 'approvals',
       label: 'Approvals',
