@@ -66,7 +66,7 @@ export const AUDIT_FIELDS = auditValuesSchema.keyof().options;
 
 export type AuditChange = { oldValues: AuditValues; newValues: AuditValues };
 
-export function isAuditFieldChanged(field: AuditField, previous: AuditValues, current: AuditValues): boolean {
+function isAuditFieldChanged(field: AuditField, previous: AuditValues, current: AuditValues): boolean {
   return JSON.stringify(previous[field]) !== JSON.stringify(current[field]);
 }
 

@@ -79,7 +79,7 @@ export function assertHoldsAllRights(holder: RightHolder, rights: readonly Right
 }
 
 /** A vendor's members see its costs, so only someone who sees them too may add a member to it. */
-export function canGrantVendor(grantor: Scope & RightHolder, vendorId: string): boolean {
+function canGrantVendor(grantor: Scope & RightHolder, vendorId: string): boolean {
   return canSeeBudget(grantor) || grantor.vendorId === vendorId;
 }
 

@@ -10,7 +10,7 @@ import { formatMoney } from './formatMoney';
 import { formatCoordinates, formatCount, formatDistance } from './formatNumber';
 
 /** One line of an entry. `field` is unique within the entry. `oldText` is null unless the value was replaced. */
-export type AuditDetail = { field: string; label: string; oldText: string | null; text: string };
+type AuditDetail = { field: string; label: string; oldText: string | null; text: string };
 
 type EntryValues = Pick<AuditEntry, 'oldValues' | 'newValues' | 'currency'>;
 type ScalarField = Exclude<AuditField, 'rights' | 'rates'>;

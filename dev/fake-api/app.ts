@@ -17,6 +17,7 @@ import { costHandlers } from './costs';
 import { decisionHandlers } from './decisions';
 import { fileHandlers } from './files';
 import { type Context, createNotImplementedError, type Handlers } from './handler';
+import { mapHandlers } from './map';
 import { notificationHandlers } from './notifications';
 import { organisationHandlers } from './organisations';
 import { projectHandlers } from './projects';
@@ -33,6 +34,7 @@ const HANDLERS: Handlers = {
   ...costHandlers,
   ...decisionHandlers,
   ...fileHandlers,
+  ...mapHandlers,
   ...notificationHandlers,
   ...organisationHandlers,
   ...projectHandlers,

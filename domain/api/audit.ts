@@ -6,7 +6,7 @@ import { createPageSchema, idSchema, instantSchema, pageQuerySchema } from '@/do
 
 import { defineEndpoints } from './endpoint';
 
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: z.string(),
   orgId: z.string(),
   userId: z.string(),

@@ -23,7 +23,7 @@ const MAX_INVITE_COUNT = 200;
 export const membershipStatusSchema = z.enum(['invited', 'active', 'deactivated']);
 export type MembershipStatus = z.infer<typeof membershipStatusSchema>;
 
-export const membershipSchema = scopeSchema.extend({
+const membershipSchema = scopeSchema.extend({
   id: z.string(),
   orgId: z.string(),
   userId: z.string(),
@@ -90,7 +90,7 @@ export type InviteBatchInput = z.infer<typeof inviteBatchInputSchema>;
 const membershipChangesSchema = accessInputSchema.extend({ active: z.boolean() }).partial();
 export type MembershipChanges = z.infer<typeof membershipChangesSchema>;
 
-export const membershipFilterSchema = z
+const membershipFilterSchema = z
   .object({ search: createTextSchema('Search', LIMITS.nameLength), roleId: idSchema, status: membershipStatusSchema })
   .partial();
 export type MembershipFilter = z.infer<typeof membershipFilterSchema>;

@@ -5,7 +5,7 @@ import { createRequiredTextSchema, writeSchema } from '@/domain/primitives';
 
 import { defineEndpoints } from './endpoint';
 
-export const organisationSchema = z.object({
+const organisationSchema = z.object({
   id: z.string(),
   name: z.string(),
   currency: z.string(),

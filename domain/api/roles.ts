@@ -5,7 +5,7 @@ import { rightSchema } from '@/domain/rights';
 
 import { defineEndpoints } from './endpoint';
 
-export const roleSchema = z.object({
+const roleSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   name: z.string(),

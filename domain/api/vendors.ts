@@ -11,7 +11,7 @@ import {
 
 import { defineEndpoints } from './endpoint';
 
-export const vendorSchema = z.object({ id: z.string(), orgId: z.string(), name: z.string(), region: z.string() });
+const vendorSchema = z.object({ id: z.string(), orgId: z.string(), name: z.string(), region: z.string() });
 export type Vendor = z.infer<typeof vendorSchema>;
 
 export const vendorInputSchema = writeSchema.extend({

@@ -178,6 +178,10 @@ describe.each(backends)('%s', async (_name, backend) => {
       expect(await vendor.call('listSites', { id })).toMatchObject({ items: [{ id: northSite.id }], totalCount: 1 });
     });
 
+    test('puts no South site on the map', async () => {
+      expect(await vendor.call('getProjectMap', { id })).toMatchObject({ sites: [{ id: northSite.id }], cells: [] });
+    });
+
     test('answers 404 for a South site', async () => {
       expect(await vendor.send('getSite', { id: southSite.id })).toMatchObject({ statusCode: 404 });
     });

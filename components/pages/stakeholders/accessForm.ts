@@ -56,7 +56,7 @@ export const accessFormSchema = accessFieldsSchema.superRefine((values, context)
 });
 
 /** An unanswered question restricts nothing, so submit the result only when `listMissingAnswers` is empty. */
-export function toScope(values: AccessFormValues): Scope {
+function toScope(values: AccessFormValues): Scope {
   const scopeType = values.siteAnswer ?? 'all';
   const siteIds = values.sites.map((site) => site.id);
   return {

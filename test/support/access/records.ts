@@ -43,8 +43,9 @@ export async function createRecords(administrator: Actor) {
   const cost = await createCost(installer, project, costFields);
   await installer.call('createComment', { id: site.id, body: { text: MARKERS.site } });
 
+  const report = await administrator.call('createReport', { id: project.id, body: { kind: 'tracker' } });
   const roleId = await findRoleId(administrator, 'Vendor');
-  return { vendor, project, site, photo, installer, deployment, quote, cost, roleId };
+  return { vendor, project, site, photo, installer, deployment, quote, cost, report, roleId };
 }
 
 export type Records = Awaited<ReturnType<typeof createRecords>>;

@@ -12,7 +12,7 @@ import type { Records } from './records';
 
 /**
  * What a request names: the caller's own `account`, no record (`none`), a role, vendor or membership
- * (`administration`), a `project`, or a `site` or one of its records.
+ * (`administration`), a `project`, or a `site` or a record that shows it.
  */
 export type RouteSubject = 'account' | 'none' | 'administration' | 'project' | 'site';
 
@@ -24,6 +24,7 @@ type RouteRow<Name extends EndpointName> = [
 ];
 
 const REASON_BODY = { reason: 'Entered by mistake' };
+const WORLD_BOUNDS = { west: -180, south: -90, east: 180, north: 90 };
 const STORE_LIST = { fileName: 'stores.csv', bytes: Buffer.from('Store ID,Name\nST-1,Corner shop\n') };
 
 const buildEmptyRead = () => ({});
@@ -137,6 +138,14 @@ const ROUTE_TABLE: { [Name in EndpointName]?: RouteRow<Name> } = {
   replaceRateCard: ['project', ['budget.edit'], ({ project }) => ({ id: project.id, body: { rates: [] } })],
   getSiteEstimate: ['site', BUDGET_RIGHTS, buildSiteRead],
   getForecast: ['project', BUDGET_RIGHTS, buildProjectRead],
+
+  getProjectMap: ['project', [], buildProjectRead],
+  getMapArea: ['project', [], ({ project }) => ({ id: project.id, query: WORLD_BOUNDS })],
+
+  createReport: ['project', [], ({ project }) => ({ id: project.id, body: { kind: 'tracker' } })],
+  listReports: ['project', [], buildProjectRead],
+  getReportSiteCounts: ['project', [], buildProjectRead],
+  getReport: ['site', [], ({ report }) => ({ id: report.id })],
 };
 
 /** The routes that do not answer 404 when their subject is in the caller's organisation but outside their scope. */
