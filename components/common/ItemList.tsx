@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { layout } from '@/constants/theme';
 import type { ListResult } from '@/services/api/readHooks';
 
+import { CoveredScreenPause } from './CoveredScreenPause';
 import { Divider } from './Divider';
 import { EmptyState, type EmptyStateProps, NoResultsState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -71,40 +72,42 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
 
   return (
     <View className={hasCards ? '-mx-4 flex-1' : 'flex-1'}>
-      <FlashList
-        key={props.resetKey}
-        ref={ref}
-        data={result.data ?? []}
-        keyExtractor={getKey}
-        ItemSeparatorComponent={hasCards ? undefined : Divider}
-        numColumns={columnCount}
-        renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}
-        contentContainerStyle={hasCards ? CARD_LIST_STYLE : ROW_LIST_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        refreshing={result.isRefreshing ?? false}
-        onRefresh={result.refetch}
-        onEndReached={result.fetchNextPage}
-        onEndReachedThreshold={1}
-        ListHeaderComponent={
-          header ? (
-            <View className="gap-3" style={cellStyle}>
-              {header}
+      <CoveredScreenPause>
+        <FlashList
+          key={props.resetKey}
+          ref={ref}
+          data={result.data ?? []}
+          keyExtractor={getKey}
+          ItemSeparatorComponent={hasCards ? undefined : Divider}
+          numColumns={columnCount}
+          renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}
+          contentContainerStyle={hasCards ? CARD_LIST_STYLE : ROW_LIST_STYLE}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          refreshing={result.isRefreshing ?? false}
+          onRefresh={result.refetch}
+          onEndReached={result.fetchNextPage}
+          onEndReachedThreshold={1}
+          ListHeaderComponent={
+            header ? (
+              <View className="gap-3" style={cellStyle}>
+                {header}
+              </View>
+            ) : null
+          }
+          ListEmptyComponent={
+            <View className="grow" style={cellStyle}>
+              <ListPlaceholder {...props} />
             </View>
-          ) : null
-        }
-        ListEmptyComponent={
-          <View className="grow" style={cellStyle}>
-            <ListPlaceholder {...props} />
-          </View>
-        }
-        ListFooterComponent={
-          <View style={cellStyle}>
-            <NextPageStatus result={result} />
-            {footer}
-          </View>
-        }
-      />
+          }
+          ListFooterComponent={
+            <View style={cellStyle}>
+              <NextPageStatus result={result} />
+              {footer}
+            </View>
+          }
+        />
+      </CoveredScreenPause>
     </View>
   );
 }

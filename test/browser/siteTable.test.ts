@@ -23,6 +23,18 @@ test('mounts fewer than 100 rows after scrolling through 250 sites', async ({ pa
   expect(await page.getByRole('row').count()).toBeLessThan(100);
 });
 
+test('loads no further page while a site covers the table', async ({ page }) => {
+  const requestUrls: string[] = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+
+  await page.getByText('ST-1', { exact: true }).click();
+  await page.getByText('Site assigned').waitFor();
+  await page.goBack();
+
+  await page.getByRole('table', { name: 'Sites' }).waitFor();
+  expect(requestUrls.filter((url) => url.includes('cursor='))).toEqual([]);
+});
+
 test('keeps the search and the sort order after a reload', async ({ page }) => {
   await page.getByRole('button', { name: 'Sort by Store ID' }).click();
   await page.getByRole('searchbox').fill('st-12');
