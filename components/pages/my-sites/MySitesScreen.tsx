@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import type { EmptyStateProps } from '@/components/common/EmptyState';
@@ -11,13 +9,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { useIsWide } from '@/components/common/useIsWide';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
-import { usePositionRequest } from '@/components/pages/sites/usePositionRequest';
-import type { Point } from '@/domain/geo';
+import { useOwnLocation } from '@/components/pages/sites/useOwnLocation';
 import { LIMITS } from '@/domain/limits';
 import type { WorkState } from '@/domain/sites';
 import { toComparisonKey } from '@/domain/text';
 import { isConnectionError } from '@/services/api/apiError';
-import { useDevice } from '@/services/device/context';
 import { useMySites } from '@/services/sites/useMySites';
 import { formatCount } from '@/utils/formatNumber';
 
@@ -64,24 +60,12 @@ function filterByState(items: WorkItem[], state: WorkState): WorkItem[] {
   return items.filter((item) => item.state === state);
 }
 
-/** Returns the last known position, which is read on focus without a prompt, and a way to request a fresh one. */
-function useOrigin() {
-  const { location } = useDevice();
-  const [origin, setOrigin] = useState<Point | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      location.getLastPosition().then((position) => position && setOrigin(position.point));
-    }, [location]),
-  );
-  return { origin, ...usePositionRequest(setOrigin) };
-}
-
 export function MySitesScreen({ tab, search = '' }: MySitesParams) {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const result = useMySites();
-  const { origin, requestPosition, isLocating } = useOrigin();
-  const items = useWorkList(result.data, origin);
+  const { ownLocation, requestPosition, isLocating } = useOwnLocation();
+  const items = useWorkList(result.data, ownLocation);
 
   const activeTab = TABS.find(({ value }) => value === tab) ?? TABS[0];
   const searchKey = toComparisonKey(search);
@@ -121,7 +105,7 @@ export function MySitesScreen({ tab, search = '' }: MySitesParams) {
         </View>
       </View>
       <ItemList
-        key={activeTab.value}
+        resetKey={`${activeTab.value}:${searchKey}`}
         result={{
           ...result,
           data: matches && filterByState(matches, activeTab.value),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { ActionList } from '@/components/common/ActionSheet';
 import type { Action } from '@/components/common/Button';
+import { DeleteRecordSheet } from '@/components/common/DeleteRecordSheet';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { ReopenRecceSheet } from '@/components/pages/approvals/ReopenRecceSheet';
 import { getClosedReason, getInactiveReason } from '@/components/pages/projects/disabledReasons';
@@ -16,7 +17,6 @@ import { useUnsentSubmissions } from '@/services/sites/localSites';
 import { useQueuedCheckIn } from '@/services/visits/queuedVisits';
 
 import { AssignSheet } from './AssignSheet';
-import { DeleteSiteSheet } from './blocks/DeleteSiteSheet';
 import { CancellationSheet } from './CancellationSheet';
 import { buildSingleSiteBatch } from './siteBatch';
 
@@ -114,6 +114,11 @@ export function useManagementActions(site: SiteDetail) {
       },
   ];
 
+  function leaveSite() {
+    closeSheet();
+    navigation.goBack();
+  }
+
   const batchProps = { batch: buildSingleSiteBatch(site), onClose: closeSheet, onDone: closeSheet };
   const sheets = (
     <>
@@ -121,7 +126,15 @@ export function useManagementActions(site: SiteDetail) {
       {(openSheet === 'cancelSites' || openSheet === 'restoreSites') && (
         <CancellationSheet {...batchProps} endpointName={openSheet} />
       )}
-      {openSheet === 'delete' && <DeleteSiteSheet site={site} onClose={closeSheet} />}
+      {openSheet === 'delete' && (
+        <DeleteRecordSheet
+          endpointName="deleteSite"
+          record={{ id: site.id, name: site.storeId }}
+          message={`${site.name} and its comments will be removed from the project. This cannot be undone.`}
+          onClose={closeSheet}
+          onDeleted={leaveSite}
+        />
+      )}
       <ReopenRecceSheet site={site} isOpen={openSheet === 'reopen'} onClose={closeSheet} />
     </>
   );

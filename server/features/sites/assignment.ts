@@ -97,7 +97,6 @@ export async function applyAssignment(
   if (isEmptyAssignment(assignment)) return 0;
   const { assignee, vendor } = await resolveAssignment(transaction, member, assignment);
 
-  // A new vendor changes who sees a site, so scope is checked on the updated rows. A refusal rolls them back.
   const result = await updateAssignments(transaction, member, project.id, selection, { assignee, vendor });
   if (result.updatedCount === 0) return 0;
   if (result.hiddenFromAssignerCount > 0) throw createOutOfScopeError();

@@ -16,7 +16,7 @@ export type ResolvedAssignment = { assignee?: Member | null; vendor?: AssignedVe
 
 export type AssignmentResult = {
   updatedCount: number;
-  /** The numbers of updated sites that the assigner and the assignee cannot see after the update. */
+  /** The numbers of sites that the assigner and the assignee would not see after the update. */
   hiddenFromAssignerCount: number;
   hiddenFromAssigneeCount: number;
   firstSite: { id: string; storeId: string; name: string } | null;
@@ -67,10 +67,13 @@ function buildAuditValues({ assignee, vendor }: ResolvedAssignment, assigneeName
 function selectHiddenCount(viewer: Member | null | undefined, projectId: string): Sql {
   if (!viewer) return sql`0`;
   if (!isProjectAllowed(viewer, projectId)) return sql`count(*)`;
-  return sql`count(*) FILTER (WHERE ${buildSiteRestriction(viewer, 'changed')} IS NOT TRUE)`;
+  return sql`count(*) FILTER (WHERE ${buildSiteRestriction(viewer, 'locked')} IS NOT TRUE)`;
 }
 
-/** Updates and audits, in one statement, the project's sites that match `selection` and that `assignment` changes. */
+/**
+ * Updates and audits, in one statement, the project's sites that match `selection` and that `assignment` changes.
+ * Scope is checked against each site's new vendor, and nothing is updated unless both hidden counts are 0.
+ */
 export function updateAssignments(
   transaction: Transaction,
   member: Member,
@@ -93,18 +96,24 @@ export function updateAssignments(
     transaction,
     sql`
       WITH locked AS (
-        SELECT id, assignee_id AS old_assignee_id, vendor_id AS old_vendor_id FROM sites
+        SELECT id, project_id, store_id, name, region_key, ${vendorId} AS vendor_id,
+          assignee_id AS old_assignee_id, vendor_id AS old_vendor_id
+        FROM sites
         WHERE ${selection} AND (assignee_id, vendor_id) IS DISTINCT FROM (${assigneeId}, ${vendorId})
         ORDER BY id FOR NO KEY UPDATE
+      ), counts AS (
+        SELECT count(*) AS updated_count,
+          ${selectHiddenCount(member, projectId)} AS hidden_from_assigner_count,
+          ${selectHiddenCount(assignee, projectId)} AS hidden_from_assignee_count
+        FROM locked
       ), changed AS (
         UPDATE sites SET assignee_id = ${assigneeId}, vendor_id = ${vendorId}, updated_at = now()
-        FROM locked WHERE sites.id = locked.id
-        RETURNING locked.*, sites.project_id, sites.store_id, sites.name, sites.region_key, sites.vendor_id
+        FROM locked
+        WHERE sites.id = locked.id AND (SELECT hidden_from_assigner_count + hidden_from_assignee_count FROM counts) = 0
+        RETURNING locked.*
       ), audited AS (${buildAuditInsert(member, auditSource)})
-      SELECT count(*) AS updated_count,
-        ${selectHiddenCount(member, projectId)} AS hidden_from_assigner_count,
-        ${selectHiddenCount(assignee, projectId)} AS hidden_from_assignee_count,
-        (SELECT json_build_object('id', id, 'storeId', store_id, 'name', name) FROM changed LIMIT 1) AS first_site
-      FROM changed`,
+      SELECT counts.*,
+        (SELECT json_build_object('id', id, 'storeId', store_id, 'name', name) FROM locked LIMIT 1) AS first_site
+      FROM counts`,
   );
 }
