@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Report } from '@/domain/api/reports';
+import { isReportUnfinished } from '@/domain/reports';
 
 import { createListHook, createReadHook } from './readHooks';
 
@@ -10,15 +10,11 @@ const useReportList = createListHook('listReports');
 
 export const useReportSiteCounts = createReadHook('getReportSiteCounts');
 
-function isUnfinished({ status }: Report): boolean {
-  return status === 'queued' || status === 'running';
-}
-
 /** Lists the user's reports of a project, and polls while one of them is unfinished. */
 export function useRecentReports(projectId: string) {
   const [isPolling, setIsPolling] = useState(false);
   const result = useReportList({ id: projectId }, { pollingInterval: isPolling ? POLLING_INTERVAL_MS : 0 });
-  const hasUnfinishedReport = result.data?.some(isUnfinished) ?? false;
+  const hasUnfinishedReport = result.data?.some(isReportUnfinished) ?? false;
   if (hasUnfinishedReport !== isPolling) setIsPolling(hasUnfinishedReport);
   return result;
 }

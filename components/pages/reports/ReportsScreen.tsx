@@ -12,17 +12,20 @@ import { useRecentReports } from '@/services/api/reports';
 import { NewReportSection } from './blocks/NewReportSection';
 import { ReportCard } from './blocks/ReportCard';
 import { describeFilter } from './describeFilter';
+import { useScrollToNewReport } from './useScrollToNewReport';
 
 type ReportsScreenProps = { project: Project; filter: SiteFilter; onFilterChange: (filter: SiteFilter) => void };
 
 export function ReportsScreen({ project, filter, onFilterChange }: ReportsScreenProps) {
   const breadcrumb = useProjectBreadcrumb(project);
   const reports = useRecentReports(project.id);
+  const listRef = useScrollToNewReport(reports.data);
   const { data: progress } = useProjectProgress({ id: project.id });
 
   return (
     <Screen isFixed title="Reports" subtitle={project.name} breadcrumbs={[breadcrumb]}>
       <ItemList
+        ref={listRef}
         result={reports}
         getKey={(report) => report.id}
         renderItem={(report) => (

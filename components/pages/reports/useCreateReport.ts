@@ -10,7 +10,7 @@ export function useCreateReport({ projectId, kind, filter }: Pick<Report, 'proje
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     const result = await submit({ id: projectId, body: { kind, filter, timeZone } });
     if (result.status === 'refused') showToast(result.error.message, 'error');
-    else showToast(`${REPORT_KIND_LABELS[kind]} started. We’ll notify you when it’s ready.`, 'info');
+    else showToast(`${REPORT_KIND_LABELS[kind]} started. We’ll notify you.`, 'info');
   }
 
   return { createReport, isSubmitting };

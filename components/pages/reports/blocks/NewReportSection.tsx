@@ -9,6 +9,7 @@ import { reportKindSchema } from '@/domain/api/reports';
 import type { SiteFilter } from '@/domain/api/sites';
 import { isFilterActive } from '@/domain/reports';
 import { useReportSiteCounts } from '@/services/api/reports';
+import { joinDetails } from '@/utils/formatText';
 
 import { ReportKindCard } from './ReportKindCard';
 
@@ -28,9 +29,14 @@ export function NewReportSection({ projectId, filter, filterDescription, onFilte
   return (
     <>
       <View className="flex-row items-center justify-between gap-3">
-        <Text role="heading" aria-level={2} variant="title" className="shrink">
-          {isFiltered ? `Sites matching ${filterDescription || 'the filter'}` : 'All sites'}
-        </Text>
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} variant="title">
+            New report
+          </Text>
+          <Text color="muted">
+            {isFiltered ? joinDetails('Filtered', filterDescription) : 'For all sites, or choose a filter'}
+          </Text>
+        </View>
         {isFiltered && <TextLink label="Use all sites" onPress={() => onFilterChange({})} />}
       </View>
       <ChipRow>

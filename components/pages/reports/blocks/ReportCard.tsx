@@ -72,23 +72,25 @@ function ReportOutcome({ report }: { report: Report }) {
 
 export function ReportCard({ report, filterDescription }: { report: Report; filterDescription: string }) {
   const { kind, status, siteCount, createdAt } = report;
+  const details = joinDetails(
+    formatDateTime(createdAt),
+    siteCount > 0 && formatQuantity(siteCount, 'site'),
+    filterDescription,
+  );
+
   return (
-    <Card>
-      <View className="flex-row items-start gap-3">
+    <Card className="wide:flex-row wide:items-start">
+      <View className="flex-row items-start gap-3 wide:flex-1 wide:items-center wide:pr-6">
         <View className="flex-1 gap-0.5">
           <Text variant="title">{REPORT_KIND_LABELS[kind]}</Text>
-          <Text color="muted">
-            {joinDetails(
-              formatDateTime(createdAt),
-              siteCount > 0 && formatQuantity(siteCount, 'site'),
-              filterDescription,
-            )}
-          </Text>
+          <Text color="muted">{details}</Text>
         </View>
         <Badge {...(getExpiryReason(report) ? EXPIRED_BADGE : STATUS_BADGES[status])} />
       </View>
-      {/* The list recycles this card for other reports, and the key resets the state inside it. */}
-      <ReportOutcome key={report.id} report={report} />
+      <View className="min-h-11 justify-center gap-3 wide:flex-1">
+        {/* The list recycles this card for other reports, and the key resets the state inside it. */}
+        <ReportOutcome key={report.id} report={report} />
+      </View>
     </Card>
   );
 }

@@ -17,5 +17,5 @@ export async function renderTracker({ databaseUrl, selection, timeZone }: Tracke
 
   const sheets = [buildSitesSheet(content), buildElementsSheet(content), buildElementTotalsSheet(content)];
   if (content.costs) sheets.push(buildCostsSheet(content.costs, content));
-  return writeWorkbook(sheets).toArrayBuffer();
+  return writeWorkbook(sheets, { fontFamily: 'Arial', fontSize: 10 }).toArrayBuffer();
 }
