@@ -67,7 +67,7 @@ export const AUDIT_FIELDS = auditValuesSchema.keyof().options;
 export type AuditChange = { oldValues: AuditValues; newValues: AuditValues };
 
 function isAuditFieldChanged(field: AuditField, previous: AuditValues, current: AuditValues): boolean {
-  return JSON.stringify(previous[field]) !== JSON.stringify(current[field]);
+  return previous[field] !== current[field] && JSON.stringify(previous[field]) !== JSON.stringify(current[field]);
 }
 
 /** Returns the audited fields that differ between two versions of a record, or null when none does. */

@@ -1,6 +1,6 @@
 import { DatabaseError, TypeOverrides, types, type Pool, type QueryArrayResult } from 'pg';
 
-import { compileSql, type Sql } from './sql';
+import { compileSql, sql, type Sql } from './sql';
 import type { Transaction } from './transaction';
 
 export type Database = Pool | Transaction;
@@ -50,11 +50,29 @@ export async function queryOptionalRow<Row>(database: Database, statement: Sql):
   return row ?? null;
 }
 
+function requireFirstResult<Result>([result]: Result[], statement: Sql): Result {
+  if (result === undefined) throw new Error(`The statement returned no row: ${compileSql(statement).text}`);
+  return result;
+}
+
 /** Returns the first row of a statement that always has one. */
 export async function queryRow<Row>(database: Database, statement: Sql): Promise<Row> {
-  const row = await queryOptionalRow<Row>(database, statement);
-  if (row === null) throw new Error(`The statement returned no row: ${compileSql(statement).text}`);
-  return row;
+  return requireFirstResult(await queryRows<Row>(database, statement), statement);
+}
+
+/** Returns the first column of each row. */
+export async function queryValues<Value>(database: Database, statement: Sql): Promise<Value[]> {
+  const { rows } = await runStatement(database, statement);
+  return rows.map(([value]) => value);
+}
+
+/** Returns the result of a statement that always has one row with one column. */
+export async function queryValue<Value>(database: Database, statement: Sql): Promise<Value> {
+  return requireFirstResult(await queryValues<Value>(database, statement), statement);
+}
+
+export function countRows(database: Database, tables: Sql, condition: Sql): Promise<number> {
+  return queryValue(database, sql`SELECT count(*) FROM ${tables} WHERE ${condition}`);
 }
 
 /** Runs `statement` and returns the number of rows that it affected. */

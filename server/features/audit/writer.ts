@@ -26,17 +26,20 @@ export function buildAuditInsert(actor: Actor, source: Sql): Sql {
     SELECT ${actor.orgId}::uuid, ${actor.userId}::uuid, source.* FROM (${source}) AS source`;
 }
 
-/** Inserts `entries` in their order, with one statement. */
+/** Builds the INSERT of `entries`, in their order. */
+export function buildAuditEntriesInsert(actor: Actor, entries: NewAuditEntry[]): Sql {
+  const source = sql`
+    SELECT * FROM json_to_recordset(${JSON.stringify(entries)})
+      AS entries(action text, "targetId" uuid, "projectId" uuid, "siteId" uuid, "oldValues" jsonb, "newValues" jsonb)`;
+  return preparedSql`${buildAuditInsert(actor, source)}`;
+}
+
 export async function insertAuditEntries(
   transaction: Transaction,
   actor: Actor,
   entries: NewAuditEntry[],
 ): Promise<void> {
-  if (entries.length === 0) return;
-  const source = sql`
-    SELECT * FROM json_to_recordset(${JSON.stringify(entries)})
-      AS entries(action text, "targetId" uuid, "projectId" uuid, "siteId" uuid, "oldValues" jsonb, "newValues" jsonb)`;
-  await executeSql(transaction, preparedSql`${buildAuditInsert(actor, source)}`);
+  if (entries.length > 0) await executeSql(transaction, buildAuditEntriesInsert(actor, entries));
 }
 
 export function insertAuditEntry(transaction: Transaction, actor: Actor, entry: NewAuditEntry): Promise<void> {
