@@ -8,3 +8,8 @@
   min-width: 0;
   max-width: 100%;
 }
+
+:where(:focus-visible) {
+  outline: 2px solid theme('colors.accent');
+  outline-offset: 1px;
+}

@@ -8,6 +8,8 @@ export const colors = {
   card: '#FFFFFF',
   /** Table headers, hovered rows and the tab bar. */
   subtle: '#F8FAFC',
+  /** The background of the map's grid. */
+  map: '#EDF1F6',
   tint: '#EAF5FF',
   tile: '#DFEFFF',
   /** The background of progress bars, segmented tabs and skeletons. */

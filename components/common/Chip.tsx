@@ -33,7 +33,7 @@ export function Chip(props: ChipProps) {
       aria-label={props.accessibilityLabel ?? label}
       onPress={() => onPress()}
       {...choiceProps}
-      className="min-h-11 max-w-72 justify-center rounded-full hover:opacity-80 active:opacity-60"
+      className="min-h-11 max-w-72 justify-center rounded-full hover:opacity-80 active:opacity-60 web:-outline-offset-2"
     >
       <View
         className={joinClassNames(

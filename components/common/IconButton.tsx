@@ -35,7 +35,7 @@ export function IconButton(props: IconButtonProps) {
       disabled={isDisabled}
       onPress={() => onPress()}
       className={joinClassNames(
-        'h-11 w-11 items-center justify-center rounded-card hover:bg-primary/5 active:opacity-60',
+        'h-11 w-11 items-center justify-center rounded-card hover:bg-primary/5 active:opacity-60 web:-outline-offset-2',
         isDisabled && 'opacity-40',
         className,
       )}

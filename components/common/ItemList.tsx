@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { Platform, View } from 'react-native';
 
 import { layout } from '@/constants/theme';
 import type { ListResult } from '@/services/api/readHooks';
@@ -22,6 +22,12 @@ const CARD_LIST_STYLE = {
   paddingBottom: layout.floatingButtonClearance,
 };
 const ROW_LIST_STYLE = { flexGrow: 1 };
+const MIN_TWO_COLUMN_WIDTH = 720;
+
+// A recycled cell keeps its position in the DOM, so Tab would leave the list after the first screenful of rows.
+const RECYCLING_PROPS = Platform.select({
+  web: { getItemType: (_item: unknown, index: number) => index, maxItemsInRecyclePool: 0 },
+});
 
 export type ItemSource<Item> = {
   /** A list hook's result, or `{ data }` for a local array. */
@@ -38,6 +44,7 @@ type ItemListProps<Item> = ItemSource<Item> & {
   renderItem: (item: Item, index: number) => ReactElement;
   /** `cards` is for the page background. `rows` draws dividers, for a flush card. */
   variant?: 'cards' | 'rows';
+  /** Defaults to two for cards in a list that is wide enough, and to one otherwise. */
   columnCount?: number;
   header?: ReactNode;
   footer?: ReactNode;
@@ -66,16 +73,22 @@ function NextPageStatus<Item>({ result }: Pick<ItemSource<Item>, 'result'>) {
 
 /** A virtualised list with its loading, error, empty and paging states. It fills its parent's height. */
 export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
-  const { result, getKey, renderItem, variant = 'cards', columnCount = 1, header, footer } = props;
+  const { result, getKey, renderItem, variant = 'cards', header, footer } = props;
   const hasCards = variant === 'cards';
+  const [listWidth, setListWidth] = useState(0);
+  const columnCount = props.columnCount ?? (hasCards && listWidth >= MIN_TWO_COLUMN_WIDTH ? 2 : 1);
   const cellStyle = hasCards ? CARD_CELL_STYLE : undefined;
 
   return (
-    <View className={hasCards ? '-mx-4 flex-1' : 'flex-1'}>
+    <View
+      className={hasCards ? '-mx-4 flex-1' : 'flex-1'}
+      onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width || listWidth)}
+    >
       <CoveredScreenPause>
         <FlashList
           key={props.resetKey}
           ref={ref}
+          {...RECYCLING_PROPS}
           data={result.data ?? []}
           keyExtractor={getKey}
           ItemSeparatorComponent={hasCards ? undefined : Divider}

@@ -97,7 +97,7 @@ import vendor from '@fluentui/svg-icons/icons/vehicle_truck_24_regular.svg';
 import vendorFilled from '@fluentui/svg-icons/icons/vehicle_truck_24_filled.svg';
 import warning from '@fluentui/svg-icons/icons/warning_24_regular.svg';
 import wrench from '@fluentui/svg-icons/icons/wrench_24_regular.svg';
-import zoomFit from '@fluentui/svg-icons/icons/zoom_fit_24_regular.svg';
+import zoomFit from '@fluentui/svg-icons/icons/full_screen_maximize_24_regular.svg';
 import zoomIn from '@fluentui/svg-icons/icons/zoom_in_24_regular.svg';
 import zoomOut from '@fluentui/svg-icons/icons/zoom_out_24_regular.svg';
 

@@ -1,10 +1,11 @@
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ActionList, compactActions, OverflowMenu } from '@/components/common/ActionSheet';
 import { type Action, Button } from '@/components/common/Button';
+import { joinClassNames } from '@/components/common/classNames';
 import { FloatingButton } from '@/components/common/FloatingButton';
 import { useIsWide } from '@/components/common/useIsWide';
 
@@ -73,13 +74,17 @@ export function Screen(props: ScreenProps) {
   const { title, primaryAction } = props;
   const navigation = useAppNavigation();
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
 
   // React Navigation copies this option to the browser's document title.
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  // On web an inactive tab is only covered, which would leave its controls in the Tab order.
+  const className = joinClassNames('flex-1 bg-page', !isFocused && 'web:invisible');
+
   return (
-    <View role="main" className="flex-1 bg-page" style={{ paddingTop: isWide ? insets.top : 0 }}>
+    <View role="main" className={className} style={{ paddingTop: isWide ? insets.top : 0 }}>
       {!isWide && <PhoneScreenHeader {...props} />}
       <OfflineBanner />
       {isWide && <WideScreenHeader {...props} />}

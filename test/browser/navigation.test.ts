@@ -24,6 +24,16 @@ test('returns to the previous section on Back', async ({ page, administrator }) 
   await expect(page.getByRole('heading', { name: 'Roles' })).toBeVisible();
 });
 
+test('skips the controls of an inactive tab in the Tab order', async ({ page, administrator }) => {
+  await openAs(page, administrator, '/projects');
+  await page.getByRole('button', { name: /^Profile/ }).press('Enter');
+  await page.waitForURL('/profile');
+
+  await page.getByRole('button', { name: 'Notifications' }).press('Tab');
+
+  await expect(page.getByRole('button', { name: 'Change name' })).toBeFocused();
+});
+
 test('keeps typed text when the window changes to the phone layout', async ({ page, administrator }) => {
   await openAs(page, administrator, '/projects/new');
   await page.getByLabel('Project name').fill('Dealer Boards');
