@@ -21,6 +21,9 @@ export type DatedResponse<Response> = { response: Response; cachedAt: string | n
 type Read = { name: ReadEndpointName; request: ApiRequest };
 type ReadOutcome = { data: DatedResponse<unknown> } | { error: ApiError };
 
+/** Each pan of a large map reads another area, and storing those would evict every other screen's copy. */
+const UNCACHED_READS: ReadEndpointName[] = ['getMapArea'];
+
 function warnOfCacheFailure(error: unknown): null {
   console.warn('Failed to access the read cache', error);
   return null;
@@ -40,7 +43,7 @@ function readFromServer(owner: StorageOwner | null, read: Read): AppThunk<Promis
     try {
       const response = await dispatch(callApiUnchecked(read.name, read.request));
       // Sign-out clears the cache, and a response that arrives afterwards must not refill it.
-      if (owner && owner === selectStorageOwner(getState())) {
+      if (owner && owner === selectStorageOwner(getState()) && !UNCACHED_READS.includes(read.name)) {
         saveCachedResponse(owner, JSON.stringify(read), response).catch(warnOfCacheFailure);
       }
       return { data: { response, cachedAt: null } };

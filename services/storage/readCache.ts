@@ -12,7 +12,8 @@ import {
 import { createSerialQueue } from './serialQueue';
 
 const MAX_CACHE_BYTES = 1_000_000;
-const MAX_ENTRY_BYTES = 300_000;
+/** Holds the map of a project with 2,000 sites. */
+const MAX_ENTRY_BYTES = 500_000;
 
 const cacheEntrySchema = z.object({ savedAt: z.string(), response: z.unknown() });
 

@@ -5,6 +5,7 @@ import { Spinner } from '@/components/common/Spinner';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { useOwnLocation } from '@/components/pages/sites/useOwnLocation';
 import type { MapSite } from '@/domain/api/map';
+import { isConnectionError } from '@/services/api/apiError';
 import { MAX_ZOOM } from '@/services/device/map/camera';
 import type { MapCamera } from '@/services/device/map/types';
 
@@ -31,7 +32,7 @@ export function SiteMap({ source, size, ...props }: SiteMapProps) {
   const navigation = useAppNavigation();
   const [camera, setCamera] = useState<MapCamera>(() => fitBounds(source.projectBounds, size));
   const [listedGroup, setListedGroup] = useState<SiteGroup>();
-  const { groups, area, needsConnection } = useMapGroups(source, camera, size);
+  const { groups, area } = useMapGroups(source, camera, size);
   const { ownLocation, requestPosition, isLocating } = useOwnLocation((center) =>
     setCamera(({ zoom }) => ({ center, zoom: Math.max(zoom, DISTRICT_ZOOM) })),
   );
@@ -54,8 +55,10 @@ export function SiteMap({ source, size, ...props }: SiteMapProps) {
   }
 
   function getMessage(): MapMessageProps | undefined {
-    if (needsConnection) return { text: 'Showing more detail needs a connection' };
-    if (area.error) return { text: area.error.message, action: { label: 'Retry', onPress: area.refetch } };
+    if (area.error) {
+      const text = isConnectionError(area.error) ? 'More detail needs a connection' : area.error.message;
+      return { text, action: { label: 'Retry', onPress: area.refetch } };
+    }
     if (area.isFetching || groups.some((group) => isInView(group.location, camera, size))) return undefined;
     return { text: 'No sites in this area', action: { label: 'Show all', onPress: fitSites } };
   }

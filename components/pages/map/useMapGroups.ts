@@ -4,7 +4,6 @@ import type { Bounds, MapContent } from '@/domain/api/map';
 import { containsBounds } from '@/domain/bounds';
 import type { DeployStatus } from '@/domain/statuses';
 import { useMapArea } from '@/services/api/map';
-import { useIsOnline } from '@/services/connection/hooks';
 import type { MapCamera } from '@/services/device/map/types';
 
 import { getTileBounds, type Size } from './projection';
@@ -27,12 +26,11 @@ export function useMapGroups(
   camera: MapCamera,
   size: Size,
 ) {
-  const isOnline = useIsOnline();
   const bounds = getTileBounds(camera, size);
   const isFiltered = statuses.length < MAP_STATUSES.length;
   const needsArea = overview.cells.length > 0 && (isFiltered || !containsBounds(bounds, projectBounds));
   const request = { id: projectId, query: { ...bounds, statuses: isFiltered ? statuses.join(',') : undefined } };
-  const area = useMapArea(needsArea && isOnline ? request : null, { keepsPreviousData: true });
+  const area = useMapArea(needsArea ? request : null, { keepsPreviousData: true });
 
   const content = area.data ?? overview;
   const mergeZoom = getMergeZoom(camera.zoom, size);
@@ -41,5 +39,5 @@ export function useMapGroups(
     [content, statuses, mergeZoom],
   );
 
-  return { groups: selectMountedGroups(allGroups, camera, size), area, needsConnection: needsArea && !isOnline };
+  return { groups: selectMountedGroups(allGroups, camera, size), area };
 }

@@ -9,7 +9,7 @@ import { buildAreaFilter, selectCells, selectExtent, selectMapSites } from './qu
 
 /** A project up to this size is sent whole, so its cached map works offline at every zoom. */
 export const MAX_LISTED_PROJECT_SITE_COUNT = 2000;
-export const MAX_LISTED_AREA_SITE_COUNT = 500;
+const MAX_LISTED_AREA_SITE_COUNT = 500;
 
 const CELLS_PER_SIDE = 32;
 /** About one metre. */

@@ -2,7 +2,8 @@ import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 import type { MapCamera, MapViewProps } from './types';
 
-export const MIN_ZOOM = 0;
+/** The world is as wide as a phone. */
+export const MIN_ZOOM = 0.5;
 export const MAX_ZOOM = 18;
 export const CAMERA_ANIMATION_MS = 350;
 

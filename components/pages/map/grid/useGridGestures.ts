@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { Size } from '@/components/pages/map/projection';
 
@@ -11,33 +11,52 @@ import { panViewport, type Viewport, zoomViewport } from './viewport';
 export const DRAG_THRESHOLD = 6;
 /** After a fling the content travels as far as its release velocity covers in this time. */
 const FLING_SECONDS = 0.12;
+/** In pixels per second. */
 const MIN_FLING_SPEED = 200;
+/** On the web a release keeps the velocity of the last move, however long the pointer has rested since. */
+const MAX_FLING_PAUSE_MS = 80;
+
+type Drag = { lastMoveMs: number; maxPointerCount: number };
+
+const NEW_DRAG: Drag = { lastMoveMs: 0, maxPointerCount: 0 };
+
+function createPanGesture(viewport: SharedValue<Viewport>, drag: SharedValue<Drag>) {
+  return Gesture.Pan()
+    .minDistance(DRAG_THRESHOLD)
+    .averageTouches(true)
+    .onBegin(() => drag.set(NEW_DRAG))
+    .onChange(({ changeX, changeY, numberOfPointers }) => {
+      drag.set({ lastMoveMs: Date.now(), maxPointerCount: Math.max(drag.get().maxPointerCount, numberOfPointers) });
+      viewport.set(panViewport(viewport.get(), { x: changeX, y: changeY }));
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      const { lastMoveMs, maxPointerCount } = drag.get();
+      const hasRested = Date.now() - lastMoveMs > MAX_FLING_PAUSE_MS;
+      if (hasRested || maxPointerCount > 1 || Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED) return;
+      const travel = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
+      animateViewport(viewport, panViewport(viewport.get(), travel));
+    });
+}
+
+function createPinchGesture(viewport: SharedValue<Viewport>, { width, height }: Size) {
+  return Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX - width / 2, y: focalY - height / 2 }));
+  });
+}
+
+function createDoubleTapGesture(viewport: SharedValue<Viewport>, { width, height }: Size) {
+  return Gesture.Tap()
+    .numberOfTaps(2)
+    .onStart(({ x, y }) => {
+      animateViewport(viewport, zoomViewport(viewport.get(), 2, { x: x - width / 2, y: y - height / 2 }));
+    });
+}
 
 /** Dragging with inertia, pinching, and double-tapping to zoom in. The callbacks run on the UI thread. */
-export function useGridGestures(viewport: SharedValue<Viewport>, { width, height }: Size) {
+export function useGridGestures(viewport: SharedValue<Viewport>, size: Size) {
+  const drag = useSharedValue(NEW_DRAG);
   return useMemo(() => {
-    const pan = Gesture.Pan()
-      .minDistance(DRAG_THRESHOLD)
-      .averageTouches(true)
-      .onChange(({ changeX, changeY }) => {
-        viewport.set(panViewport(viewport.get(), { x: changeX, y: changeY }));
-      })
-      .onEnd(({ velocityX, velocityY }) => {
-        if (Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED) return;
-        const travel = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
-        animateViewport(viewport, panViewport(viewport.get(), travel));
-      });
-
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX - width / 2, y: focalY - height / 2 }));
-    });
-
-    const doubleTap = Gesture.Tap()
-      .numberOfTaps(2)
-      .onStart(({ x, y }) => {
-        animateViewport(viewport, zoomViewport(viewport.get(), 2, { x: x - width / 2, y: y - height / 2 }));
-      });
-
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), doubleTap);
-  }, [viewport, width, height]);
+    const panAndPinch = Gesture.Simultaneous(createPanGesture(viewport, drag), createPinchGesture(viewport, size));
+    return Gesture.Race(panAndPinch, createDoubleTapGesture(viewport, size));
+  }, [viewport, drag, size]);
 }
