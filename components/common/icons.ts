@@ -5,12 +5,7 @@ import download from '@fluentui/svg-icons/icons/arrow_download_24_regular.svg';
 import upload from '@fluentui/svg-icons/icons/arrow_upload_24_regular.svg';
 import arrowUp from '@fluentui/svg-icons/icons/arrow_up_24_regular.svg';
 import arrowDown from '@fluentui/svg-icons/icons/arrow_down_24_regular.svg';
-import arrowRight from '@fluentui/svg-icons/icons/arrow_right_24_regular.svg';
 import undo from '@fluentui/svg-icons/icons/arrow_undo_24_regular.svg';
-import sort from '@fluentui/svg-icons/icons/arrow_sort_24_regular.svg';
-import swap from '@fluentui/svg-icons/icons/arrow_swap_24_regular.svg';
-import sync from '@fluentui/svg-icons/icons/arrow_sync_24_regular.svg';
-import trend from '@fluentui/svg-icons/icons/arrow_trending_24_regular.svg';
 import attach from '@fluentui/svg-icons/icons/attach_24_regular.svg';
 import scan from '@fluentui/svg-icons/icons/barcode_scanner_24_regular.svg';
 import organisation from '@fluentui/svg-icons/icons/building_24_regular.svg';
@@ -39,11 +34,9 @@ import directions from '@fluentui/svg-icons/icons/directions_24_regular.svg';
 import close from '@fluentui/svg-icons/icons/dismiss_24_regular.svg';
 import closeCircle from '@fluentui/svg-icons/icons/dismiss_circle_24_regular.svg';
 import document from '@fluentui/svg-icons/icons/document_24_regular.svg';
-import pdf from '@fluentui/svg-icons/icons/document_pdf_24_regular.svg';
 import edit from '@fluentui/svg-icons/icons/edit_24_regular.svg';
 import error from '@fluentui/svg-icons/icons/error_circle_24_regular.svg';
 import eye from '@fluentui/svg-icons/icons/eye_24_regular.svg';
-import filter from '@fluentui/svg-icons/icons/filter_24_regular.svg';
 import flag from '@fluentui/svg-icons/icons/flag_24_regular.svg';
 import torch from '@fluentui/svg-icons/icons/flashlight_24_regular.svg';
 import torchOff from '@fluentui/svg-icons/icons/flashlight_off_24_regular.svg';
@@ -55,7 +48,6 @@ import image from '@fluentui/svg-icons/icons/image_24_regular.svg';
 import images from '@fluentui/svg-icons/icons/image_multiple_24_regular.svg';
 import imageOff from '@fluentui/svg-icons/icons/image_off_24_regular.svg';
 import info from '@fluentui/svg-icons/icons/info_24_regular.svg';
-import keyboard from '@fluentui/svg-icons/icons/keyboard_24_regular.svg';
 import location from '@fluentui/svg-icons/icons/location_24_regular.svg';
 import locationFilled from '@fluentui/svg-icons/icons/location_24_filled.svg';
 import locationOff from '@fluentui/svg-icons/icons/location_off_24_regular.svg';
@@ -67,7 +59,6 @@ import map from '@fluentui/svg-icons/icons/map_24_regular.svg';
 import money from '@fluentui/svg-icons/icons/money_24_regular.svg';
 import more from '@fluentui/svg-icons/icons/more_horizontal_24_filled.svg';
 import myLocation from '@fluentui/svg-icons/icons/my_location_24_regular.svg';
-import open from '@fluentui/svg-icons/icons/open_24_regular.svg';
 import design from '@fluentui/svg-icons/icons/paint_brush_24_regular.svg';
 import people from '@fluentui/svg-icons/icons/people_24_regular.svg';
 import peopleFilled from '@fluentui/svg-icons/icons/people_24_filled.svg';
@@ -77,7 +68,6 @@ import personAdd from '@fluentui/svg-icons/icons/person_add_24_regular.svg';
 import personDelete from '@fluentui/svg-icons/icons/person_delete_24_regular.svg';
 import play from '@fluentui/svg-icons/icons/play_24_regular.svg';
 import prohibited from '@fluentui/svg-icons/icons/prohibited_24_regular.svg';
-import question from '@fluentui/svg-icons/icons/question_circle_24_regular.svg';
 import receipt from '@fluentui/svg-icons/icons/receipt_24_regular.svg';
 import ruler from '@fluentui/svg-icons/icons/ruler_24_regular.svg';
 import search from '@fluentui/svg-icons/icons/search_24_regular.svg';
@@ -85,18 +75,14 @@ import selectAll from '@fluentui/svg-icons/icons/select_all_on_24_regular.svg';
 import send from '@fluentui/svg-icons/icons/send_24_regular.svg';
 import settings from '@fluentui/svg-icons/icons/settings_24_regular.svg';
 import settingsFilled from '@fluentui/svg-icons/icons/settings_24_filled.svg';
-import share from '@fluentui/svg-icons/icons/share_24_regular.svg';
 import shield from '@fluentui/svg-icons/icons/shield_24_regular.svg';
 import signOut from '@fluentui/svg-icons/icons/sign_out_24_regular.svg';
-import slides from '@fluentui/svg-icons/icons/slide_text_24_regular.svg';
 import subtract from '@fluentui/svg-icons/icons/subtract_24_regular.svg';
 import table from '@fluentui/svg-icons/icons/table_24_regular.svg';
 import tag from '@fluentui/svg-icons/icons/tag_24_regular.svg';
-import list from '@fluentui/svg-icons/icons/text_bullet_list_ltr_24_regular.svg';
 import vendor from '@fluentui/svg-icons/icons/vehicle_truck_24_regular.svg';
 import vendorFilled from '@fluentui/svg-icons/icons/vehicle_truck_24_filled.svg';
 import warning from '@fluentui/svg-icons/icons/warning_24_regular.svg';
-import wrench from '@fluentui/svg-icons/icons/wrench_24_regular.svg';
 import zoomFit from '@fluentui/svg-icons/icons/full_screen_maximize_24_regular.svg';
 import zoomIn from '@fluentui/svg-icons/icons/zoom_in_24_regular.svg';
 import zoomOut from '@fluentui/svg-icons/icons/zoom_out_24_regular.svg';
@@ -104,7 +90,6 @@ import zoomOut from '@fluentui/svg-icons/icons/zoom_out_24_regular.svg';
 export const icons = {
   add,
   arrowDown,
-  arrowRight,
   arrowUp,
   attach,
   bell,
@@ -136,7 +121,6 @@ export const icons = {
   edit,
   error,
   eye,
-  filter,
   flag,
   folder,
   folderFilled,
@@ -146,8 +130,6 @@ export const icons = {
   imageOff,
   images,
   info,
-  keyboard,
-  list,
   location,
   locationFilled,
   locationOff,
@@ -159,9 +141,7 @@ export const icons = {
   more,
   myLocation,
   offline,
-  open,
   organisation,
-  pdf,
   people,
   peopleFilled,
   person,
@@ -170,7 +150,6 @@ export const icons = {
   personFilled,
   play,
   prohibited,
-  question,
   receipt,
   refresh,
   ruler,
@@ -180,27 +159,20 @@ export const icons = {
   send,
   settings,
   settingsFilled,
-  share,
   shield,
   signOut,
-  slides,
-  sort,
   store,
   subtract,
-  swap,
-  sync,
   table,
   tag,
   torch,
   torchOff,
-  trend,
   undo,
   unlock,
   upload,
   vendor,
   vendorFilled,
   warning,
-  wrench,
   zoomFit,
   zoomIn,
   zoomOut,
