@@ -17,6 +17,7 @@ export const AUDIT_ACTION_LABELS = {
   'project.create': 'Project created',
   'project.update': 'Project edited',
   'project.activate': 'Project activated',
+  'project.deactivate': 'Project returned to draft',
   'project.close': 'Project closed',
   'project.reopen': 'Project reopened',
   'budget.change_cap': 'Cap set',

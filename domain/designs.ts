@@ -1,8 +1,8 @@
 import type { Design } from './api/designs';
 import type { Site, SiteDetail } from './api/sites';
+import { ARTWORK_CONTENT_TYPES } from './contentTypes';
 import { createFieldError, DomainError } from './errors';
-
-export const ARTWORK_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
+import { CANCELLED_SITE_MESSAGE } from './statuses';
 
 export const PENDING_DESIGN_MESSAGE = 'The previous version is still waiting for approval.';
 
@@ -32,7 +32,7 @@ export function findApprovedDesign(designs: readonly Design[], elementId: string
 
 /** Explains why `site` accepts no design now. Returns null when it does. */
 export function getDesignRefusal(site: Pick<Site, 'recceStatus' | 'deployStatus' | 'isCancelled'>): string | null {
-  if (site.isCancelled) return 'This site has been cancelled.';
+  if (site.isCancelled) return CANCELLED_SITE_MESSAGE;
   if (site.recceStatus !== 'approved') return 'A design can be uploaded once the recce is approved.';
   if (site.deployStatus === 'completed') return 'The deployment has already been completed.';
   return null;

@@ -24,7 +24,7 @@ export type ElementSize = {
 
 export type TypedSize = { widthCm: number; heightCm: number } | { widthInches: number; heightInches: number };
 
-type MeasuredElement = ElementSize & { qty: number };
+export type MeasuredElement = ElementSize & { qty: number };
 
 function toRoundedCm(inches: number): number {
   return Big(inches).times(CM_PER_INCH).round().toNumber();

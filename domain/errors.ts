@@ -31,7 +31,7 @@ export const ERROR_STATUSES = {
   service_unavailable: 503,
 } as const;
 
-export type ErrorCode = keyof typeof ERROR_STATUSES;
+type ErrorCode = keyof typeof ERROR_STATUSES;
 
 /** Maps a field's dotted path, for example `elements.0.qty`, to its message. */
 export type FieldErrors = Record<string, string>;
@@ -62,7 +62,7 @@ export function createFieldError(field: string, message: string, code: ErrorCode
 }
 
 /** Returns `record`, or refuses with one message for a missing record and for one outside the caller's scope. */
-export function requireRecord<Record>(record: Record | null | undefined, recordName: string): Record {
+export function requireRecord<Value>(record: Value | null | undefined, recordName: string): Value {
   if (record === null || record === undefined) {
     throw new DomainError('not_found', `This ${recordName} does not exist, or you do not have access to it.`);
   }

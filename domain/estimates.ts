@@ -1,8 +1,9 @@
 import Big from 'big.js';
 
 import type { Estimate, EstimateLine, Forecast, Rate, RateUnit } from './api/rates';
-import { type ElementSize, getElementArea, SQUARE_CM_PER_UNIT } from './elements';
+import { getElementArea, SQUARE_CM_PER_UNIT, type MeasuredElement } from './elements';
 import { getDecimalCount, sumAmounts } from './money';
+import { sumSiteCounts } from './sites';
 import { toComparisonKey } from './text';
 
 const MAX_MISSING_RATE_TYPE_COUNT = 20;
@@ -10,7 +11,7 @@ const MAX_MISSING_RATE_TYPE_COUNT = 20;
 /** The total area and number of pieces of one or more elements. */
 type Measure = { areaSqCm: Big.BigSource; qty: number };
 
-export type EstimatedElement = ElementSize & { id: string; type: string; qty: number };
+export type EstimatedElement = MeasuredElement & { id: string; type: string };
 
 /** The approved elements of one type, either on the sites that have a rate for every element or on the others. */
 export type ElementGroup = Measure & {
@@ -50,10 +51,6 @@ export function estimateSite(
   const amounts = lines.flatMap((line) => line.amount ?? []);
   const isComplete = lines.length > 0 && amounts.length === lines.length;
   return { lines, totalAmount: isComplete ? sumAmounts(amounts) : null };
-}
-
-function sumSiteCounts(groups: readonly ElementGroup[]): number {
-  return groups.reduce((total, group) => total + group.siteCount, 0);
 }
 
 /** Adds the average of the complete estimates for each other site, so that a missing rate never counts as zero. */

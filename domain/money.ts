@@ -19,12 +19,16 @@ export const currencySchema = z
   .toUpperCase()
   .refine((code) => DECIMAL_COUNTS.has(code), 'Choose a currency');
 
-/** A decimal string above zero. `assertCurrencyPrecision` checks its decimals once the currency is known. */
+/**
+ * A decimal string above zero, parsed to its shortest form: "0100.50" is "100.5".
+ * `assertCurrencyPrecision` checks its decimals once the currency is known.
+ */
 export const amountSchema = z
   .string('Enter an amount')
   .regex(/^-?\d+(\.\d{1,8})?$/, { error: 'Enter an amount, for example 12500 or 12500.50', abort: true })
   .regex(/^-?\d{1,13}(\.|$)/, { error: 'An amount can have at most 13 digits before the decimal point', abort: true })
-  .refine((amount) => Big(amount).gt(0), 'Enter an amount greater than 0');
+  .refine((amount) => Big(amount).gt(0), 'Enter an amount greater than 0')
+  .overwrite((amount) => Big(amount).toFixed());
 
 export function getDecimalCount(currency: string): number {
   const decimalCount = DECIMAL_COUNTS.get(currency);

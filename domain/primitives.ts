@@ -9,9 +9,13 @@ const MIN_REASON_LENGTH = 5;
 const UNSTORABLE_CHARACTER = /[\0\ud800-\udfff]/u;
 
 export const idSchema = z.guid('This is not a valid ID').toLowerCase();
-export const idListSchema = z
-  .array(idSchema)
-  .max(LIMITS.idsPerRequest, `Choose at most ${formatQuantity(LIMITS.idsPerRequest, 'item')}`);
+export function createIdListSchema(itemSchema: z.ZodType<string, string>) {
+  return z
+    .array(itemSchema)
+    .max(LIMITS.idsPerRequest, `Choose at most ${formatQuantity(LIMITS.idsPerRequest, 'item')}`);
+}
+
+export const idListSchema = createIdListSchema(idSchema);
 
 function hasSupportedYear(isoText: string): boolean {
   return isoText >= '1970' && isoText < '2200';
@@ -25,7 +29,7 @@ export const booleanTextSchema = z.enum(['true', 'false']);
 
 export function createTextSchema(label: string, maxLength: number = LIMITS.textLength) {
   return z
-    .string(`${label} is required`)
+    .string({ error: ({ input }) => (input === undefined ? `${label} is required` : `${label} must be text`) })
     .trim()
     .max(maxLength, `${label} can have at most ${formatQuantity(maxLength, 'character')}`)
     .refine((text) => !UNSTORABLE_CHARACTER.test(text), `${label} contains a character that cannot be saved`);

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type { Project, ProjectChanges } from './api/projects';
 import type { AuditAction } from './auditActions';
-import { createFieldError, DomainError } from './errors';
+import { createFieldError } from './errors';
 import { assertCurrencyPrecision } from './money';
 import { assertRight, hasRight, type RightHolder } from './rights';
 import type { DeployStatus, ProjectStatus, RecceStatus, VisitKind } from './statuses';
@@ -36,9 +36,8 @@ export function assertCanChangeProject(holder: RightHolder, previous: ProjectFie
   if (hasCapChanged(previous, next)) assertRight(holder, 'budget.edit');
 }
 
-/** Returns the audit action of a legal status change, and refuses any other. */
-export function requireStatusAction(previous: ProjectStatus, next: ProjectStatus): AuditAction {
-  if (next === 'draft') throw new DomainError('invalid_status', 'A project cannot go back to being a draft.');
+export function getStatusAction(previous: ProjectStatus, next: ProjectStatus): AuditAction {
+  if (next === 'draft') return 'project.deactivate';
   if (next === 'closed') return 'project.close';
   return previous === 'closed' ? 'project.reopen' : 'project.activate';
 }

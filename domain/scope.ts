@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Right } from './rights';
+import type { Right, RightHolder } from './rights';
 import { toComparisonKey } from './text';
 
 export const scopeSchema = z.object({
@@ -13,6 +13,9 @@ export const scopeSchema = z.object({
   vendorId: z.string().nullable(),
 });
 export type Scope = z.infer<typeof scopeSchema>;
+
+/** What a rule needs to know about a member. */
+export type MemberAccess = Scope & RightHolder & { userId: string };
 
 /** Holders of these rights see a project before it has a site within their scope. */
 export const PROJECT_SETUP_RIGHTS: readonly Right[] = ['project.create', 'site.create', 'site.import'];

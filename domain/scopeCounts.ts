@@ -1,12 +1,9 @@
 import type { ScopeOptions, ScopeSite } from './api/memberships';
 import { isSiteInScope, type Scope } from './scope';
+import { sumSiteCounts } from './sites';
 import { toComparisonKey } from './text';
 
 type SiteGroups = ScopeOptions['siteGroups'];
-
-function sumSiteCounts(siteGroups: SiteGroups): number {
-  return siteGroups.reduce((total, group) => total + group.siteCount, 0);
-}
 
 export function countVendorSites(siteGroups: SiteGroups, vendorId: string): number {
   return sumSiteCounts(siteGroups.filter((group) => group.vendorId === vendorId));

@@ -1,13 +1,11 @@
 import type { Site, SiteDetail, SiteInput } from './api/sites';
 import { createFieldError, DomainError } from './errors';
 import { normaliseLocation } from './geo';
-import { assertRight, hasRight, VISIT_RIGHTS, type RightHolder } from './rights';
-import { isOwnVendor, isSiteInScope, type Scope } from './scope';
+import { assertRight, hasRight, VISIT_RIGHTS } from './rights';
+import { isOwnVendor, isSiteInScope, type MemberAccess, type Scope } from './scope';
 import type { VisitKind } from './statuses';
 import { formatQuantity, toComparisonKey } from './text';
 import { getVisitRefusal } from './visits';
-
-type SiteMember = Scope & RightHolder & { userId: string };
 
 export type WorkState = 'to_do' | 'waiting' | 'done';
 
@@ -56,7 +54,7 @@ export function buildNewSite(id: string, projectId: string, input: SiteInput): S
 }
 
 /** Without site.assign, a member can give a site that they add only to themselves and to their own vendor. */
-export function assertCanAssignNewSite(member: SiteMember, site: Site): void {
+export function assertCanAssignNewSite(member: MemberAccess, site: Site): void {
   const isForOtherUser = site.assigneeId !== null && site.assigneeId !== member.userId;
   const isForOtherVendor = site.vendorId !== null && !isOwnVendor(member, site.vendorId);
   if (isForOtherUser || isForOtherVendor) assertRight(member, 'site.assign');
@@ -75,12 +73,16 @@ export function createAssigneeScopeError(assigneeName: string, hiddenSiteCount: 
   return createFieldError('assigneeId', message, 'assignee_out_of_scope');
 }
 
+export function sumSiteCounts(groups: readonly { siteCount: number }[]): number {
+  return groups.reduce((total, group) => total + group.siteCount, 0);
+}
+
 export function getCurrentVisitKind(site: Pick<Site, 'recceStatus'>): VisitKind {
   return site.recceStatus === 'approved' ? 'deploy' : 'recce';
 }
 
 /** A site is to do while the member can visit it, and done once no visit of theirs can follow. */
-export function getWorkState(member: SiteMember, site: SiteDetail): WorkState {
+export function getWorkState(member: MemberAccess, site: SiteDetail): WorkState {
   const kind = getCurrentVisitKind(site);
   const hasVisitRight = hasRight(member, VISIT_RIGHTS[kind]);
   if (site.deployStatus === 'completed' || (kind === 'deploy' && !hasVisitRight)) return 'done';

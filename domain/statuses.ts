@@ -15,7 +15,7 @@ export type DeployStatus = z.infer<typeof deployStatusSchema>;
 export type ProjectStatus = z.infer<typeof projectStatusSchema>;
 export type CostStatus = z.infer<typeof costStatusSchema>;
 export type TargetType = z.infer<typeof targetTypeSchema>;
-export type OutcomeType = z.infer<typeof outcomeTypeSchema>;
+type OutcomeType = z.infer<typeof outcomeTypeSchema>;
 export type Status = RecceStatus | DeployStatus | ProjectStatus | CostStatus | 'cancelled';
 
 export const STATUS_LABELS: Record<Status, string> = {
@@ -47,6 +47,8 @@ export const OUTCOME_LABELS: Record<OutcomeType, string> = {
   store_refused: 'Store refused',
   store_not_found: 'Store not found',
 };
+
+export const CANCELLED_SITE_MESSAGE = 'This site has been cancelled.';
 
 /** The status of each kind of visit while it is under way, which is also its status after a rejection. */
 export const UNDER_WAY_STATUSES = { recce: 'draft', deploy: 'in_progress' } as const;

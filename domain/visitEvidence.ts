@@ -1,6 +1,12 @@
-import type { DeployElementInput, PhotoInput, RecceElementInput, VisitInput } from './api/visits';
+import {
+  MISSING_PHOTO_MESSAGE,
+  type DeployElementInput,
+  type PhotoInput,
+  type RecceElementInput,
+  type VisitInput,
+} from './api/visits';
 import { type ElementSize, toElementSize } from './elements';
-import { DomainError } from './errors';
+import { createFieldError, DomainError } from './errors';
 import { toComparisonKey } from './text';
 import { requireDeployElements, requireOutcome, requireRecceElements } from './visits';
 
@@ -51,6 +57,11 @@ function buildDeployEvidence(inputs: DeployElementInput[]): Evidence<ElementPhot
   };
 }
 
+function assertElementsHavePhotos({ elements = [] }: VisitInput): void {
+  const index = elements.findIndex((element) => element.photos.length === 0);
+  if (index !== -1) throw createFieldError(`elements.${index}.photos`, MISSING_PHOTO_MESSAGE);
+}
+
 function parseEvidence(
   input: VisitInput,
   approvedElementIds: string[],
@@ -63,6 +74,7 @@ function parseEvidence(
 
 /** Checks the elements or the outcome of `input`, and resolves each `photoRef` to its file. */
 export function buildEvidence(input: VisitInput, references: EvidenceReferences, createId: () => string): Evidence {
+  assertElementsHavePhotos(input);
   const evidence = parseEvidence(input, references.approvedElementIds, createId);
   const photos = evidence.photos.map((photo, position) => {
     const fileId = references.fileIdsByPhotoRef[photo.photoRef];

@@ -2,17 +2,17 @@ import type { Site } from './api/sites';
 import type { DeployElementInput, OutcomeInput, RecceElementInput, VisitInput } from './api/visits';
 import { createFieldError, DomainError } from './errors';
 import { getDistanceM, isDistantCheckIn, MAX_CHECK_IN_DISTANCE_M, type Point } from './geo';
-import { hasRight, type RightHolder } from './rights';
-import { isOwnVendor, type Scope } from './scope';
+import { hasRight } from './rights';
+import { isOwnVendor, type MemberAccess } from './scope';
 import {
+  CANCELLED_SITE_MESSAGE,
+  UNDER_WAY_STATUSES,
   type DeployStatus,
   type ProjectStatus,
   type RecceStatus,
-  UNDER_WAY_STATUSES,
   type VisitKind,
 } from './statuses';
 
-type Visitor = Scope & RightHolder & { userId: string };
 type SiteAssignment = Pick<Site, 'assigneeId' | 'vendorId'>;
 type SiteProgress = Pick<Site, 'recceStatus' | 'deployStatus' | 'isCancelled'>;
 
@@ -31,7 +31,7 @@ const DEPLOY_STATUS_REFUSALS: Partial<Record<DeployStatus, string>> = {
   completed: 'The deployment has already been completed.',
 };
 
-function isAssignedForVisit(visitor: Visitor, site: SiteAssignment, kind: VisitKind): boolean {
+function isAssignedForVisit(visitor: MemberAccess, site: SiteAssignment, kind: VisitKind): boolean {
   const isUnassigned = site.assigneeId === null && (kind === 'recce' || site.vendorId === null);
   return (
     isUnassigned ||
@@ -42,7 +42,7 @@ function isAssignedForVisit(visitor: Visitor, site: SiteAssignment, kind: VisitK
 }
 
 function getStatusRefusal(site: SiteProgress, kind: VisitKind): string | null {
-  if (site.isCancelled) return 'This site has been cancelled.';
+  if (site.isCancelled) return CANCELLED_SITE_MESSAGE;
   if (kind === 'recce') return RECCE_STATUS_REFUSALS[site.recceStatus] ?? null;
   if (site.deployStatus === 'blocked' && site.recceStatus === 'approved') {
     return 'Deployment is blocked until a design is approved.';
@@ -52,7 +52,7 @@ function getStatusRefusal(site: SiteProgress, kind: VisitKind): string | null {
 
 /** Explains why a holder of the visit's right cannot make it now. Returns null when they can. */
 export function getVisitRefusal(
-  visitor: Visitor,
+  visitor: MemberAccess,
   site: SiteAssignment & SiteProgress & { project: { status: ProjectStatus } },
   kind: VisitKind,
 ): string | null {
@@ -64,7 +64,7 @@ export function getVisitRefusal(
 
 /** A site that has left the visitor's scope is refused in the same words, so that queued work fails with its cause. */
 export function assertAssignedForVisit(
-  visitor: Visitor,
+  visitor: MemberAccess,
   site: SiteAssignment & { isVisible: boolean },
   kind: VisitKind,
 ): void {

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import Big from 'big.js';
 
 import type { DecisionInput } from '@/domain/api/approvals';
-import { assertCanDecide, assertUndecided, assertValidPinMove, shouldMovePin } from '@/domain/approvals';
+import { assertCanDecide, assertUndecided, assertValidPinMove } from '@/domain/approvals';
 import { TARGET_TYPE_LABELS } from '@/domain/statuses';
-import { applyTransitions, getDecisionTransitions } from '@/domain/statusTransitions';
+import { planVisitDecision } from '@/domain/statusTransitions';
 
 import { getUserName } from './account';
 import { presentApproval } from './approvals';
@@ -23,10 +23,8 @@ function settleCost({ cost, project, status, comment }: StoredApproval): void {
 function settleVisit(caller: Caller, { site, recce, deployment }: StoredApproval, decision: DecisionInput): void {
   const visit = deployment ?? recce;
   if (!site || !visit) return;
-  const transitions = getDecisionTransitions(visit.kind, decision, site.project);
-  const rejection = decision.status === 'rejected' ? { kind: visit.kind, comment: decision.comment } : null;
-  const location = shouldMovePin(visit.kind, decision, site.location !== null) ? visit.checkInPoint : site.location;
-  saveSite(caller, site, { ...applyTransitions(site, transitions), rejection, location }, transitions);
+  const plan = planVisitDecision(site, visit, decision, site.project);
+  saveSite(caller, site, plan.site, plan.transitions);
 }
 
 function notifySubmitter({ organisation }: Caller, approval: StoredApproval): void {

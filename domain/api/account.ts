@@ -1,13 +1,19 @@
 import { z } from 'zod';
 
 import { pointSchema } from '@/domain/geo';
-import { createPageSchema, createRequiredTextSchema, emailSchema, writeSchema } from '@/domain/primitives';
+import {
+  createPageSchema,
+  createRequiredTextSchema,
+  emailSchema,
+  pageQuerySchema,
+  writeSchema,
+} from '@/domain/primitives';
 import { rightSchema } from '@/domain/rights';
 import { scopeSchema } from '@/domain/scope';
 
 import { defineEndpoints } from './endpoint';
 
-export const userSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string().nullable() });
+const userSchema = z.object({ id: z.string(), email: z.string(), displayName: z.string().nullable() });
 export type User = z.infer<typeof userSchema>;
 
 export const profileSchema = userSchema.extend({
@@ -98,6 +104,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/me/memberships',
     summary: "List the user's active memberships",
     access: 'user',
+    query: pageQuerySchema,
     response: createPageSchema(ownMembershipSchema),
   },
 });

@@ -5,7 +5,7 @@ import { createCountedPageSchema, createRequiredTextSchema, pageQuerySchema, wri
 
 import { defineEndpoints } from './endpoint';
 
-export const commentSchema = z.object({
+const commentSchema = z.object({
   id: z.string(),
   siteId: z.string(),
   userId: z.string(),

@@ -17,7 +17,7 @@ import { defineEndpoints } from './endpoint';
 import { NO_VALUE_FILTER } from './sites';
 
 export const costCategorySchema = z.enum(['material', 'printing', 'labour', 'transport', 'other'], 'Choose a category');
-export type CostCategory = z.infer<typeof costCategorySchema>;
+type CostCategory = z.infer<typeof costCategorySchema>;
 
 export const COST_CATEGORY_LABELS: Record<CostCategory, string> = {
   material: 'Material',

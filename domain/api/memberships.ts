@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '@/domain/limits';
 import {
   createCountedPageSchema,
+  createIdListSchema,
   createRequiredTextSchema,
   createTextSchema,
   emailSchema,
@@ -13,7 +14,6 @@ import {
 } from '@/domain/primitives';
 import { rightSchema } from '@/domain/rights';
 import { scopeSchema } from '@/domain/scope';
-import { formatQuantity } from '@/domain/text';
 
 import { defineEndpoints } from './endpoint';
 
@@ -64,9 +64,7 @@ export type ScopeOptions = z.infer<typeof scopeOptionsSchema>;
 const accessInputSchema = writeSchema.extend({
   roleId: idSchema,
   scopeType: scopeSchema.shape.scopeType,
-  scopeIds: z
-    .array(createRequiredTextSchema('Scope'))
-    .max(LIMITS.idsPerRequest, `Choose at most ${formatQuantity(LIMITS.idsPerRequest, 'item')}`),
+  scopeIds: createIdListSchema(createRequiredTextSchema('Scope')).optional(),
   projectIds: idListSchema.optional(),
   vendorId: idSchema.nullish(),
 });

@@ -4,7 +4,7 @@ import { createPageSchema, idListSchema, pageQuerySchema, writeSchema } from '@/
 
 import { defineEndpoints } from './endpoint';
 
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: z.string(),
   kind: z.enum(['decision', 'assignment', 'visit_outcome', 'cap_warning', 'report']),
   title: z.string(),

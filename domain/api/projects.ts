@@ -13,7 +13,7 @@ import { deployStatusSchema, projectStatusSchema, recceStatusSchema } from '@/do
 
 import { defineEndpoints } from './endpoint';
 
-export const projectSchema = z.object({
+const projectSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   name: z.string(),
@@ -60,7 +60,7 @@ const progressGroupSchema = z.object({
 });
 export type ProgressGroup = z.infer<typeof progressGroupSchema>;
 
-export const projectProgressSchema = z.object({
+const projectProgressSchema = z.object({
   regions: z.array(progressGroupSchema),
   vendors: z.array(progressGroupSchema),
   assignees: z.array(progressGroupSchema),

@@ -40,7 +40,7 @@ export const elementSchema = z.object({
 });
 export type SiteElement = z.infer<typeof elementSchema>;
 
-export const installationSchema = z.object({
+const installationSchema = z.object({
   elementId: z.string(),
   installDate: z.string().nullable(),
   notInstalledReason: z.string().nullable(),
@@ -49,7 +49,7 @@ export const installationSchema = z.object({
 });
 export type Installation = z.infer<typeof installationSchema>;
 
-export const visitSchema = z.object({
+const visitSchema = z.object({
   id: z.string(),
   siteId: z.string(),
   kind: visitKindSchema,
@@ -82,10 +82,12 @@ export const photoInputSchema = z.object({
 });
 export type PhotoInput = z.infer<typeof photoInputSchema>;
 
+export const MISSING_PHOTO_MESSAGE = 'Add at least one photo';
+
 const photoListSchema = z
   .array(photoInputSchema)
-  .min(1, 'Add at least one photo')
   .max(LIMITS.photosPerElement, `Add at most ${LIMITS.photosPerElement} photos`);
+const requiredPhotosSchema = photoListSchema.min(1, MISSING_PHOTO_MESSAGE);
 
 const MAX_SIDE_MESSAGE = `can be at most ${LIMITS.elementSideCm / 100} m`;
 
@@ -110,7 +112,7 @@ const recceElementFieldsSchema = z.object({
     .min(1, 'The quantity must be at least 1')
     .max(LIMITS.elementQuantity, `The quantity can be at most ${LIMITS.elementQuantity}`),
   notes: createTextSchema('Notes').default(''),
-  photos: photoListSchema,
+  photos: requiredPhotosSchema,
 });
 export const imperialElementSchema = recceElementFieldsSchema.extend({
   widthInches: createInchesSchema('width'),
@@ -120,25 +122,23 @@ export const metricElementSchema = recceElementFieldsSchema.extend({
   widthCm: createCentimetresSchema('width'),
   heightCm: createCentimetresSchema('height'),
 });
-const recceElementInputSchema = z.union([imperialElementSchema, metricElementSchema]);
-export type RecceElementInput = z.infer<typeof recceElementInputSchema>;
+export type RecceElementInput = z.infer<typeof imperialElementSchema | typeof metricElementSchema>;
 
 const deployElementFieldsSchema = z.object({
   elementId: idSchema,
   remarks: createTextSchema('Remarks').default(''),
-  photos: photoListSchema,
+  photos: requiredPhotosSchema,
 });
 export const uninstalledElementSchema = deployElementFieldsSchema.extend({
   notInstalledReason: createRequiredTextSchema('Reason', LIMITS.textLength),
 });
 export const installedElementSchema = deployElementFieldsSchema.extend({ installDate: dateSchema });
-const deployElementInputSchema = z.union([uninstalledElementSchema, installedElementSchema]);
-export type DeployElementInput = z.infer<typeof deployElementInputSchema>;
+export type DeployElementInput = z.infer<typeof uninstalledElementSchema | typeof installedElementSchema>;
 
 export const outcomeInputSchema = z.object({
   type: z.enum(outcomeTypeSchema.options, 'Choose what happened'),
   note: createRequiredTextSchema('Note', LIMITS.textLength),
-  photos: photoListSchema,
+  photos: requiredPhotosSchema,
 });
 export type OutcomeInput = z.infer<typeof outcomeInputSchema>;
 
@@ -153,11 +153,19 @@ export const checkInInputSchema = z.object({
 });
 export type CheckInInput = z.infer<typeof checkInInputSchema>;
 
+// Missing elements and photos are refused by buildEvidence, because a refusal of the site's status comes first.
+const elementInputSchema = z.union([
+  imperialElementSchema.extend({ photos: photoListSchema }),
+  metricElementSchema.extend({ photos: photoListSchema }),
+  uninstalledElementSchema.extend({ photos: photoListSchema }),
+  installedElementSchema.extend({ photos: photoListSchema }),
+]);
+
 /** Carries either `elements` of the visit's kind or `outcome`. */
 export const visitInputSchema = checkInInputSchema.extend({
   distanceReason: createTextSchema('Reason').optional(),
   elements: z
-    .array(z.union([recceElementInputSchema, deployElementInputSchema]))
+    .array(elementInputSchema)
     .max(LIMITS.elementsPerRecce, `Add at most ${LIMITS.elementsPerRecce} elements`)
     .optional(),
   outcome: outcomeInputSchema.optional(),

@@ -30,7 +30,7 @@ export type SiteRow = Omit<Site, 'assigneeName' | 'vendorName' | 'rejection' | '
   rejectionKind: VisitKind | null;
 };
 
-export type LockedSite = { project: ProjectRow; site: SiteRow };
+type LockedSite = { project: ProjectRow; site: SiteRow };
 
 /** A transaction that changes the project row must start with `update`: upgrading from `share` can deadlock. */
 export type ProjectLockMode = 'share' | 'update';
@@ -44,7 +44,7 @@ const PROJECT_JSON = sql`json_build_object(
   'committedCost', projects.committed_cost::text, 'status', projects.status,
   'requiresDesignApproval', projects.requires_design_approval)`;
 
-async function selectProject(
+async function queryProject(
   database: Database,
   member: Member,
   projectId: string,
@@ -62,7 +62,7 @@ async function selectProject(
 
 /** Reads the project without a lock. Refuses with `not_found` outside the member's scope, as the locks below do. */
 export function getVisibleProject(database: Database, member: Member, projectId: string): Promise<ProjectRow> {
-  return selectProject(database, member, projectId, EMPTY_SQL);
+  return queryProject(database, member, projectId, EMPTY_SQL);
 }
 
 export function lockProject(
@@ -71,7 +71,7 @@ export function lockProject(
   projectId: string,
   mode: ProjectLockMode = 'share',
 ): Promise<ProjectRow> {
-  return selectProject(transaction, member, projectId, PROJECT_LOCK_CLAUSES[mode]);
+  return queryProject(transaction, member, projectId, PROJECT_LOCK_CLAUSES[mode]);
 }
 
 /** Locks a draft or active project. */

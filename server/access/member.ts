@@ -1,6 +1,6 @@
 import type { Right } from '@/domain/rights';
 import type { Scope } from '@/domain/scope';
-import { queryRows, type Database } from '@/server/database/query';
+import { queryValues, type Database } from '@/server/database/query';
 import { sql } from '@/server/database/sql';
 
 /** An active membership with the rights of its role. */
@@ -21,15 +21,14 @@ export const MEMBER_JSON = sql`json_build_object(
   'scopeKeys', memberships.scope_keys, 'projectIds', memberships.project_ids, 'vendorId', memberships.vendor_id)`;
 
 /** Returns a `Member` for each of `userIds` that has an active membership of the organisation. */
-export async function findMembers(database: Database, orgId: string, userIds: string[]): Promise<Member[]> {
-  const rows = await queryRows<{ member: Member }>(
+export function findMembers(database: Database, orgId: string, userIds: string[]): Promise<Member[]> {
+  return queryValues(
     database,
     sql`
-      SELECT ${MEMBER_JSON} AS member
+      SELECT ${MEMBER_JSON}
       FROM memberships
       JOIN roles ON roles.id = memberships.role_id
       JOIN users ON users.id = memberships.user_id
       WHERE memberships.org_id = ${orgId} AND memberships.user_id = ANY(${userIds}) AND memberships.active`,
   );
-  return rows.map((row) => row.member);
 }

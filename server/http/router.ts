@@ -88,8 +88,17 @@ function buildRouteSchema(name: EndpointName, endpoint: Endpoint): FastifySchema
   };
 }
 
+/** Many HTTP clients declare JSON on every request, including a DELETE without a body. */
+function allowEmptyJsonBody(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    parseJson(request, text || '{}', done),
+  );
+}
+
 export function createRouter(api: FastifyInstance, dependencies: Dependencies): Router {
   api.decorateRequest('receivedFile', null);
+  allowEmptyJsonBody(api);
 
   function runWrite<Response>(request: FastifyRequest, operation: (transaction: Transaction) => Promise<Response>) {
     const { clientRef } = writeSchema.parse(request.body);

@@ -34,6 +34,15 @@ test("omits a deactivated membership from the user's list", async () => {
   expect((await member.call('listOwnMemberships', {})).items).toEqual([]);
 });
 
+test("pages through the user's memberships by organisation name", async () => {
+  await createOrganisation(server, { email: CREATOR_EMAIL, name: 'Apex Signs' });
+  const { nextCursor } = await administrator.call('listOwnMemberships', { query: { limit: 1 } });
+
+  const lastPage = await administrator.call('listOwnMemberships', { query: { cursor: nextCursor ?? '' } });
+
+  expect(lastPage).toMatchObject({ items: [{ orgId: administrator.orgId }], nextCursor: null });
+});
+
 describe('deleting an account', async () => {
   const surveyor = await createMember(administrator, 'Field executive', { displayName: 'Kiran Desai' });
   const site = await createSite(administrator, project);

@@ -112,6 +112,18 @@ test.each([
   expect((await sendRawRequest('POST', path, body, contentType)).json().code).toBe('validation_failed');
 });
 
+test('reads an empty JSON body as one without fields', async () => {
+  const { id } = await createSite(administrator, project);
+
+  expect((await sendRawRequest('DELETE', `/sites/${id}`, '')).statusCode).toBe(204);
+});
+
+test('says that a null optional field must be text', async () => {
+  const response = await sendRawRequest('PATCH', `/sites/${site.id}`, JSON.stringify({ address: null }));
+
+  expect(response.json().message).toBe('Address must be text');
+});
+
 test('refuses a JSON body above 1 MB with that limit', async () => {
   const response = await sendRawRequest('POST', '/projects', JSON.stringify('a'.repeat(LIMITS.jsonBodyBytes)));
 

@@ -17,7 +17,6 @@ async function buildInviteBody(
     email: createUniqueEmail(),
     roleId: await findRoleId(inviter, 'Approver'),
     scopeType: 'all',
-    scopeIds: [],
     ...fields,
   };
 }

@@ -15,13 +15,8 @@ import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { designInputSchema } from '@/domain/api/designs';
 import type { SiteDetail } from '@/domain/api/sites';
-import {
-  ARTWORK_CONTENT_TYPES,
-  isImageArtwork,
-  getDesignRefusal,
-  hasPendingDesign,
-  PENDING_DESIGN_MESSAGE,
-} from '@/domain/designs';
+import { ARTWORK_CONTENT_TYPES } from '@/domain/contentTypes';
+import { isImageArtwork, getDesignRefusal, hasPendingDesign, PENDING_DESIGN_MESSAGE } from '@/domain/designs';
 import { formatElementSummary } from '@/domain/elements';
 import { toApiError } from '@/services/api/apiError';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';

@@ -1,10 +1,12 @@
 import type { OwnMembership, Profile, User } from '@/domain/api/account';
+import type { Page, PageQuery } from '@/domain/primitives';
 import { selectPoint } from '@/server/database/fragments';
-import { executeSql, queryRow, queryRows, type Database } from '@/server/database/query';
+import { queryPage, sortByName } from '@/server/database/pagination';
+import { executeSql, queryRow, type Database } from '@/server/database/query';
 import { sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
-export type ProfileChanges = { displayName?: string; isEmailEnabled?: boolean };
+type ProfileChanges = { displayName?: string; isEmailEnabled?: boolean };
 
 export function upsertSignedInUser(transaction: Transaction, email: string): Promise<User> {
   return queryRow(
@@ -16,7 +18,7 @@ export function upsertSignedInUser(transaction: Transaction, email: string): Pro
   );
 }
 
-export function selectProfile(database: Database, userId: string): Promise<Omit<Profile, 'canCreateOrganisation'>> {
+export function getStoredProfile(database: Database, userId: string): Promise<Omit<Profile, 'canCreateOrganisation'>> {
   return queryRow(
     database,
     sql`
@@ -37,20 +39,26 @@ export async function updateUser(transaction: Transaction, userId: string, chang
   );
 }
 
-export function selectOwnMemberships(database: Database, userId: string): Promise<OwnMembership[]> {
-  return queryRows(
-    database,
-    sql`
-      SELECT memberships.id, memberships.user_id, memberships.org_id, organisations.name AS org_name,
-        organisations.currency AS org_currency, roles.name AS role_name, roles.rights, memberships.scope_type,
-        memberships.scope_ids, memberships.project_ids, memberships.vendor_id, vendors.name AS vendor_name
-      FROM memberships
-      JOIN organisations ON organisations.id = memberships.org_id
-      JOIN roles ON roles.id = memberships.role_id
-      LEFT JOIN vendors ON vendors.id = memberships.vendor_id
-      WHERE memberships.user_id = ${userId} AND memberships.active
-      ORDER BY organisations.name, organisations.id`,
-  );
+const OWN_MEMBERSHIP_SELECT = {
+  columns: sql`
+    memberships.id, memberships.user_id, memberships.org_id, organisations.name AS org_name,
+    organisations.currency AS org_currency, roles.name AS role_name, roles.rights, memberships.scope_type,
+    memberships.scope_ids, memberships.project_ids, memberships.vendor_id, vendors.name AS vendor_name`,
+  tables: sql`
+    memberships
+    JOIN organisations ON organisations.id = memberships.org_id
+    JOIN roles ON roles.id = memberships.role_id
+    LEFT JOIN vendors ON vendors.id = memberships.vendor_id`,
+  order: sortByName(sql`organisations.name`, sql`organisations.id`),
+};
+
+export function findOwnMembershipPage(
+  database: Database,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<OwnMembership>> {
+  const condition = sql`memberships.user_id = ${userId} AND memberships.active`;
+  return queryPage(database, { ...OWN_MEMBERSHIP_SELECT, condition }, query);
 }
 
 function buildAnonymisedValues(values: Sql): Sql {

@@ -1,7 +1,7 @@
 import { clearSessionCookie, setSessionCookie } from '@/server/http/authentication';
 import type { Router } from '@/server/http/router';
 
-import { selectOwnMemberships, updateUser } from './queries';
+import { findOwnMembershipPage, updateUser } from './queries';
 import { deleteAccount, getProfile, sendSignInCode, signIn } from './service';
 import { deleteSession, deleteUserSessions } from './sessions';
 
@@ -37,8 +37,5 @@ export function registerAccountRoutes(router: Router): void {
     clearSessionCookie(reply, config);
   });
 
-  router.read('listOwnMemberships', async ({ pool, user }) => ({
-    items: await selectOwnMemberships(pool, user.id),
-    nextCursor: null,
-  }));
+  router.read('listOwnMemberships', ({ pool, user, query }) => findOwnMembershipPage(pool, user.id, query));
 }

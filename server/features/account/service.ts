@@ -7,7 +7,7 @@ import type { Dependencies } from '@/server/dependencies';
 import { removeMemberships } from '@/server/features/memberships/service';
 import { renderMail } from '@/server/mail/template';
 
-import { anonymiseAuditEntries, anonymiseUser, selectProfile, upsertSignedInUser } from './queries';
+import { anonymiseAuditEntries, anonymiseUser, getStoredProfile, upsertSignedInUser } from './queries';
 import { deleteUserSessions, insertSession } from './sessions';
 import { CODE_LIFETIME_MINUTES, deleteUndeliveredCode, issueCode, redeemCode } from './signInCodes';
 
@@ -52,7 +52,7 @@ export async function signIn(
 }
 
 export async function getProfile(database: Database, config: Config, userId: string): Promise<Profile> {
-  const profile = await selectProfile(database, userId);
+  const profile = await getStoredProfile(database, userId);
   return { ...profile, canCreateOrganisation: canCreateOrganisation(config, profile.email) };
 }
 

@@ -1,6 +1,6 @@
 import type { Approval, ApprovalFlag } from '@/domain/api/approvals';
 import type { Member } from '@/server/access/member';
-import { executeSql, queryRow } from '@/server/database/query';
+import { executeSql, queryValue } from '@/server/database/query';
 import { preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
@@ -9,13 +9,13 @@ import { selectReusedImages, type SubmittedVisit } from './photoReuse';
 type NewApproval = Pick<Approval, 'projectId' | 'siteId' | 'targetType' | 'targetId'>;
 
 /** Inserts the pending approval of a submission by `member`, and returns its ID. */
-export async function insertApproval(
+export function insertApproval(
   transaction: Transaction,
   member: Member,
   { projectId, siteId, targetType, targetId }: NewApproval,
   flags: Sql = sql`DEFAULT`,
 ): Promise<string> {
-  const approval = await queryRow<{ id: string }>(
+  return queryValue(
     transaction,
     preparedSql`
       INSERT INTO approvals (org_id, project_id, site_id, target_type, target_id, submitted_by, vendor_id, flags)
@@ -25,7 +25,6 @@ export async function insertApproval(
       )
       RETURNING id`,
   );
-  return approval.id;
 }
 
 /** The visit and its photos must be stored already, because the statement adds `reused_photo` to `flags` from them. */

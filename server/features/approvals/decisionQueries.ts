@@ -1,7 +1,8 @@
 import type { Approval, DecisionInput } from '@/domain/api/approvals';
-import type { Site } from '@/domain/api/sites';
-import type { Point } from '@/domain/geo';
-import type { ProjectStatus, VisitKind } from '@/domain/statuses';
+import type { Project } from '@/domain/api/projects';
+import type { Visit } from '@/domain/api/visits';
+import type { ProjectStatus } from '@/domain/statuses';
+import type { ReviewedSite } from '@/domain/statusTransitions';
 import { PROJECT_LOCK_CLAUSES, type ProjectLockMode } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import { buildApprovalScope } from '@/server/access/scope';
@@ -74,28 +75,28 @@ export async function markApprovalsDecided(
   );
 }
 
-type ReviewedSite = Pick<Site, 'id' | 'recceStatus' | 'deployStatus' | 'location' | 'rejection'>;
-
-export type VisitedSite = Omit<ReviewedSite, 'rejection'> & {
-  projectId: string;
-  requiresDesignApproval: boolean;
-  visitId: string;
-  kind: VisitKind;
-  checkInPoint: Point;
+type VisitedSite = Omit<ReviewedSite, 'rejection'> & {
+  id: string;
+  project: Pick<Project, 'id' | 'requiresDesignApproval'>;
+  visit: Pick<Visit, 'id' | 'kind' | 'checkInPoint'>;
 };
 
 export function findVisitedSites(transaction: Transaction, visitIds: string[]): Promise<VisitedSite[]> {
   return queryRows(
     transaction,
     sql`
-      SELECT sites.id, sites.project_id, sites.recce_status, sites.deploy_status, ${selectPoint('sites')} AS location,
-        projects.requires_design_approval, visits.id AS visit_id, visits.kind, ${selectPoint('visits')} AS check_in_point
+      SELECT sites.id, sites.recce_status, sites.deploy_status, ${selectPoint('sites')} AS location,
+        json_build_object('id', projects.id, 'requiresDesignApproval', projects.requires_design_approval) AS project,
+        json_build_object('id', visits.id, 'kind', visits.kind, 'checkInPoint', ${selectPoint('visits')}) AS visit
       FROM visits JOIN sites ON sites.id = visits.site_id JOIN projects ON projects.id = sites.project_id
       WHERE visits.id = ANY(${visitIds})`,
   );
 }
 
-export async function updateReviewedSites(transaction: Transaction, sites: ReviewedSite[]): Promise<void> {
+export async function updateReviewedSites(
+  transaction: Transaction,
+  sites: (ReviewedSite & { id: string })[],
+): Promise<void> {
   await executeSql(
     transaction,
     sql`

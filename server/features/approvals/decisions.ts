@@ -5,15 +5,14 @@ import {
   assertUnflagged,
   assertValidPinMove,
   getReviewableTypes,
-  shouldMovePin,
 } from '@/domain/approvals';
 import { DomainError, requireRecord } from '@/domain/errors';
 import { assertProjectOpen } from '@/domain/projectStatus';
 import type { TargetType } from '@/domain/statuses';
-import { applyTransitions, getDecisionTransitions } from '@/domain/statusTransitions';
+import { planVisitDecision } from '@/domain/statusTransitions';
 import type { Member } from '@/server/access/member';
 import type { Transaction } from '@/server/database/transaction';
-import { insertAuditEntries, type NewAuditEntry } from '@/server/features/audit/writer';
+import { insertAuditEntries } from '@/server/features/audit/writer';
 import { settleCosts } from '@/server/features/costs/settlement';
 import { recordDesignChanges } from '@/server/features/designs/queries';
 
@@ -24,31 +23,20 @@ import {
   markApprovalsDecided,
   updateReviewedSites,
   type LockedApproval,
-  type VisitedSite,
 } from './decisionQueries';
 import { applyGateToDesignSites } from './deploymentGate';
 import { findApproval } from './queries';
 
-function planSiteChange(site: VisitedSite, decision: DecisionInput) {
-  const transitions = getDecisionTransitions(site.kind, decision, site);
-  const subject = { targetId: site.visitId, projectId: site.projectId, siteId: site.id };
-  const auditEntries: NewAuditEntry[] = transitions.map((transition) => ({ ...subject, ...transition }));
-  const rejection = decision.status === 'rejected' ? { kind: site.kind, comment: decision.comment } : null;
-
-  const isPinMoved = shouldMovePin(site.kind, decision, site.location !== null);
-  const location = isPinMoved ? site.checkInPoint : site.location;
-  if (isPinMoved) {
-    const values = { oldValues: { location: site.location }, newValues: { location } };
-    auditEntries.push({ ...subject, ...values, action: 'site.move_pin', targetId: site.id });
-  }
-  return { site: { id: site.id, ...applyTransitions(site, transitions), location, rejection }, auditEntries };
-}
-
 async function settleVisits(transaction: Transaction, member: Member, visitIds: string[], decision: DecisionInput) {
   const sites = await findVisitedSites(transaction, visitIds);
-  const changes = sites.map((site) => planSiteChange(site, decision));
-  const changedSites = changes.map((change) => change.site);
-  const auditEntries = changes.flatMap((change) => change.auditEntries);
+  const plans = sites.map(({ id, project, visit, ...site }) => ({
+    subject: { targetId: visit.id, projectId: project.id, siteId: id },
+    ...planVisitDecision(site, visit, decision, project),
+  }));
+  const changedSites = plans.map(({ subject, site }) => ({ id: subject.siteId, ...site }));
+  const auditEntries = plans.flatMap(({ subject, transitions }) =>
+    transitions.map((transition) => ({ ...subject, ...transition })),
+  );
   await updateReviewedSites(transaction, changedSites);
   await insertAuditEntries(transaction, member, auditEntries);
 }

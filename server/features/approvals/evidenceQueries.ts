@@ -2,7 +2,7 @@ import type { Approval, EarlierRejection, Evidence } from '@/domain/api/approval
 import type { TargetType } from '@/domain/statuses';
 import { queryOptionalRow, queryRow, type Database } from '@/server/database/query';
 import { preparedSql, sql, type Sql } from '@/server/database/sql';
-import { selectDesign } from '@/server/features/designs/queries';
+import { buildDesignJson } from '@/server/features/designs/queries';
 import { buildElementsJson, buildSubmissionJson } from '@/server/features/visits/visitJson';
 
 const NULL_ID = sql`NULL::uuid`;
@@ -26,7 +26,7 @@ export function getEvidence(database: Database, approvalId: string, targetType: 
     preparedSql`
       SELECT ${buildSubmissionJson(recceVisitId)} AS recce, ${buildElementsJson(recceVisitId)} AS elements,
         ${buildSubmissionJson(targetType === 'deploy' ? TARGET_ID : NULL_ID)} AS deployment,
-        ${selectDesign(TARGET_ID)} AS design
+        ${buildDesignJson(TARGET_ID)} AS design
       FROM approvals WHERE approvals.id = ${approvalId}`,
   );
 }

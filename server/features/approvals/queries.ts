@@ -6,25 +6,16 @@ import { toComparisonKey } from '@/domain/text';
 import type { Member } from '@/server/access/member';
 import { buildApprovalScope, buildProjectScope, buildSiteRestriction, MEMBERSHIP_ROW } from '@/server/access/scope';
 import { selectFileUrl, selectPoint } from '@/server/database/fragments';
-import { buildPage, decodeCursor, instantCursorSchema } from '@/server/database/pagination';
-import { queryRow, queryRows, type Database } from '@/server/database/query';
+import { buildKeyset, buildPage, sortByInstant } from '@/server/database/pagination';
+import { countRows, queryRows, queryValues, type Database } from '@/server/database/query';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 
 const MAX_DECIDER_NAME_COUNT = 5;
 
 type ApprovalRow = Omit<Approval, 'restriction'> & { vendorId: string | null };
 
-const OLDEST_FIRST = {
-  field: 'submittedAt',
-  orderBy: sql`approvals.submitted_at, approvals.id`,
-  cursorComparison: sql`(approvals.submitted_at, approvals.id) >`,
-} as const;
-
-const LATEST_DECISION_FIRST = {
-  field: 'decidedAt',
-  orderBy: sql`approvals.decided_at DESC, approvals.id DESC`,
-  cursorComparison: sql`(approvals.decided_at, approvals.id) <`,
-} as const;
+const OLDEST_FIRST = { field: 'submittedAt', order: sortByInstant('approvals', 'submitted_at', 'asc') } as const;
+const LATEST_DECISION_FIRST = { field: 'decidedAt', order: sortByInstant('approvals', 'decided_at', 'desc') } as const;
 
 const COVER_FILE_URL = sql`CASE approvals.target_type
   WHEN 'design' THEN (
@@ -53,7 +44,7 @@ function buildListCondition(member: Member, filter: ApprovalFilter): Sql {
   ]);
 }
 
-async function selectApprovals(
+async function queryApprovals(
   database: Database,
   member: Member,
   { condition, orderBy, limit }: { condition: Sql; orderBy: Sql; limit: number },
@@ -88,7 +79,7 @@ export async function findApproval(
   approvalId: string,
 ): Promise<Approval | undefined> {
   const condition = sql`approvals.id = ${approvalId} AND ${buildApprovalScope(member)}`;
-  const [approval] = await selectApprovals(database, member, { condition, orderBy: sql`approvals.id`, limit: 1 });
+  const [approval] = await queryApprovals(database, member, { condition, orderBy: sql`approvals.id`, limit: 1 });
   return approval;
 }
 
@@ -98,23 +89,15 @@ export async function findApprovalPage(
   { cursor, limit, ...filter }: ApprovalFilter & PageQuery,
 ): Promise<Page<Approval>> {
   const isDecidedOnly = filter.status !== undefined && filter.status !== 'pending';
-  const { field, orderBy, cursorComparison } = isDecidedOnly ? LATEST_DECISION_FIRST : OLDEST_FIRST;
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
-  const condition = joinConditions([
-    buildListCondition(member, filter),
-    sortKey && sql`${cursorComparison} (${sortKey[0]}, ${sortKey[1]})`,
-  ]);
-  const approvals = await selectApprovals(database, member, { condition, orderBy, limit: limit + 1 });
+  const { field, order } = isDecidedOnly ? LATEST_DECISION_FIRST : OLDEST_FIRST;
+  const { orderBy, followsCursor } = buildKeyset(order, cursor);
+  const condition = joinConditions([buildListCondition(member, filter), followsCursor]);
+  const approvals = await queryApprovals(database, member, { condition, orderBy, limit: limit + 1 });
   return buildPage(approvals, limit, (approval) => [approval[field], approval.id]);
 }
 
-async function countMatchingApprovals(database: Database, condition: Sql): Promise<number> {
-  const row = await queryRow<{ count: number }>(database, sql`SELECT count(*) FROM approvals WHERE ${condition}`);
-  return row.count;
-}
-
 export function countApprovals(database: Database, member: Member, filter: ApprovalFilter): Promise<number> {
-  return countMatchingApprovals(database, buildListCondition(member, filter));
+  return countRows(database, sql`approvals`, buildListCondition(member, filter));
 }
 
 /** The SQL form of the `own_submission` and `own_vendor` restrictions. */
@@ -127,12 +110,12 @@ export function countDecidableApprovals(database: Database, member: Member): Pro
     buildListCondition(member, { status: 'pending', isReviewer: 'true' }),
     buildIndependenceCondition(member.userId, member.vendorId),
   ]);
-  return countMatchingApprovals(database, condition);
+  return countRows(database, sql`approvals`, condition);
 }
 
-export async function findDeciderNames(database: Database, approval: Approval): Promise<string[]> {
+export function findDeciderNames(database: Database, approval: Approval): Promise<string[]> {
   // For a cost without a site, the columns of sites are NULL and match only a member with no site restriction.
-  const deciders = await queryRows<{ visibleName: string }>(
+  return queryValues(
     database,
     sql`
       SELECT users.visible_name
@@ -147,20 +130,14 @@ export async function findDeciderNames(database: Database, approval: Approval): 
         AND ${buildProjectScope(MEMBERSHIP_ROW)} AND ${buildSiteRestriction(MEMBERSHIP_ROW)}
       ORDER BY cardinality(roles.rights), users.visible_name LIMIT ${MAX_DECIDER_NAME_COUNT}`,
   );
-  return deciders.map((decider) => decider.visibleName);
 }
 
-export async function findApprovalRegions(
-  database: Database,
-  member: Member,
-  filter: ApprovalFilter,
-): Promise<string[]> {
-  const rows = await queryRows<{ region: string }>(
+export function findApprovalRegions(database: Database, member: Member, filter: ApprovalFilter): Promise<string[]> {
+  return queryValues(
     database,
     sql`
-      SELECT min(sites.region) AS region FROM approvals JOIN sites ON sites.id = approvals.site_id
+      SELECT min(sites.region) FROM approvals JOIN sites ON sites.id = approvals.site_id
       WHERE ${buildListCondition(member, filter)} AND sites.region_key <> ''
       GROUP BY sites.region_key ORDER BY sites.region_key`,
   );
-  return rows.map((row) => row.region);
 }

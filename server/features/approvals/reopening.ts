@@ -2,7 +2,7 @@ import type { Site, SiteDetail } from '@/domain/api/sites';
 import { getReopenRefusal } from '@/domain/approvals';
 import { DomainError, requireRecord } from '@/domain/errors';
 import { assertRight } from '@/domain/rights';
-import { applyTransitions, getReopenTransitions } from '@/domain/statusTransitions';
+import { planReopening } from '@/domain/statusTransitions';
 import { lockSite } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import type { Transaction } from '@/server/database/transaction';
@@ -39,16 +39,9 @@ export async function reopenRecce(
 
   const recce = requireRecord(site.recce, 'recce');
   const subject = { projectId: site.projectId, siteId };
-  const transitions = getReopenTransitions(site, reason);
-  const auditEntries = transitions.map((transition) => ({ ...subject, ...transition, targetId: recce.id }));
-  await updateReviewedSites(transaction, [
-    {
-      id: siteId,
-      ...applyTransitions(site, transitions),
-      location: site.location,
-      rejection: { kind: 'recce', comment: reason },
-    },
-  ]);
+  const plan = planReopening(site, reason);
+  const auditEntries = plan.transitions.map((transition) => ({ ...subject, ...transition, targetId: recce.id }));
+  await updateReviewedSites(transaction, [{ id: siteId, ...plan.site }]);
   await insertAuditEntries(transaction, member, auditEntries);
   await withdrawPendingDesigns(transaction, member, site);
   await notifyMembers(

@@ -43,7 +43,7 @@ export async function getApprovalDetail(pool: Pool, member: Member, approvalId: 
   return {
     ...approval,
     ...evidence,
-    cost: cost ?? null,
+    cost,
     budget: isCost && canSeeBudget(member) ? { costCap, committedCost, currency } : null,
     reusedPhotos,
     earlierRejection,

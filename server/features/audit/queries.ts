@@ -7,8 +7,8 @@ import type { Page, PageQuery } from '@/domain/primitives';
 import { canSeeBudget } from '@/domain/rights';
 import type { Member } from '@/server/access/member';
 import { buildCostScope, buildProjectScope, buildRecordScope } from '@/server/access/scope';
-import { buildPage, decodeCursor } from '@/server/database/pagination';
-import { queryRows, type Database } from '@/server/database/query';
+import { queryPage, type SortOrder } from '@/server/database/pagination';
+import type { Database } from '@/server/database/query';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 
 /**
@@ -37,13 +37,18 @@ function getHiddenFields(member: Member): AuditField[] {
   return getOwnVendorIds(member) ? ['vendorName'] : [];
 }
 
-export async function selectAuditEntries(
+export const AUDIT_ORDER: SortOrder = {
+  columns: [sql`sequence_number`],
+  direction: 'desc',
+  cursorSchema: z.tuple([z.int()]),
+};
+
+export function findAuditEntryPage(
   database: Database,
   member: Member,
   query: AuditFilter & PageQuery & { siteId?: string },
 ): Promise<Page<AuditEntry>> {
-  const lastSequenceNumber = decodeCursor(query.cursor, z.int());
-  const conditions = joinConditions([
+  const condition = joinConditions([
     sql`entries.org_id = ${member.orgId}`,
     !isUnrestricted(member) && buildRestrictedAccess(member),
     !canSeeBudget(member) && buildAmountAccess(member),
@@ -53,24 +58,18 @@ export async function selectAuditEntries(
     query.action && sql`entries.action = ${query.action}`,
     query.from && sql`entries.at >= ${query.from}`,
     query.to && sql`entries.at <= ${query.to}`,
-    lastSequenceNumber !== null && sql`entries.sequence_number < ${lastSequenceNumber}`,
   ]);
   const hiddenFields = sql`${getHiddenFields(member)}::text[]`;
-  const entries = await queryRows<AuditEntry & { sequenceNumber: number }>(
-    database,
-    sql`
-      SELECT entries.sequence_number, entries.id, entries.org_id, entries.user_id, entries.project_id, entries.site_id,
-        entries.action, entries.target_id, entries.at,
-        entries.old_values - ${hiddenFields} AS old_values, entries.new_values - ${hiddenFields} AS new_values,
-        users.visible_name AS user_name, projects.name AS project_name, projects.currency,
-        (SELECT store_id FROM sites WHERE id = entries.site_id AND project_id = entries.project_id) AS store_id,
-        (SELECT visible_name FROM memberships JOIN users ON users.id = memberships.user_id
-          WHERE memberships.id = entries.target_id AND entries.action LIKE 'membership.%') AS stakeholder_name
-      FROM audit_entries AS entries
-      JOIN users ON users.id = entries.user_id
-      LEFT JOIN projects ON projects.id = entries.project_id
-      WHERE ${conditions}
-      ORDER BY entries.sequence_number DESC LIMIT ${query.limit + 1}`,
-  );
-  return buildPage(entries, query.limit, (entry) => entry.sequenceNumber);
+  const columns = sql`
+    entries.id, entries.org_id, entries.user_id, entries.project_id, entries.site_id, entries.action, entries.target_id,
+    entries.old_values - ${hiddenFields} AS old_values, entries.new_values - ${hiddenFields} AS new_values,
+    entries.at, users.visible_name AS user_name, projects.name AS project_name, projects.currency,
+    (SELECT store_id FROM sites WHERE id = entries.site_id AND project_id = entries.project_id) AS store_id,
+    (SELECT visible_name FROM memberships JOIN users ON users.id = memberships.user_id
+      WHERE memberships.id = entries.target_id AND entries.action LIKE 'membership.%') AS stakeholder_name`;
+  const tables = sql`
+    audit_entries AS entries
+    JOIN users ON users.id = entries.user_id
+    LEFT JOIN projects ON projects.id = entries.project_id`;
+  return queryPage(database, { columns, tables, condition, order: AUDIT_ORDER }, query);
 }

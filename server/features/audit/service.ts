@@ -5,7 +5,7 @@ import type { Member } from '@/server/access/member';
 import { assertSiteVisible } from '@/server/access/siteVisibility';
 import type { Database } from '@/server/database/query';
 
-import { selectAuditEntries } from './queries';
+import { findAuditEntryPage } from './queries';
 
 export function listAuditEntries(
   database: Database,
@@ -13,7 +13,7 @@ export function listAuditEntries(
   query: AuditFilter & PageQuery,
 ): Promise<Page<AuditEntry>> {
   assertRight(member, 'user.manage');
-  return selectAuditEntries(database, member, query);
+  return findAuditEntryPage(database, member, query);
 }
 
 export async function listSiteTimeline(
@@ -23,5 +23,5 @@ export async function listSiteTimeline(
   query: PageQuery,
 ): Promise<Page<AuditEntry>> {
   await assertSiteVisible(database, member, siteId);
-  return selectAuditEntries(database, member, { ...query, siteId });
+  return findAuditEntryPage(database, member, { ...query, siteId });
 }

@@ -1,9 +1,9 @@
 import type { EndpointResponse } from '@/domain/api';
 import type { SiteComment } from '@/domain/api/comments';
 import type { PageQuery } from '@/domain/primitives';
-import { buildPage, decodeCursor, instantCursorSchema } from '@/server/database/pagination';
-import { queryRow, queryRows, type Database } from '@/server/database/query';
-import { joinConditions, sql } from '@/server/database/sql';
+import { queryPage, sortNewestFirst } from '@/server/database/pagination';
+import { countRows, queryRow, type Database } from '@/server/database/query';
+import { sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
 const COMMENT_COLUMNS = sql`
@@ -12,19 +12,13 @@ const COMMENT_COLUMNS = sql`
 export async function findCommentPage(
   database: Database,
   siteId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<EndpointResponse<'listComments'>> {
-  const lastKey = decodeCursor(cursor, instantCursorSchema);
-  const rows = await queryRows<SiteComment & { totalCount: number }>(
-    database,
-    sql`
-      SELECT ${COMMENT_COLUMNS}, (SELECT count(*) FROM comments WHERE site_id = ${siteId}) AS total_count
-      FROM comments
-      WHERE ${joinConditions([sql`site_id = ${siteId}`, lastKey && sql`(created_at, id) < (${lastKey[0]}, ${lastKey[1]})`])}
-      ORDER BY created_at DESC, id DESC
-      LIMIT ${limit + 1}`,
-  );
-  return { ...buildPage(rows, limit, (row) => [row.createdAt, row.id]), totalCount: rows[0]?.totalCount ?? 0 };
+  const tables = sql`comments`;
+  const condition = sql`site_id = ${siteId}`;
+  const select = { columns: COMMENT_COLUMNS, tables, condition, order: sortNewestFirst('comments') };
+  const page = await queryPage<SiteComment>(database, select, query);
+  return { ...page, totalCount: await countRows(database, tables, condition) };
 }
 
 export function insertComment(

@@ -1,25 +1,26 @@
 import type { CostFilter, CostInput, CostItem } from '@/domain/api/costs';
-import { NO_VALUE_FILTER } from '@/domain/api/sites';
 import type { Page, PageQuery } from '@/domain/primitives';
 import type { CostStatus } from '@/domain/statuses';
 import type { Member } from '@/server/access/member';
 import { buildCostScope } from '@/server/access/scope';
-import { selectFileUrl } from '@/server/database/fragments';
-import { buildPage, decodeCursor, instantCursorSchema } from '@/server/database/pagination';
-import { type Database, executeSql, queryOptionalRow, queryRow, queryRows } from '@/server/database/query';
+import { matchOptionalId, selectFileUrl } from '@/server/database/fragments';
+import { queryPage, sortNewestFirst } from '@/server/database/pagination';
+import { executeSql, queryOptionalRow, queryRow, queryRows, queryValue, type Database } from '@/server/database/query';
 import { joinConditions, preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
 /** Matches the costs that count towards the cap. */
 export const IS_COMMITTED_COST = sql`costs.status IN ('pending', 'approved')`;
 
-const SELECT_COSTS = sql`
-  SELECT costs.id, costs.project_id, costs.site_id, sites.store_id, sites.name AS site_name, costs.category,
-    costs.amount, projects.currency, costs.description, ${selectFileUrl('costs.document_file_id')} AS document_url,
-    files.file_name AS document_name, costs.status, coalesce(costs.void_reason, approvals.comment) AS comment,
-    costs.created_by, users.visible_name AS created_by_name, costs.vendor_id, vendors.name AS vendor_name,
-    costs.created_at, approvals.id AS approval_id
-  FROM costs
+const COST_COLUMNS = sql`
+  costs.id, costs.project_id, costs.site_id, sites.store_id, sites.name AS site_name, costs.category,
+  costs.amount, projects.currency, costs.description, ${selectFileUrl('costs.document_file_id')} AS document_url,
+  files.file_name AS document_name, costs.status, coalesce(costs.void_reason, approvals.comment) AS comment,
+  costs.created_by, users.visible_name AS created_by_name, costs.vendor_id, vendors.name AS vendor_name,
+  costs.created_at, approvals.id AS approval_id`;
+
+const COST_TABLES = sql`
+  costs
   JOIN projects ON projects.id = costs.project_id
   JOIN users ON users.id = costs.created_by
   JOIN approvals ON approvals.target_id = costs.id
@@ -30,7 +31,7 @@ const SELECT_COSTS = sql`
 export function findCost(database: Database, member: Member, costId: string): Promise<CostItem | null> {
   return queryOptionalRow(
     database,
-    preparedSql`${SELECT_COSTS} WHERE costs.id = ${costId} AND ${buildCostScope(member)}`,
+    preparedSql`SELECT ${COST_COLUMNS} FROM ${COST_TABLES} WHERE costs.id = ${costId} AND ${buildCostScope(member)}`,
   );
 }
 
@@ -42,22 +43,13 @@ export function buildCostCondition(member: Member, projectId: string, filter: Co
     siteId && sql`costs.site_id = ${siteId}`,
     status && sql`costs.status = ${status}`,
     category && sql`costs.category = ${category}`,
-    vendorId && (vendorId === NO_VALUE_FILTER ? sql`costs.vendor_id IS NULL` : sql`costs.vendor_id = ${vendorId}`),
+    vendorId && matchOptionalId(sql`costs.vendor_id`, vendorId),
   ]);
 }
 
-export async function findCostPage(database: Database, condition: Sql, query: PageQuery): Promise<Page<CostItem>> {
-  const cursor = decodeCursor(query.cursor, instantCursorSchema);
-  const isAfterCursor = cursor && sql`(costs.created_at, costs.id) < (${cursor[0]}, ${cursor[1]})`;
-  const costs = await queryRows<CostItem>(
-    database,
-    sql`
-      ${SELECT_COSTS}
-      WHERE ${joinConditions([condition, isAfterCursor])}
-      ORDER BY costs.created_at DESC, costs.id DESC
-      LIMIT ${query.limit + 1}`,
-  );
-  return buildPage(costs, query.limit, (cost) => [cost.createdAt, cost.id]);
+export function findCostPage(database: Database, condition: Sql, query: PageQuery): Promise<Page<CostItem>> {
+  const order = sortNewestFirst('costs');
+  return queryPage(database, { columns: COST_COLUMNS, tables: COST_TABLES, condition, order }, query);
 }
 
 export function sumCosts(database: Database, condition: Sql): Promise<{ totalCount: number; committedAmount: string }> {
@@ -71,27 +63,26 @@ export function sumCosts(database: Database, condition: Sql): Promise<{ totalCou
 }
 
 /** Inserts a pending cost, adds its amount to the project's committed cost, and returns its ID. */
-export async function insertCost(
+export function insertCost(
   transaction: Transaction,
   member: Member,
   input: CostInput,
   documentFileId: string | null,
 ): Promise<string> {
-  const { id } = await queryRow<{ id: string }>(
+  return queryValue(
     transaction,
     preparedSql`
       WITH committed AS (
         UPDATE projects SET committed_cost = trim_scale(committed_cost + ${input.amount}) WHERE id = ${input.projectId}
       )
       INSERT INTO costs (project_id, site_id, category, amount, description, document_file_id, created_by, vendor_id)
-      VALUES (${input.projectId}, ${input.siteId}, ${input.category}, trim_scale(${input.amount}), ${input.description},
+      VALUES (${input.projectId}, ${input.siteId}, ${input.category}, ${input.amount}, ${input.description},
         ${documentFileId}, ${member.userId}, ${member.vendorId})
       RETURNING id`,
   );
-  return id;
 }
 
-export type ChangedCost = Pick<CostItem, 'id' | 'projectId' | 'siteId' | 'category' | 'amount' | 'description'>;
+type ChangedCost = Pick<CostItem, 'id' | 'projectId' | 'siteId' | 'category' | 'amount' | 'description'>;
 
 export function updateCostStatuses(
   transaction: Transaction,

@@ -24,7 +24,6 @@ export async function settleCosts(
   member: Member,
   { costIds, status, comment }: { costIds: string[]; status: SettledStatus; comment: string | null },
 ): Promise<void> {
-  if (costIds.length === 0) return;
   const { previousStatus, action } = TRANSITIONS[status];
 
   const costs = await updateCostStatuses(transaction, costIds, status, status === 'voided' ? comment : null);

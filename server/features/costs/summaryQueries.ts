@@ -1,14 +1,11 @@
-import { z } from 'zod';
-
 import type { CapChange, CostSummary } from '@/domain/api/costs';
 import type { Page, PageQuery } from '@/domain/primitives';
-import { buildPage, decodeCursor } from '@/server/database/pagination';
+import { queryPage } from '@/server/database/pagination';
 import { type Database, queryRows } from '@/server/database/query';
-import { joinConditions, sql, type Sql } from '@/server/database/sql';
+import { sql, type Sql } from '@/server/database/sql';
+import { AUDIT_ORDER } from '@/server/features/audit/queries';
 
 import { IS_COMMITTED_COST } from './queries';
-
-const sequenceCursorSchema = z.tuple([z.int()]);
 
 const COST_TOTALS = sql`
   trim_scale(coalesce(sum(costs.amount) FILTER (WHERE costs.status = 'approved'), 0)) AS approved_amount,
@@ -38,24 +35,11 @@ export function sumCostsByVendor(database: Database, condition: Sql): Promise<Co
   );
 }
 
-export async function findCapChanges(
-  database: Database,
-  projectId: string,
-  query: PageQuery,
-): Promise<Page<CapChange>> {
-  const cursor = decodeCursor(query.cursor, sequenceCursorSchema);
-  const changes = await queryRows<CapChange & { sequenceNumber: number }>(
-    database,
-    sql`
-      SELECT audit_entries.id, sequence_number, old_values->>'costCap' AS previous_cap,
-        new_values->>'costCap' AS new_cap, users.visible_name AS changed_by_name, audit_entries.at AS changed_at
-      FROM audit_entries JOIN users ON users.id = audit_entries.user_id
-      WHERE ${joinConditions([
-        sql`project_id = ${projectId} AND site_id IS NULL AND action = 'budget.change_cap'`,
-        cursor && sql`sequence_number < ${cursor[0]}`,
-      ])}
-      ORDER BY sequence_number DESC
-      LIMIT ${query.limit + 1}`,
-  );
-  return buildPage(changes, query.limit, (change) => [change.sequenceNumber]);
+export function findCapChanges(database: Database, projectId: string, query: PageQuery): Promise<Page<CapChange>> {
+  const columns = sql`
+    audit_entries.id, old_values ->> 'costCap' AS previous_cap, new_values ->> 'costCap' AS new_cap,
+    users.visible_name AS changed_by_name, audit_entries.at AS changed_at`;
+  const tables = sql`audit_entries JOIN users ON users.id = audit_entries.user_id`;
+  const condition = sql`project_id = ${projectId} AND site_id IS NULL AND action = 'budget.change_cap'`;
+  return queryPage(database, { columns, tables, condition, order: AUDIT_ORDER }, query);
 }

@@ -1,7 +1,7 @@
 import type { Design } from '@/domain/api/designs';
 import type { Member } from '@/server/access/member';
 import { selectFileUrl, selectInstant } from '@/server/database/fragments';
-import { executeSql, queryRow, type Database } from '@/server/database/query';
+import { executeSql, queryValue, type Database } from '@/server/database/query';
 import { sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { buildAuditInsert, type NewAuditEntry } from '@/server/features/audit/writer';
@@ -29,29 +29,28 @@ const DESIGN_JSON = sql`json_build_object(
   'comment', json_approval.comment)`;
 
 /** A `Design`. NULL when `designId` is not the ID of a design. */
-export function selectDesign(designId: Sql): Sql {
+export function buildDesignJson(designId: Sql): Sql {
   return sql`(SELECT ${DESIGN_JSON} FROM ${DESIGN_TABLES} WHERE json_design.id = ${designId})`;
 }
 
 /** The `Design[]` made for a recce, newest first. */
-export function selectRecceDesigns(recceVisitId: Sql): Sql {
+export function buildRecceDesignsJson(recceVisitId: Sql): Sql {
   return sql`(
     SELECT coalesce(json_agg(${DESIGN_JSON} ORDER BY json_design.created_at DESC, json_design.version DESC), '[]')
     FROM ${DESIGN_TABLES} WHERE json_design.recce_visit_id = ${recceVisitId}
   )`;
 }
 
-export async function getDesign(database: Database, designId: string): Promise<Design> {
-  const row = await queryRow<{ design: Design }>(database, sql`SELECT ${selectDesign(sql`${designId}`)} AS design`);
-  return row.design;
+export function getDesign(database: Database, designId: string): Promise<Design> {
+  return queryValue(database, sql`SELECT ${buildDesignJson(sql`${designId}`)}`);
 }
 
 type NewDesign = Pick<Design, 'siteId' | 'elementId' | 'notes'> & { recceVisitId: string; fileId: string };
 
 /** Inserts the next version for the design's element, and returns its ID. The caller holds the site's lock. */
-export async function insertDesign(transaction: Transaction, userId: string, design: NewDesign): Promise<string> {
+export function insertDesign(transaction: Transaction, userId: string, design: NewDesign): Promise<string> {
   const { siteId, recceVisitId, elementId, fileId, notes } = design;
-  const row = await queryRow<{ id: string }>(
+  return queryValue(
     transaction,
     sql`
       INSERT INTO designs (site_id, recce_visit_id, element_id, file_id, notes, created_by, version)
@@ -61,7 +60,6 @@ export async function insertDesign(transaction: Transaction, userId: string, des
       ))
       RETURNING id`,
   );
-  return row.id;
 }
 
 /** Audits a change of each design's status, and marks its site as changed so that phones download it again. */

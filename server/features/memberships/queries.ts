@@ -1,12 +1,10 @@
-import { z } from 'zod';
-
 import type { Membership, MembershipFilter } from '@/domain/api/memberships';
-import { idSchema, type Page, type PageQuery } from '@/domain/primitives';
+import type { Page, PageQuery } from '@/domain/primitives';
 import type { Member } from '@/server/access/member';
 import { buildSiteScope } from '@/server/access/scope';
 import { buildContainsPattern, selectInstant } from '@/server/database/fragments';
-import { buildPage, decodeCursor } from '@/server/database/pagination';
-import { queryRow, queryRows, type Database } from '@/server/database/query';
+import { queryPage, sortByName } from '@/server/database/pagination';
+import { countRows, queryRows, queryValues, type Database } from '@/server/database/query';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 
 const MEMBERSHIP_TABLES = sql`
@@ -52,14 +50,14 @@ export function findMemberships(database: Database, viewer: Member, membershipId
   );
 }
 
-export async function selectMemberships(
+export async function findMembershipPage(
   database: Database,
   viewer: Member,
-  { search, roleId, status, cursor, limit }: MembershipFilter & PageQuery,
+  { search, roleId, status, ...pageQuery }: MembershipFilter & PageQuery,
   excludedIds: string[],
 ): Promise<Page<Membership> & { totalCount: number }> {
   const searchPattern = search && buildContainsPattern(search);
-  const filter = joinConditions([
+  const condition = joinConditions([
     sql`memberships.org_id = ${viewer.orgId} AND memberships.id <> ALL(${excludedIds})`,
     roleId && sql`memberships.role_id = ${roleId}`,
     status && sql`${STATUS} = ${status}`,
@@ -67,31 +65,15 @@ export async function selectMemberships(
       sql`users.display_name ILIKE ${searchPattern} OR users.email ILIKE ${searchPattern}
         OR EXISTS (SELECT FROM vendors WHERE id = memberships.vendor_id AND name ILIKE ${searchPattern})`,
   ]);
-  const sortKey = decodeCursor(cursor, z.object({ name: z.string(), id: idSchema }));
-  const isAfterCursor =
-    sortKey && sql`(lower(users.visible_name), memberships.id) > (lower(${sortKey.name}), ${sortKey.id})`;
-
-  const [memberships, { totalCount }] = await Promise.all([
-    queryRows<Membership>(
-      database,
-      sql`
-        SELECT ${buildMembershipColumns(viewer)} FROM ${MEMBERSHIP_TABLES}
-        WHERE ${joinConditions([filter, isAfterCursor])}
-        ORDER BY lower(users.visible_name), memberships.id LIMIT ${limit + 1}`,
-    ),
-    queryRow<{ totalCount: number }>(
-      database,
-      sql`SELECT count(*) AS total_count FROM ${MEMBERSHIP_TABLES} WHERE ${filter}`,
-    ),
+  const order = sortByName(sql`lower(users.visible_name)`, sql`memberships.id`);
+  const select = { columns: buildMembershipColumns(viewer), tables: MEMBERSHIP_TABLES, condition, order };
+  const [page, totalCount] = await Promise.all([
+    queryPage<Membership>(database, select, pageQuery),
+    countRows(database, MEMBERSHIP_TABLES, condition),
   ]);
-  const page = buildPage(memberships, limit, ({ id, displayName, email }) => ({ name: displayName ?? email, id }));
   return { ...page, totalCount };
 }
 
-export async function selectUserOrganisationIds(database: Database, userId: string): Promise<string[]> {
-  const rows = await queryRows<{ orgId: string }>(
-    database,
-    sql`SELECT org_id FROM memberships WHERE user_id = ${userId}`,
-  );
-  return rows.map((row) => row.orgId);
+export function findUserOrganisationIds(database: Database, userId: string): Promise<string[]> {
+  return queryValues(database, sql`SELECT org_id FROM memberships WHERE user_id = ${userId}`);
 }

@@ -4,22 +4,17 @@ import type { Scope } from '@/domain/scope';
 import type { Member } from '@/server/access/member';
 import type { Database } from '@/server/database/query';
 
-import {
-  countUnknownScopeIds,
-  selectHiddenSiteIds,
-  selectMembershipScopes,
-  type MembershipScope,
-} from './scopeQueries';
+import { countUnknownScopeIds, findHiddenSiteIds, findMembershipScopes, type MembershipScope } from './scopeQueries';
 
 export async function isWithinOwnScope(database: Database, member: Member, scope: Scope): Promise<boolean> {
-  return isScopeWithin(scope, member, await selectHiddenSiteIds(database, member, [scope]));
+  return isScopeWithin(scope, member, await findHiddenSiteIds(database, member, [scope]));
 }
 
 /** Lists the memberships that `member` can neither see nor change. */
 export async function listMembershipsOutsideScope(database: Database, member: Member): Promise<MembershipScope[]> {
   if (isUnrestricted(member)) return [];
-  const memberships = await selectMembershipScopes(database, member.orgId);
-  const hiddenSiteIds = await selectHiddenSiteIds(database, member, memberships);
+  const memberships = await findMembershipScopes(database, member.orgId);
+  const hiddenSiteIds = await findHiddenSiteIds(database, member, memberships);
   return memberships.filter((membership) => !isScopeWithin(membership, member, hiddenSiteIds));
 }
 
@@ -30,7 +25,7 @@ export async function assertScopeGrantable(
   scope: Scope,
   currentScope?: Scope,
 ): Promise<void> {
-  const hiddenSiteIds = await selectHiddenSiteIds(database, member, [scope]);
+  const hiddenSiteIds = await findHiddenSiteIds(database, member, [scope]);
   assertCanGrantScope(member, scope, hiddenSiteIds, currentScope?.vendorId ?? null);
 
   const keptIds = new Set(currentScope?.scopeType === scope.scopeType ? currentScope.scopeIds : []);

@@ -2,7 +2,7 @@ import type { ScopeOptions, ScopeSite } from '@/domain/api/memberships';
 import type { Scope } from '@/domain/scope';
 import type { Member } from '@/server/access/member';
 import { buildProjectScope, buildSiteRestriction, buildSiteScope } from '@/server/access/scope';
-import { queryRow, queryRows, type Database } from '@/server/database/query';
+import { queryRows, queryValue, queryValues, type Database } from '@/server/database/query';
 import { sql } from '@/server/database/sql';
 import { buildVendorScope } from '@/server/features/vendors/queries';
 
@@ -12,7 +12,7 @@ function getListedIds(scope: Scope, scopeType: Scope['scopeType']): string[] {
   return scope.scopeType === scopeType ? scope.scopeIds : [];
 }
 
-export function selectMembershipScopes(database: Database, orgId: string): Promise<MembershipScope[]> {
+export function findMembershipScopes(database: Database, orgId: string): Promise<MembershipScope[]> {
   return queryRows(
     database,
     sql`SELECT id, role_id, scope_type, scope_ids, project_ids, vendor_id FROM memberships WHERE org_id = ${orgId}`,
@@ -20,16 +20,16 @@ export function selectMembershipScopes(database: Database, orgId: string): Promi
 }
 
 /** Returns the sites that `scopes` list and that the site restriction of `viewer` excludes. */
-export async function selectHiddenSiteIds(database: Database, viewer: Member, scopes: Scope[]): Promise<Set<string>> {
+export async function findHiddenSiteIds(database: Database, viewer: Member, scopes: Scope[]): Promise<Set<string>> {
   const siteIds = scopes.flatMap((scope) => getListedIds(scope, 'sites'));
-  const rows = await queryRows<{ id: string }>(
+  const hiddenSiteIds = await queryValues<string>(
     database,
     sql`SELECT id FROM sites WHERE id = ANY(${siteIds}) AND ${buildSiteRestriction(viewer)} IS NOT TRUE`,
   );
-  return new Set(rows.map((row) => row.id));
+  return new Set(hiddenSiteIds);
 }
 
-export function selectScopeSites(database: Database, viewer: Member, scope: Scope): Promise<ScopeSite[]> {
+export function findScopeSites(database: Database, viewer: Member, scope: Scope): Promise<ScopeSite[]> {
   return queryRows(
     database,
     sql`
@@ -43,18 +43,18 @@ export function selectScopeSites(database: Database, viewer: Member, scope: Scop
 export async function countUnknownScopeIds(database: Database, orgId: string, scope: Scope): Promise<number> {
   const vendorIds = getListedIds(scope, 'vendor').concat(scope.vendorId ?? []);
   const siteIds = getListedIds(scope, 'sites');
-  const { knownCount } = await queryRow<{ knownCount: number }>(
+  const knownCount = await queryValue<number>(
     database,
     sql`
       SELECT (SELECT count(*) FROM projects WHERE id = ANY(${scope.projectIds}) AND org_id = ${orgId})
         + (SELECT count(*) FROM vendors WHERE id = ANY(${vendorIds}) AND org_id = ${orgId})
         + (SELECT count(*) FROM sites JOIN projects ON projects.id = sites.project_id
-            WHERE sites.id = ANY(${siteIds}) AND projects.org_id = ${orgId}) AS known_count`,
+            WHERE sites.id = ANY(${siteIds}) AND projects.org_id = ${orgId})`,
   );
   return scope.projectIds.length + new Set(vendorIds).size + siteIds.length - knownCount;
 }
 
-export async function selectScopeOptions(database: Database, viewer: Member): Promise<ScopeOptions> {
+export async function findScopeOptions(database: Database, viewer: Member): Promise<ScopeOptions> {
   const [projects, vendors, siteGroups] = await Promise.all([
     queryRows<ScopeOptions['projects'][number]>(
       database,

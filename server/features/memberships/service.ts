@@ -20,9 +20,9 @@ import { lockOrganisations } from '@/server/features/organisations/queries';
 import { getGrantableRole } from '@/server/features/roles/service';
 
 import { getAccessAuditValues } from './auditValues';
-import { findMemberships, selectMemberships, selectUserOrganisationIds } from './queries';
+import { findMembershipPage, findMemberships, findUserOrganisationIds } from './queries';
 import { assertScopeGrantable, isWithinOwnScope, listMembershipsOutsideScope } from './scopeChecks';
-import { selectScopeOptions, selectScopeSites } from './scopeQueries';
+import { findScopeOptions, findScopeSites } from './scopeQueries';
 import { deleteUserMemberships, saveMembership } from './writeQueries';
 
 export async function loadMembership(database: Database, member: Member, membershipId: string): Promise<Membership> {
@@ -46,14 +46,14 @@ export async function loadManagedMembership(
 
 export function getScopeOptions(database: Database, member: Member): Promise<ScopeOptions> {
   assertRight(member, 'user.manage');
-  return selectScopeOptions(database, member);
+  return findScopeOptions(database, member);
 }
 
 export async function listMemberships(database: Database, member: Member, query: MembershipFilter & PageQuery) {
   assertRight(member, 'user.manage');
   const hiddenMemberships = await listMembershipsOutsideScope(database, member);
   const hiddenIds = hiddenMemberships.map((membership) => membership.id);
-  return selectMemberships(database, member, query, hiddenIds);
+  return findMembershipPage(database, member, query, hiddenIds);
 }
 
 export async function getMembership(
@@ -66,7 +66,7 @@ export async function getMembership(
   const isVisible = await isWithinOwnScope(database, member, membership);
   return {
     ...requireRecord(isVisible ? membership : null, 'stakeholder'),
-    scopeSites: await selectScopeSites(database, member, membership),
+    scopeSites: await findScopeSites(database, member, membership),
   };
 }
 
@@ -115,7 +115,7 @@ export async function updateMembership(
 
 /** Removes a user who deletes their account from every organisation, unless one would lose its last administrator. */
 export async function removeMemberships(transaction: Transaction, userId: string): Promise<void> {
-  const orgIds = await selectUserOrganisationIds(transaction, userId);
+  const orgIds = await findUserOrganisationIds(transaction, userId);
   await lockOrganisations(transaction, orgIds);
   await deleteUserMemberships(transaction, userId);
   await assertAdministratorRemains(transaction, orgIds);

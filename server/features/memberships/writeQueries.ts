@@ -1,6 +1,6 @@
 import type { Scope } from '@/domain/scope';
 import { toComparisonKey } from '@/domain/text';
-import { executeSql, queryRows } from '@/server/database/query';
+import { executeSql, queryValues } from '@/server/database/query';
 import { sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
@@ -29,13 +29,13 @@ export async function insertMissingUsers(
 }
 
 /** Adds the users of `emails` who are not members yet, and returns the IDs of their memberships. */
-export async function insertMemberships(
+export function insertMemberships(
   transaction: Transaction,
   orgId: string,
   emails: string[],
   access: Access,
 ): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+  return queryValues(
     transaction,
     sql`
       INSERT INTO memberships (org_id, user_id, ${ACCESS_COLUMNS})
@@ -43,7 +43,6 @@ export async function insertMemberships(
       ON CONFLICT (user_id, org_id) DO NOTHING
       RETURNING id`,
   );
-  return rows.map((row) => row.id);
 }
 
 export async function saveMembership(

@@ -3,8 +3,8 @@ import type { Page, PageQuery } from '@/domain/primitives';
 import { canSeeBudget } from '@/domain/rights';
 import type { Member } from '@/server/access/member';
 import { buildProjectScope, buildRecordScope } from '@/server/access/scope';
-import { buildPage, decodeCursor, instantCursorSchema } from '@/server/database/pagination';
-import { executeSql, queryRow, queryRows, type Database } from '@/server/database/query';
+import { queryPage, sortNewestFirst } from '@/server/database/pagination';
+import { countRows, executeSql, type Database } from '@/server/database/query';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
@@ -18,32 +18,18 @@ function buildNotificationScope(member: Member): Sql {
   ]);
 }
 
-export async function listNotifications(
-  database: Database,
-  member: Member,
-  { limit, cursor }: PageQuery,
-): Promise<Page<Notification>> {
-  const sortKey = decodeCursor(cursor, instantCursorSchema);
-  const conditions = joinConditions([
-    buildNotificationScope(member),
-    sortKey && sql`(created_at, id) < (${sortKey[0]}, ${sortKey[1]})`,
-  ]);
-  const rows = await queryRows<Notification>(
-    database,
-    sql`
-      SELECT id, kind, title, body, subject_path, created_at, read_at FROM notifications
-      WHERE ${conditions}
-      ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
-  );
-  return buildPage(rows, limit, (row) => [row.createdAt, row.id]);
+export function listNotifications(database: Database, member: Member, query: PageQuery): Promise<Page<Notification>> {
+  const select = {
+    columns: sql`id, kind, title, body, subject_path, created_at, read_at`,
+    tables: sql`notifications`,
+    condition: buildNotificationScope(member),
+    order: sortNewestFirst('notifications'),
+  };
+  return queryPage(database, select, query);
 }
 
-export async function countUnreadNotifications(database: Database, member: Member): Promise<number> {
-  const { count } = await queryRow<{ count: number }>(
-    database,
-    sql`SELECT count(*) FROM notifications WHERE read_at IS NULL AND ${buildNotificationScope(member)}`,
-  );
-  return count;
+export function countUnreadNotifications(database: Database, member: Member): Promise<number> {
+  return countRows(database, sql`notifications`, sql`read_at IS NULL AND ${buildNotificationScope(member)}`);
 }
 
 /** Marks `notificationIds` as read or, without them, every notification of the member. */

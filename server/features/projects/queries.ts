@@ -5,15 +5,12 @@ import { canSeeBudget } from '@/domain/rights';
 import type { ProjectStatus } from '@/domain/statuses';
 import type { Member } from '@/server/access/member';
 import { buildApprovalScope, buildProjectScope, buildSiteRestriction } from '@/server/access/scope';
-import { buildPage, decodeCursor, instantCursorSchema } from '@/server/database/pagination';
-import { executeSql, queryRow, queryRows, type Database } from '@/server/database/query';
+import { queryPage, sortNewestFirst } from '@/server/database/pagination';
+import { executeSql, queryOptionalRow, queryValue, type Database } from '@/server/database/query';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
-type CountedProjectRow = Omit<Project, 'siteCount' | 'recceCounts' | 'deployCounts'> & {
-  createdAt: string;
-  statusGroups: StatusGroup[];
-};
+type CountedProjectRow = Omit<Project, 'siteCount' | 'recceCounts' | 'deployCounts'> & { statusGroups: StatusGroup[] };
 
 const BUDGET_COLUMNS = sql`projects.cost_cap, projects.committed_cost,
   EXISTS (SELECT FROM costs WHERE costs.project_id = projects.id) AS has_costs`;
@@ -37,40 +34,40 @@ function selectPendingApprovalCount(member: Member): Sql {
       AND projects.status <> 'closed' AND ${buildApprovalScope(member)})`;
 }
 
-async function selectProjects(database: Database, member: Member, condition: Sql, limit: number) {
-  const rows = await queryRows<CountedProjectRow>(
-    database,
-    sql`
-      SELECT projects.id, projects.org_id, projects.name, projects.client, projects.start_date, projects.end_date,
-        projects.currency, projects.status, projects.requires_design_approval, projects.created_at,
-        ${canSeeBudget(member) ? BUDGET_COLUMNS : HIDDEN_BUDGET_COLUMNS},
-        ${selectStatusGroups(member)} AS status_groups,
-        ${selectPendingApprovalCount(member)} AS pending_approval_count
-      FROM projects
-      WHERE ${buildProjectScope(member)} AND ${condition}
-      ORDER BY projects.created_at DESC, projects.id DESC
-      LIMIT ${limit}`,
-  );
-  return rows.map(({ statusGroups, ...project }) => ({ ...project, ...sumStatusGroups(statusGroups) }));
+function buildProjectColumns(member: Member): Sql {
+  return sql`
+    projects.id, projects.org_id, projects.name, projects.client, projects.start_date, projects.end_date,
+    projects.currency, projects.status, projects.requires_design_approval,
+    ${canSeeBudget(member) ? BUDGET_COLUMNS : HIDDEN_BUDGET_COLUMNS},
+    ${selectStatusGroups(member)} AS status_groups,
+    ${selectPendingApprovalCount(member)} AS pending_approval_count`;
+}
+
+function toProject({ statusGroups, ...project }: CountedProjectRow): Project {
+  return { ...project, ...sumStatusGroups(statusGroups) };
 }
 
 export async function findProject(database: Database, member: Member, projectId: string): Promise<Project | null> {
-  const [project] = await selectProjects(database, member, sql`projects.id = ${projectId}`, 1);
-  return project ?? null;
+  const row = await queryOptionalRow<CountedProjectRow>(
+    database,
+    sql`SELECT ${buildProjectColumns(member)} FROM projects WHERE id = ${projectId} AND ${buildProjectScope(member)}`,
+  );
+  return row && toProject(row);
 }
 
 export async function listProjects(
   database: Database,
   member: Member,
-  { status, cursor, limit }: PageQuery & { status?: ProjectStatus },
+  { status, ...pageQuery }: PageQuery & { status?: ProjectStatus },
 ): Promise<Page<Project>> {
-  const lastKey = decodeCursor(cursor, instantCursorSchema);
-  const condition = joinConditions([
-    status && sql`projects.status = ${status}`,
-    lastKey && sql`(projects.created_at, projects.id) < (${lastKey[0]}, ${lastKey[1]})`,
-  ]);
-  const projects = await selectProjects(database, member, condition, limit + 1);
-  return buildPage(projects, limit, (project) => [project.createdAt, project.id]);
+  const select = {
+    columns: buildProjectColumns(member),
+    tables: sql`projects`,
+    condition: joinConditions([buildProjectScope(member), status && sql`projects.status = ${status}`]),
+    order: sortNewestFirst('projects'),
+  };
+  const page = await queryPage<CountedProjectRow>(database, select, pageQuery);
+  return { ...page, items: page.items.map(toProject) };
 }
 
 /** Returns false when `project.id` is already in use. */
@@ -114,10 +111,6 @@ export async function grantProjectAccess(transaction: Transaction, member: Membe
   return { ...member, projectIds: [...member.projectIds, projectId] };
 }
 
-export async function getOrganisationCurrency(database: Database, orgId: string): Promise<string> {
-  const { currency } = await queryRow<{ currency: string }>(
-    database,
-    sql`SELECT currency FROM organisations WHERE id = ${orgId}`,
-  );
-  return currency;
+export function getOrganisationCurrency(database: Database, orgId: string): Promise<string> {
+  return queryValue(database, sql`SELECT currency FROM organisations WHERE id = ${orgId}`);
 }

@@ -4,12 +4,13 @@ import type { EndpointOutput } from '@/domain/api';
 import type { Project, ProjectChanges } from '@/domain/api/projects';
 import { diffAuditValues, type AuditValues } from '@/domain/auditValues';
 import { assertCapCoversCommitted } from '@/domain/cap';
-import { createFieldError, DomainError, requireRecord } from '@/domain/errors';
+import { createClientRefReusedError } from '@/domain/clientRef';
+import { createFieldError, requireRecord } from '@/domain/errors';
 import {
   assertCanChangeProject,
   assertValidProject,
+  getStatusAction,
   hasCapChanged,
-  requireStatusAction,
   type ProjectFields,
 } from '@/domain/projects';
 import { assertProjectOpen } from '@/domain/projectStatus';
@@ -55,7 +56,7 @@ function listChanges(previous: ProjectFields, next: ProjectFields): ProjectChang
     });
   }
   if (previous.status !== next.status) {
-    const action = requireStatusAction(previous.status, next.status);
+    const action = getStatusAction(previous.status, next.status);
     changes.push({ action, oldValues: { status: previous.status }, newValues: { status: next.status } });
   }
   return changes;
@@ -82,7 +83,7 @@ export async function createProject(
   assertValidProject(project);
 
   const isInserted = await insertProject(transaction, member.orgId, project);
-  if (!isInserted) throw new DomainError('client_ref_reused', 'This project has already been created.');
+  if (!isInserted) throw createClientRefReusedError();
   const creator = await grantProjectAccess(transaction, member, project.id);
   await insertInitialRateCard(transaction, creator, project, input.rateCardSourceProjectId);
   await auditChanges(transaction, creator, project.id, [
@@ -106,9 +107,9 @@ export async function updateProject(
   const previous = await lockProject(transaction, member, projectId, 'update');
   const next = { ...previous, ...input };
   assertCanChangeProject(member, previous, next);
-  if (input.status !== 'active') assertProjectOpen(previous);
   const changes = listChanges(previous, next);
-  if (changes.some((change) => change.action !== 'project.reopen')) assertProjectOpen(previous);
+  const isOnlyReopening = changes.length === 1 && changes[0]?.action === 'project.reopen';
+  if (!isOnlyReopening) assertProjectOpen(previous);
   if (next.currency !== previous.currency) await assertCurrencyCanChange(transaction, member, projectId);
   assertValidProject(next);
   assertCapCoversCommitted(next);

@@ -1,12 +1,10 @@
-import { z } from 'zod';
-
 import type { Role } from '@/domain/api/roles';
 import { normaliseRights } from '@/domain/grants';
 import type { Page, PageQuery } from '@/domain/primitives';
 import type { RightHolder } from '@/domain/rights';
 import { toComparisonKey } from '@/domain/text';
-import { buildPage, decodeCursor } from '@/server/database/pagination';
-import { executeSql, queryOptionalRow, queryRow, queryRows, type Database } from '@/server/database/query';
+import { queryPage, sortByName } from '@/server/database/pagination';
+import { executeSql, queryOptionalRow, queryRow, type Database } from '@/server/database/query';
 import { joinSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
@@ -17,15 +15,10 @@ const ROLE_COLUMNS = sql`
   (SELECT count(*) FROM memberships WHERE memberships.org_id = roles.org_id AND memberships.role_id = roles.id)
     AS member_count`;
 
-export async function selectRoles(database: Database, orgId: string, query: PageQuery): Promise<Page<Role>> {
-  const lastNameKey = decodeCursor(query.cursor, z.string()) ?? '';
-  const roles = await queryRows<Role>(
-    database,
-    sql`
-      SELECT ${ROLE_COLUMNS} FROM roles WHERE org_id = ${orgId} AND name_key > ${lastNameKey}
-      ORDER BY name_key LIMIT ${query.limit + 1}`,
-  );
-  return buildPage(roles, query.limit, (role) => toComparisonKey(role.name));
+export function findRolePage(database: Database, orgId: string, query: PageQuery): Promise<Page<Role>> {
+  const condition = sql`org_id = ${orgId}`;
+  const order = sortByName(sql`name_key`, sql`id`);
+  return queryPage(database, { columns: ROLE_COLUMNS, tables: sql`roles`, condition, order }, query);
 }
 
 export function findRole(database: Database, orgId: string, roleId: string): Promise<Role | null> {

@@ -12,7 +12,7 @@ import { insertAuditEntry } from '@/server/features/audit/writer';
 import { listMembershipsOutsideScope } from '@/server/features/memberships/scopeChecks';
 import { assertAdministratorRemains, lockAdministration } from '@/server/features/organisations/administration';
 
-import { deleteRoleRow, findRole, findRoleByName, insertRole, saveRole, selectRoles } from './queries';
+import { deleteRoleRow, findRole, findRoleByName, findRolePage, insertRole, saveRole } from './queries';
 
 /** Loads a role that `member` may assign or edit. */
 export async function getGrantableRole(database: Database, member: Member, roleId: string): Promise<Role> {
@@ -45,7 +45,7 @@ function getAuditValues({ name, rights }: Role) {
 
 export function listRoles(database: Database, member: Member, query: PageQuery): Promise<Page<Role>> {
   if (!hasRight(member, 'user.manage')) assertRight(member, 'role.manage');
-  return selectRoles(database, member.orgId, query);
+  return findRolePage(database, member.orgId, query);
 }
 
 export async function createRole(transaction: Transaction, caller: Member, input: RoleInput): Promise<Role> {

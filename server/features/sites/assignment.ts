@@ -9,7 +9,7 @@ import type { Transaction } from '@/server/database/transaction';
 import { notifyMembers } from '@/server/features/notifications/notify';
 
 import {
-  findAssignedVendor,
+  lockAssignedVendor,
   updateAssignments,
   type AssignedVendor,
   type AssignmentResult,
@@ -28,7 +28,7 @@ async function getAssignee(transaction: Transaction, orgId: string, userId: stri
 }
 
 async function getVendor(transaction: Transaction, member: Member, vendorId: string): Promise<AssignedVendor> {
-  return requireRecord(await findAssignedVendor(transaction, member, vendorId), 'vendor');
+  return requireRecord(await lockAssignedVendor(transaction, member, vendorId), 'vendor');
 }
 
 async function resolveAssignment(

@@ -30,10 +30,11 @@ export const ASSIGNED_VENDOR_COLUMNS = sql`
       AND (vendor_id = vendors.id OR (scope_type = 'vendor' AND vendors.id::text = ANY(scope_ids)))
   ) AS member_user_ids`;
 
-export function findAssignedVendor(database: Database, member: Member, vendorId: string) {
+/** Keeps the vendor from being deleted before the transaction refers to it. */
+export function lockAssignedVendor(transaction: Transaction, member: Member, vendorId: string) {
   return queryOptionalRow<AssignedVendor>(
-    database,
-    sql`SELECT ${ASSIGNED_VENDOR_COLUMNS} FROM vendors WHERE id = ${vendorId} AND ${buildVendorScope(member)}`,
+    transaction,
+    sql`SELECT ${ASSIGNED_VENDOR_COLUMNS} FROM vendors WHERE id = ${vendorId} AND ${buildVendorScope(member)} FOR KEY SHARE`,
   );
 }
 

@@ -4,7 +4,7 @@ import type { Member } from '@/server/access/member';
 import { buildSiteScope } from '@/server/access/scope';
 import { queryOptionalRow, type Database } from '@/server/database/query';
 import { preparedSql, sql, type Sql } from '@/server/database/sql';
-import { selectRecceDesigns } from '@/server/features/designs/queries';
+import { buildRecceDesignsJson } from '@/server/features/designs/queries';
 import {
   buildElementsJson,
   buildLatestSubmissionId,
@@ -29,7 +29,7 @@ export function selectSiteDetails(member: Member, condition: Sql): Sql {
       ${buildElementsJson(recceId)} AS elements,
       ${buildSubmissionJson(recceId)} AS recce,
       ${buildSubmissionJson(deploymentId)} AS deployment,
-      ${selectRecceDesigns(recceId)} AS designs,
+      ${buildRecceDesignsJson(recceId)} AS designs,
       ${buildOutcomeVisitJson(sql`sites.id`)} AS outcome_visit
     FROM sites
     WHERE ${condition} AND ${buildSiteScope(member)}`;

@@ -3,16 +3,12 @@ import type { VisitKind } from '@/domain/statuses';
 import { toComparisonKey } from '@/domain/text';
 import type { Member } from '@/server/access/member';
 import { buildSiteRestriction } from '@/server/access/scope';
-import { buildContainsPattern } from '@/server/database/fragments';
+import { buildContainsPattern, matchOptionalId } from '@/server/database/fragments';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 
 /** A rejected site is stored as Draft or In progress, so that filter finds it too. */
 function matchStatus(column: Sql, kind: VisitKind, status: string): Sql {
   return status === 'rejected' ? sql`sites.rejection_kind = ${kind}` : sql`${column} = ${status}`;
-}
-
-function matchOptionalId(column: Sql, filterValue: string): Sql {
-  return filterValue === NO_VALUE_FILTER ? sql`${column} IS NULL` : sql`${column} = ${filterValue}`;
 }
 
 function matchPresence(column: Sql, isPresent: 'true' | 'false'): Sql {
@@ -29,7 +25,7 @@ export function buildSiteFilter(filter: SiteFilter): Sql {
   const { search, storeId, recceStatus, deployStatus, assigneeId, vendorId, region, outcome } = filter;
   return joinConditions([
     search && sql`sites.search_key LIKE ${buildContainsPattern(toComparisonKey(search))}`,
-    storeId && sql`sites.store_key = ${toComparisonKey(storeId)}`,
+    storeId !== undefined && sql`sites.store_key = ${toComparisonKey(storeId)}`,
     recceStatus && matchStatus(sql`sites.recce_status`, 'recce', recceStatus),
     deployStatus && matchStatus(sql`sites.deploy_status`, 'deploy', deployStatus),
     assigneeId && matchOptionalId(sql`sites.assignee_id`, assigneeId),

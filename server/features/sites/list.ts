@@ -7,20 +7,20 @@ import { deployStatusSchema, recceStatusSchema } from '@/domain/statuses';
 import { getVisibleProject } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import { buildProjectScope, buildSiteRestriction } from '@/server/access/scope';
-import { buildPage, decodeCursor } from '@/server/database/pagination';
-import { queryRow, queryRows, type Database } from '@/server/database/query';
+import { buildPage, decodeCursor, SORT_DIRECTIONS } from '@/server/database/pagination';
+import { countRows, queryRows, type Database } from '@/server/database/query';
 import { EMPTY_SQL, joinConditions, sql, type Sql } from '@/server/database/sql';
 
 import { buildProjectSiteFilter, buildSiteFilter } from './filter';
 import { SITE_COLUMNS } from './queries';
 
 /** `valueSchema` validates the value in a cursor, and defaults to text. */
-type SortOrder = { value: Sql; valueSchema?: z.ZodType<string>; join?: Sql };
+type SortColumn = { value: Sql; valueSchema?: z.ZodType<string>; join?: Sql };
 
 const cursorTextSchema = createTextSchema('Cursor');
 
 // The second and third lines of search_key are the case-folded name and city.
-const SORT_ORDERS: Record<SiteSortField, SortOrder> = {
+const SORT_COLUMNS: Record<SiteSortField, SortColumn> = {
   storeId: { value: sql`sites.store_key` },
   name: { value: sql`split_part(sites.search_key, chr(10), 2) COLLATE "C"` },
   city: { value: sql`split_part(sites.search_key, chr(10), 3) COLLATE "C"` },
@@ -37,14 +37,8 @@ const SORT_ORDERS: Record<SiteSortField, SortOrder> = {
   },
 };
 
-const DIRECTIONS = {
-  asc: { keyword: sql`ASC`, followsOperator: sql`>` },
-  desc: { keyword: sql`DESC`, followsOperator: sql`<` },
-};
-
-export async function countSites(database: Database, condition: Sql): Promise<number> {
-  const { count } = await queryRow<{ count: number }>(database, sql`SELECT count(*) FROM sites WHERE ${condition}`);
-  return count;
+export function countSites(database: Database, condition: Sql): Promise<number> {
+  return countRows(database, sql`sites`, condition);
 }
 
 export async function listSites(
@@ -54,8 +48,8 @@ export async function listSites(
   { sort = 'storeId', direction = 'asc', limit, cursor, ...filter }: EndpointOutput<'listSites', 'query'>,
 ): Promise<EndpointResponse<'listSites'>> {
   await getVisibleProject(database, member, projectId);
-  const { value, valueSchema = cursorTextSchema, join = EMPTY_SQL } = SORT_ORDERS[sort];
-  const { keyword, followsOperator } = DIRECTIONS[direction];
+  const { value, valueSchema = cursorTextSchema, join = EMPTY_SQL } = SORT_COLUMNS[sort];
+  const { keyword, followsOperator } = SORT_DIRECTIONS[direction];
   const lastKey = decodeCursor(cursor, z.tuple([valueSchema, cursorTextSchema]));
   const condition = buildProjectSiteFilter(member, projectId, filter);
   const followsCursor = lastKey && sql`(${value}, sites.store_key) ${followsOperator} (${lastKey[0]}, ${lastKey[1]})`;

@@ -1,6 +1,6 @@
 import type { Site } from '@/domain/api/sites';
 import type { AuditAction } from '@/domain/auditActions';
-import { DomainError } from '@/domain/errors';
+import { createClientRefReusedError } from '@/domain/clientRef';
 import { buildSearchKey, createDuplicateStoreIdError } from '@/domain/sites';
 import { toComparisonKey } from '@/domain/text';
 import type { Member } from '@/server/access/member';
@@ -51,9 +51,7 @@ async function executeSiteWrite(transaction: Transaction, site: SiteFields, stat
     await executeSql(transaction, statement);
   } catch (error) {
     if (isUniqueViolation(error, 'sites_store_key_unique')) throw createDuplicateStoreIdError(site.storeId);
-    if (isUniqueViolation(error, 'sites_pkey')) {
-      throw new DomainError('client_ref_reused', 'This site has already been added.');
-    }
+    if (isUniqueViolation(error, 'sites_pkey')) throw createClientRefReusedError();
     throw error;
   }
 }

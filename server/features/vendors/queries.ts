@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { Vendor, VendorInput } from '@/domain/api/vendors';
 import { getOwnVendorIds } from '@/domain/grants';
 import type { Page, PageQuery } from '@/domain/primitives';
@@ -7,8 +5,8 @@ import { hasAnyRight, type Right } from '@/domain/rights';
 import { toComparisonKey } from '@/domain/text';
 import type { Member } from '@/server/access/member';
 import { buildSiteScope } from '@/server/access/scope';
-import { buildPage, decodeCursor } from '@/server/database/pagination';
-import { executeSql, queryOptionalRow, queryRow, queryRows, type Database } from '@/server/database/query';
+import { queryPage, sortByName } from '@/server/database/pagination';
+import { executeSql, queryOptionalRow, queryRow, type Database } from '@/server/database/query';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
@@ -28,15 +26,10 @@ export function buildVendorScope(member: Member): Sql {
   ]);
 }
 
-export async function selectVendors(database: Database, member: Member, query: PageQuery): Promise<Page<Vendor>> {
-  const lastNameKey = decodeCursor(query.cursor, z.string()) ?? '';
-  const vendors = await queryRows<Vendor>(
-    database,
-    sql`
-      SELECT ${VENDOR_COLUMNS} FROM vendors WHERE ${buildVendorScope(member)} AND name_key > ${lastNameKey}
-      ORDER BY name_key LIMIT ${query.limit + 1}`,
-  );
-  return buildPage(vendors, query.limit, (vendor) => toComparisonKey(vendor.name));
+export function findVendorPage(database: Database, member: Member, query: PageQuery): Promise<Page<Vendor>> {
+  const condition = buildVendorScope(member);
+  const order = sortByName(sql`name_key`, sql`id`);
+  return queryPage(database, { columns: VENDOR_COLUMNS, tables: sql`vendors`, condition, order }, query);
 }
 
 export function findVendor(database: Database, member: Member, vendorId: string): Promise<Vendor | null> {
