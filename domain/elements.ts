@@ -36,8 +36,9 @@ export function toInches(centimetres: number): number {
 }
 
 export function toElementSize(size: TypedSize): ElementSize {
-  if ('widthCm' in size)
+  if ('widthCm' in size) {
     return { widthCm: size.widthCm, heightCm: size.heightCm, widthInches: null, heightInches: null };
+  }
   const { widthInches, heightInches } = size;
   return { widthCm: toRoundedCm(widthInches), heightCm: toRoundedCm(heightInches), widthInches, heightInches };
 }

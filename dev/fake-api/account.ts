@@ -6,7 +6,7 @@ import type { Profile } from '@/domain/api/account';
 import type { Endpoint } from '@/domain/api/endpoint';
 import { createFieldError, DomainError } from '@/domain/errors';
 
-import type { Caller, Handlers } from './handler';
+import { paginateItems, type Caller, type Handlers } from './handler';
 import type { Store } from './store';
 
 const SESSION_COOKIE_NAME = 'frontage_fake_session';
@@ -84,8 +84,8 @@ export const accountHandlers: Handlers = {
 
   getProfile: ({ user }) => user,
   updateProfile: ({ user, body }) => Object.assign(user, body),
-  listOwnMemberships: ({ store, user }) => ({
-    items: listCallers(store, user).map(({ member }) => member),
-    nextCursor: null,
-  }),
+  listOwnMemberships({ store, user, query }) {
+    const memberships = listCallers(store, user).map(({ member }) => member);
+    return paginateItems(memberships, query);
+  },
 };

@@ -92,8 +92,9 @@ export const organisationHandlers: Handlers = {
     assertHoldsAllRights(member, role.rights);
     assertCanGrantScope(member, scope, new Set(scope.scopeIds.filter((id) => !findSite(caller, id))), null);
     const user = findOrCreateUser(store, body.email, body.displayName);
-    if (organisation.members.has(user.id))
+    if (organisation.members.has(user.id)) {
       throw new DomainError('already_member', `${user.email} is already a stakeholder.`);
+    }
 
     return {
       ...user,

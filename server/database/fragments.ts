@@ -1,4 +1,5 @@
 import { NO_VALUE_FILTER } from '@/domain/api/sites';
+
 import { rawSql, sql, type Sql } from './sql';
 
 /** Builds a `Point`, or NULL, from the `latitude` and `longitude` columns of `table`. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createFieldError } from '@/domain/errors';
 import { idSchema, instantSchema, type Page, type PageQuery } from '@/domain/primitives';
+
 import { queryRows, type Database } from './query';
 import { joinSql, rawSql, sql, type Sql } from './sql';
 
@@ -13,7 +14,8 @@ export const SORT_DIRECTIONS = {
 /** Together, `columns` are unique and never NULL. `cursorSchema` validates one value for each of them. */
 export type SortOrder = { columns: Sql[]; direction: keyof typeof SORT_DIRECTIONS; cursorSchema: z.ZodType<unknown[]> };
 
-export const instantCursorSchema = z.tuple([instantSchema, idSchema]);
+const instantCursorSchema = z.tuple([instantSchema, idSchema]);
+const nameCursorSchema = z.tuple([z.string(), idSchema]);
 
 export function sortByInstant(table: string, column: string, direction: SortOrder['direction']): SortOrder {
   return {
@@ -28,7 +30,7 @@ export function sortNewestFirst(table: string): SortOrder {
 }
 
 export function sortByName(name: Sql, id: Sql): SortOrder {
-  return { columns: [name, id], direction: 'asc', cursorSchema: z.tuple([z.string(), idSchema]) };
+  return { columns: [name, id], direction: 'asc', cursorSchema: nameCursorSchema };
 }
 
 /** Returns the sort key of the previous page's last row, or null for the first page. */

@@ -46,7 +46,7 @@ test('reads a formatted amount back as the same amount', () => {
 
       const typedAmount = createTypedAmountSchema(currency).parse(formatPlainAmount(amount, currency));
 
-      expect(Big(typedAmount).toFixed()).toBe(amount.toFixed());
+      expect(typedAmount).toBe(amount.toFixed());
     }),
     { seed: 1 },
   );

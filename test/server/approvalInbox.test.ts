@@ -14,16 +14,16 @@ import {
 import { setUpServer } from '@/test/support/setUpServer';
 
 const server = await setUpServer();
-const admin = await createOrganisation(server, { displayName: 'Asha Rao' });
-const approver = await createMember(admin, 'Approver', { displayName: 'Anil Kapadia' });
-const contractor = await createMember(admin, ['recce.submit', 'deploy.submit', 'cost.add']);
+const administrator = await createOrganisation(server, { displayName: 'Asha Rao' });
+const approver = await createMember(administrator, 'Approver', { displayName: 'Anil Kapadia' });
+const contractor = await createMember(administrator, ['recce.submit', 'deploy.submit', 'cost.add']);
 
 /** A project with a recce in the North, a flagged recce in the South and a cost, submitted in that order. */
 async function createInbox() {
-  const project = await createProject(admin, { costCap: '1000' });
-  const site = await createSite(admin, project, { region: 'North' });
+  const project = await createProject(administrator, { costCap: '1000' });
+  const site = await createSite(administrator, project, { region: 'North' });
   const recce = await submitRecce(contractor, site);
-  const flaggedRecce = await submitRecce(contractor, await createSite(admin, project, { region: 'South' }), {
+  const flaggedRecce = await submitRecce(contractor, await createSite(administrator, project, { region: 'South' }), {
     isMocked: true,
   });
   const cost = await createCost(contractor, project, { amount: '300' });
@@ -45,8 +45,8 @@ describe('the list', async () => {
   test('pages through pending approvals, oldest first', async () => {
     const query = { projectId, status: 'pending', limit: 2 } as const;
 
-    const firstPage = await admin.call('listApprovals', { query });
-    const lastIds = await listApprovalIds(admin, { ...query, cursor: firstPage.nextCursor ?? undefined });
+    const firstPage = await administrator.call('listApprovals', { query });
+    const lastIds = await listApprovalIds(administrator, { ...query, cursor: firstPage.nextCursor ?? undefined });
 
     expect(firstPage).toMatchObject({
       items: [{ id: recce.approvalId }, { id: flaggedRecce.approvalId }],
@@ -61,19 +61,22 @@ describe('the list', async () => {
     [{ isFlagged: 'true' }, [flaggedRecce]],
     [{ isFlagged: 'false' }, [recce, cost]],
   ] as const)('filters by %o', async (filter, expectedSubmissions) => {
-    const ids = await listApprovalIds(admin, { projectId, ...filter });
+    const ids = await listApprovalIds(administrator, { projectId, ...filter });
 
     expect(ids).toEqual(expectedSubmissions.map(({ approvalId }) => approvalId));
   });
 
   test('keeps the types that the caller decides', async () => {
-    const manager = await createMember(admin, 'Project manager');
+    const manager = await createMember(administrator, 'Project manager');
 
     expect(await listApprovalIds(manager, { projectId, isReviewer: 'true' })).toEqual([cost.approvalId]);
   });
 
   test("offers only the regions within the caller's scope", async () => {
-    const northViewer = await createMember(admin, ['approve.deploy'], { scopeType: 'region', scopeIds: ['North'] });
+    const northViewer = await createMember(administrator, ['approve.deploy'], {
+      scopeType: 'region',
+      scopeIds: ['North'],
+    });
 
     const { items } = await northViewer.call('listApprovalRegions', { query: { projectId } });
 
@@ -86,7 +89,7 @@ test('decided approvals are listed by latest decision', async () => {
   await approveSubmission(approver, recce);
   await rejectSubmission(approver, flaggedRecce);
 
-  const ids = await listApprovalIds(admin, { projectId, status: 'decided' });
+  const ids = await listApprovalIds(administrator, { projectId, status: 'decided' });
 
   expect(ids).toEqual([flaggedRecce.approvalId, recce.approvalId]);
 });
@@ -95,7 +98,7 @@ test("a closed project's pending approvals leave the inbox and its badge", async
   const badgesBefore = await approver.call('getBadges', {});
   const { projectId } = await createInbox();
 
-  await admin.call('updateProject', { id: projectId, body: { status: 'closed' } });
+  await administrator.call('updateProject', { id: projectId, body: { status: 'closed' } });
 
   expect(await listApprovalIds(approver, { projectId, status: 'pending' })).toEqual([]);
   expect(await approver.call('getBadges', {})).toEqual(badgesBefore);
@@ -142,7 +145,7 @@ describe('the evidence', () => {
   test('of a cost has the cap for a holder of a budget right', async () => {
     const { cost } = await createInbox();
 
-    const approval = await admin.call('getApproval', { id: cost.approvalId });
+    const approval = await administrator.call('getApproval', { id: cost.approvalId });
 
     expect(approval).toMatchObject({ cost: { amount: '300' }, budget: { costCap: '1000', committedCost: '300' } });
   });
@@ -156,11 +159,15 @@ describe('the evidence', () => {
   });
 
   test('of an own submission names the others who hold the right and see the site', async () => {
-    await createMember(admin, 'Approver', { displayName: 'South Approver', scopeType: 'region', scopeIds: ['South'] });
-    const site = await createSite(admin, await createProject(admin), { region: 'North' });
-    const recce = await submitRecce(admin, site);
+    await createMember(administrator, 'Approver', {
+      displayName: 'South Approver',
+      scopeType: 'region',
+      scopeIds: ['South'],
+    });
+    const site = await createSite(administrator, await createProject(administrator), { region: 'North' });
+    const recce = await submitRecce(administrator, site);
 
-    const approval = await admin.call('getApproval', { id: recce.approvalId });
+    const approval = await administrator.call('getApproval', { id: recce.approvalId });
 
     expect(approval).toMatchObject({ restriction: 'own_submission', deciderNames: ['Anil Kapadia'] });
   });
@@ -170,22 +177,22 @@ describe('approving a selection', () => {
   test('has the effects of a single decision on each item', async () => {
     const { projectId, site, recce, cost } = await createInbox();
 
-    const result = await approveSelected(admin, recce, cost);
+    const result = await approveSelected(administrator, recce, cost);
 
     expect(result).toEqual({ approvedCount: 2, refusals: [] });
-    expect(await admin.call('getSite', { id: site.id })).toMatchObject({
+    expect(await administrator.call('getSite', { id: site.id })).toMatchObject({
       recceStatus: 'approved',
       deployStatus: 'pending',
     });
-    expect(await admin.call('listCosts', { id: projectId })).toMatchObject({ items: [{ status: 'approved' }] });
+    expect(await administrator.call('listCosts', { id: projectId })).toMatchObject({ items: [{ status: 'approved' }] });
   });
 
   test('reports flagged, decided and own items, and approves the rest', async () => {
     const { projectId, recce, flaggedRecce, cost } = await createInbox();
-    const ownCost = await createCost(admin, { id: projectId });
+    const ownCost = await createCost(administrator, { id: projectId });
     await rejectSubmission(approver, recce);
 
-    const result = await approveSelected(admin, flaggedRecce, recce, ownCost, cost);
+    const result = await approveSelected(administrator, flaggedRecce, recce, ownCost, cost);
 
     expect(result).toMatchObject({
       approvedCount: 1,
@@ -209,7 +216,7 @@ describe('approving a selection', () => {
   test('sends the submitter one notification', async () => {
     const { projectId, recce, cost } = await createInbox();
 
-    await approveSelected(admin, recce, cost);
+    await approveSelected(administrator, recce, cost);
 
     const { items } = await contractor.call('listNotifications', {});
     expect(items[0]).toMatchObject({

@@ -109,12 +109,19 @@ describe('releasing a cost', () => {
     return { project, cost: await createCost(manager, project, { amount: '300' }) };
   }
 
-  test('withdrawing releases the amount and ends the approval', async () => {
+  test('withdrawing releases the amount', async () => {
     const { project, cost } = await createPendingCost();
 
     await manager.call('withdrawCost', { id: cost.id, body: {} });
 
     expect(await getCommittedCost(project)).toBe('200');
+  });
+
+  test('withdrawing also withdraws the approval', async () => {
+    const { cost } = await createPendingCost();
+
+    await manager.call('withdrawCost', { id: cost.id, body: {} });
+
     expect(await manager.call('getApproval', { id: cost.approvalId })).toMatchObject({ status: 'withdrawn' });
   });
 

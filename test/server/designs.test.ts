@@ -16,33 +16,33 @@ import {
 import { setUpServer } from '@/test/support/setUpServer';
 
 const server = await setUpServer();
-const admin = await createOrganisation(server);
-const approver = await createMember(admin, 'Approver', { displayName: 'Anil Kapadia' });
+const administrator = await createOrganisation(server);
+const approver = await createMember(administrator, 'Approver', { displayName: 'Anil Kapadia' });
 
 type Identified = { id: string };
 
 function getSite({ id }: Identified) {
-  return admin.call('getSite', { id });
+  return administrator.call('getSite', { id });
 }
 
 /** Creates a site with an approved recce, in a project of its own. */
 async function createApprovedSite({ requiresDesignApproval = false } = {}) {
-  const site = await createSite(admin, await createProject(admin, { requiresDesignApproval }));
-  await approveSubmission(approver, await submitRecce(admin, site));
+  const site = await createSite(administrator, await createProject(administrator, { requiresDesignApproval }));
+  await approveSubmission(approver, await submitRecce(administrator, site));
   return getSite(site);
 }
 
 async function buildDesignRequest({ id }: Identified, elementId?: string) {
-  const { documentRef } = await uploadDocument(admin);
+  const { documentRef } = await uploadDocument(administrator);
   return { id, body: { documentRef, elementId } };
 }
 
 async function submitDesign(site: Identified, elementId?: string) {
-  return admin.call('submitDesign', await buildDesignRequest(site, elementId));
+  return administrator.call('submitDesign', await buildDesignRequest(site, elementId));
 }
 
 function setDesignRequirement({ projectId }: { projectId: string }, requiresDesignApproval: boolean) {
-  return admin.call('updateProject', { id: projectId, body: { requiresDesignApproval } });
+  return administrator.call('updateProject', { id: projectId, body: { requiresDesignApproval } });
 }
 
 function reopenRecce({ id }: Identified) {
@@ -87,15 +87,15 @@ describe('a design', () => {
     const site = await createApprovedSite();
     await submitDesign(site);
 
-    const response = await admin.send('submitDesign', await buildDesignRequest(site));
+    const response = await administrator.send('submitDesign', await buildDesignRequest(site));
 
     expect(response).toMatchObject({ statusCode: 409, body: { code: 'invalid_status' } });
   });
 
   test('is refused before the recce is approved', async () => {
-    const site = await createSite(admin, await createProject(admin));
+    const site = await createSite(administrator, await createProject(administrator));
 
-    const response = await admin.send('submitDesign', await buildDesignRequest(site));
+    const response = await administrator.send('submitDesign', await buildDesignRequest(site));
 
     expect(response).toMatchObject({ statusCode: 409, body: { code: 'invalid_status' } });
   });
@@ -103,7 +103,7 @@ describe('a design', () => {
   test("is refused for an element that is not the site's", async () => {
     const site = await createApprovedSite();
 
-    const response = await admin.send('submitDesign', await buildDesignRequest(site, randomUUID()));
+    const response = await administrator.send('submitDesign', await buildDesignRequest(site, randomUUID()));
 
     expect(response).toMatchObject({ statusCode: 400, body: { fieldErrors: { elementId: expect.any(String) } } });
   });
@@ -126,13 +126,20 @@ describe('requiring design approval', () => {
     expect((await getSite(site)).deployStatus).toBe('pending');
   });
 
-  test('blocks a pending deployment when turned on, with an audit entry', async () => {
+  test('blocks a pending deployment when turned on', async () => {
     const site = await createApprovedSite();
 
     await setDesignRequirement(site, true);
 
-    const timeline = await admin.call('listSiteTimeline', { id: site.id });
     expect((await getSite(site)).deployStatus).toBe('blocked');
+  });
+
+  test('audits each deployment that it blocks', async () => {
+    const site = await createApprovedSite();
+
+    await setDesignRequirement(site, true);
+
+    const timeline = await administrator.call('listSiteTimeline', { id: site.id });
     expect(timeline.items[0]).toMatchObject({
       action: 'deploy.block',
       oldValues: { deployStatus: 'pending' },
@@ -151,7 +158,7 @@ describe('requiring design approval', () => {
 
   test('does not block a deployment that is under way', async () => {
     const site = await createApprovedSite();
-    await admin.call('createCheckIn', { body: buildCheckInBody(site, 'deploy') });
+    await administrator.call('createCheckIn', { body: buildCheckInBody(site, 'deploy') });
 
     await setDesignRequirement(site, true);
 
@@ -185,13 +192,13 @@ describe('reopening a recce', () => {
 
     await reopenRecce(site);
 
-    const timeline = await admin.call('listSiteTimeline', { id: site.id });
+    const timeline = await administrator.call('listSiteTimeline', { id: site.id });
     expect(timeline.items.slice(0, 2).map((entry) => entry.action)).toEqual(['deploy.block', 'recce.reopen']);
   });
 
   test('is refused once a deployment has been submitted, even a rejected one', async () => {
     const site = await createApprovedSite();
-    await rejectSubmission(approver, await submitDeployment(admin, site));
+    await rejectSubmission(approver, await submitDeployment(administrator, site));
 
     expect(await reopenRecce(site)).toMatchObject({ statusCode: 409, body: { code: 'invalid_status' } });
   });
@@ -210,7 +217,7 @@ describe('reopening a recce', () => {
     await approveSubmission(approver, await submitDesign(site));
     await reopenRecce(site);
 
-    await approveSubmission(approver, await submitRecce(admin, site));
+    await approveSubmission(approver, await submitRecce(administrator, site));
 
     expect(await getSite(site)).toMatchObject({ deployStatus: 'blocked', designs: [] });
   });
@@ -219,7 +226,7 @@ describe('reopening a recce', () => {
     const site = await createApprovedSite();
     await reopenRecce(site);
 
-    const { approvalId } = await submitRecce(admin, site);
+    const { approvalId } = await submitRecce(administrator, site);
 
     const { earlierRejection } = await approver.call('getApproval', { id: approvalId });
     expect(earlierRejection).toMatchObject({ comment: 'The fascia was rebuilt', decidedByName: 'Anil Kapadia' });

@@ -109,6 +109,17 @@ describe('with every right but the required ones', async () => {
   });
 });
 
+describe('in a closed project', async () => {
+  const owner = await createOrganisation(server);
+  const closedRecords = await createRecords(owner);
+  await owner.call('updateProject', { id: closedRecords.project.id, body: { status: 'closed' } });
+  const writes = listRoutes('project', 'site').filter(({ name }) => endpoints[name].method !== 'GET');
+
+  test.each(writes.filter(({ name }) => name !== 'createReport'))('$name is refused', async ({ name }) => {
+    expect((await sendRouteRequest(owner, name, closedRecords)).text).toContain('project_not_active');
+  });
+});
+
 describe('restricted to another project', async () => {
   const otherProject = await createProject(administrator);
   const member = await createMember(administrator, 'Administrator', { projectIds: [otherProject.id] });

@@ -3,7 +3,7 @@ import { assert, describe, expect, test } from 'vitest';
 import { isSiteInScope, type Scope } from '@/domain/scope';
 import { findMembers } from '@/server/access/member';
 import { buildProjectScope, buildSiteScope, MEMBERSHIP_ROW } from '@/server/access/scope';
-import { queryRows } from '@/server/database/query';
+import { queryValues } from '@/server/database/query';
 import { rawSql, sql, type Sql } from '@/server/database/sql';
 import { createMember, createOrganisation } from '@/test/support/actors';
 import { createProject, createSite, createVendor } from '@/test/support/builders';
@@ -38,15 +38,15 @@ describe.each<[description: string, scope: Partial<Scope>, siteNames: string[], 
   const [member] = await findMembers(server.pool, orgId, [userId]);
   assert(member);
 
-  async function selectNames(tableName: 'sites' | 'projects', condition: Sql): Promise<string[]> {
+  async function findNames(tableName: 'sites' | 'projects', condition: Sql): Promise<string[]> {
     const table = rawSql(tableName);
-    const rows = await queryRows<{ name: string }>(
+    const names = await queryValues<string>(
       server.pool,
       sql`
         SELECT ${table}.name FROM ${table}, memberships JOIN roles ON roles.id = memberships.role_id
         WHERE memberships.id = ${membershipId} AND ${condition}`,
     );
-    return rows.map((row) => row.name).sort();
+    return names.sort();
   }
 
   describe.each([
@@ -54,11 +54,11 @@ describe.each<[description: string, scope: Partial<Scope>, siteNames: string[], 
     ['a memberships row', MEMBERSHIP_ROW],
   ] as const)('as %s', (_, viewer) => {
     test('sees its sites', async () => {
-      expect(await selectNames('sites', buildSiteScope(viewer))).toEqual(expectedSiteNames);
+      expect(await findNames('sites', buildSiteScope(viewer))).toEqual(expectedSiteNames);
     });
 
     test('sees its projects', async () => {
-      expect(await selectNames('projects', buildProjectScope(viewer))).toEqual(expectedProjectNames);
+      expect(await findNames('projects', buildProjectScope(viewer))).toEqual(expectedProjectNames);
     });
   });
 

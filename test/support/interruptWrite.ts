@@ -1,7 +1,8 @@
 import type { Pool } from 'pg';
-import { expect } from 'vitest';
 
 import { runInTransaction } from '@/server/database/transaction';
+
+import { waitForBlockedQuery } from './blockedQuery';
 
 /**
  * Starts `sendWrite`, runs `interrupt` while that write waits for the project's lock inside its transaction,
@@ -13,15 +14,10 @@ export async function interruptWrite<Result>(
   sendWrite: () => Promise<Result>,
   interrupt: () => Promise<unknown>,
 ): Promise<Result> {
-  async function countBlockedQueries() {
-    const statement = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    return (await pool.query(statement)).rowCount;
-  }
-
   const { pendingResult } = await runInTransaction(pool, async (transaction) => {
     await transaction.query('SELECT FROM projects WHERE id = $1 FOR UPDATE', [projectId]);
     const pendingResult = sendWrite();
-    await expect.poll(countBlockedQueries).toBe(1);
+    await waitForBlockedQuery(pool);
     await interrupt();
     return { pendingResult };
   });

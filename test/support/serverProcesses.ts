@@ -17,7 +17,7 @@ import type { Actor, Backend } from './actors';
 import { createTestDatabase } from './testDatabase';
 import { TEST_ENVIRONMENT } from './testEnvironment';
 
-export type ServerProcess = Backend & {
+type ServerProcess = Backend & {
   origin: string;
   /** Returns a client that sends `actor`'s calls to this process. */
   createClient: (actor: Actor) => ApiClient;

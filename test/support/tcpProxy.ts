@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 
 import { afterAll } from 'vitest';
 
-export type TcpProxy = {
+type TcpProxy = {
   port: number;
   /** Cuts every connection, and each new one, until `operation` settles. */
   runWhileCut: <Result>(operation: () => Promise<Result>) => Promise<Result>;

@@ -2,7 +2,7 @@ import { createFieldError } from '@/domain/errors';
 import type { Member } from '@/server/access/member';
 import { buildCostScope, buildSiteScope } from '@/server/access/scope';
 import { selectFileUrl } from '@/server/database/fragments';
-import { queryOptionalRow, queryRows, type Database } from '@/server/database/query';
+import { queryOptionalRow, queryValues, type Database } from '@/server/database/query';
 import { preparedSql, sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { buildReportFileAccess, buildReportScope } from '@/server/features/reports/access';
@@ -84,13 +84,12 @@ export async function isFileVisible(database: Database, member: Member, fileId: 
 }
 
 /** Deletes the rows of week-old uploads that no record refers to or is attaching, and returns their IDs. */
-export async function deleteUnattachedUploadRows(database: Database): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+export function deleteUnattachedUploadRows(database: Database): Promise<string[]> {
+  return queryValues(
     database,
     sql`
       DELETE FROM files WHERE id IN (
         SELECT id FROM files WHERE created_at < now() - interval '7 days' AND ${IS_UNATTACHED} FOR UPDATE SKIP LOCKED)
       RETURNING id`,
   );
-  return rows.map((row) => row.id);
 }

@@ -22,8 +22,9 @@ export function isEmptyAssignment({ assigneeId, vendorId }: Assignment): boolean
 
 async function getAssignee(transaction: Transaction, orgId: string, userId: string): Promise<Member> {
   const [assignee] = await findMembers(transaction, orgId, [userId]);
-  if (!assignee)
+  if (!assignee) {
     throw createFieldError('assigneeId', 'This person is not an active stakeholder', 'assignee_out_of_scope');
+  }
   return assignee;
 }
 

@@ -63,8 +63,9 @@ export async function updateSite(
   const { project, site: previous } = await lockSite(transaction, member, siteId);
   const { location = previous.location } = input;
   const next = { ...previous, ...input, location: normaliseLocation(location) };
-  if (next.assigneeId !== previous.assigneeId || next.vendorId !== previous.vendorId)
+  if (next.assigneeId !== previous.assigneeId || next.vendorId !== previous.vendorId) {
     assertRight(member, 'site.assign');
+  }
   assertSiteInScope(member, next);
 
   const change = diffAuditValues(previous, next);
@@ -81,8 +82,9 @@ export async function deleteSite(transaction: Transaction, member: Member, siteI
   const { site } = await lockSite(transaction, member, siteId);
 
   const isDeleted = await deleteUnusedSite(transaction, siteId);
-  if (!isDeleted)
+  if (!isDeleted) {
     throw new DomainError('in_use', 'This site has visits or costs, so it cannot be deleted. Cancel it instead.');
+  }
   await auditSite(transaction, member, site, {
     action: 'site.delete',
     oldValues: { storeId: site.storeId, name: site.name },
