@@ -63,7 +63,7 @@ describe('profile', () => {
     const member = await createFieldExecutive();
     await renderApp(member, '/profile');
 
-    fireEvent(await screen.findByRole('switch', { name: 'E-mail notifications' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('E-mail notifications'), 'valueChange', false);
 
     await screen.findByText('E-mail notifications off');
     expect((await member.call('getProfile', {})).isEmailEnabled).toBe(false);
@@ -82,7 +82,7 @@ describe('profile', () => {
 
   test('warns before signing out with unsent work', async () => {
     const app = await renderApp(await createFieldExecutive(), '/profile');
-    const emailSwitch = await screen.findByRole('switch', { name: 'E-mail notifications' });
+    const emailSwitch = await screen.findByLabelText('E-mail notifications');
     app.setOnline(false);
     fireEvent(emailSwitch, 'valueChange', false);
     await screen.findByText('1 not sent yet');
