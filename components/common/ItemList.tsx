@@ -97,6 +97,8 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
           contentContainerStyle={hasCards ? CARD_LIST_STYLE : ROW_LIST_STYLE}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          // The keyboard covers the last rows. react-native-web would blur the field on any scroll event.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           refreshing={result.isRefreshing ?? false}
           onRefresh={result.refetch}
           onEndReached={result.fetchNextPage}

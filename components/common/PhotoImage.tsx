@@ -19,31 +19,30 @@ type PhotoImageProps = {
   accessibilityLabel?: string;
 };
 
-function LoadedImage({ photo, isFullSize, contentFit = 'cover', accessibilityLabel = '' }: PhotoImageProps) {
-  const { full, thumbnail, isMissing } = usePhotoSource(photo);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  if (isMissing || hasFailed) return <Icon name="imageOff" color="muted" />;
-  return (
-    <Image
-      source={isFullSize ? full : thumbnail}
-      contentFit={contentFit}
-      accessible={accessibilityLabel !== ''}
-      accessibilityLabel={accessibilityLabel}
-      onError={() => setHasFailed(true)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
-
 export function PhotoImage(props: PhotoImageProps) {
+  const { photo, className, isFullSize, contentFit = 'cover', accessibilityLabel = '' } = props;
+  const { full, thumbnail, isMissing } = usePhotoSource(photo);
   const isOnline = useIsOnline();
+  // A failed load is repeated when the connection changes, or when a recycled list row gets another photo.
+  const attemptKey = `${getPhotoKey(photo)}:${isOnline}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
+
   return (
-    <View
-      className={joinClassNames('items-center justify-center overflow-hidden rounded-photo bg-track', props.className)}
-    >
-      {/* The key retries a failed load when the connection returns, and resets a recycled list row. */}
-      <LoadedImage key={`${getPhotoKey(props.photo)}:${isOnline}`} {...props} />
+    <View className={joinClassNames('items-center justify-center overflow-hidden rounded-photo bg-track', className)}>
+      {isMissing || failedAttemptKey === attemptKey ? (
+        <Icon name="imageOff" color="muted" />
+      ) : (
+        <Image
+          key={getPhotoKey(photo)}
+          source={isFullSize ? full : thumbnail}
+          contentFit={contentFit}
+          accessible={accessibilityLabel !== ''}
+          accessibilityLabel={accessibilityLabel}
+          onLoad={() => setFailedAttemptKey(undefined)}
+          onError={() => setFailedAttemptKey(attemptKey)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -1,13 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Modal, Platform, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SwipeDirection } from 'react-native-zoom-toolkit';
 
-import { colors } from '@/constants/theme';
-
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
 import type { PhotoLocation } from './usePhotoSource';
@@ -16,7 +14,6 @@ import { ZoomablePhoto, type ZoomHandle } from './ZoomablePhoto';
 const TOOLBAR_HEIGHT = 56;
 const ZOOM_STEP = 1.6;
 const ZOOM_PER_WHEEL_PIXEL = 0.003;
-const ROOT_STYLE = { flex: 1, backgroundColor: colors.black };
 
 export type CaptionedPhoto = PhotoLocation & { title?: string; caption?: string };
 
@@ -81,9 +78,9 @@ function OpenPhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoViewe
   const hasPaging = photos.length > 1;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label="Photo viewer" onRequestClose={onClose}>
+    <ModalLayer label="Photo viewer" onRequestClose={onClose}>
       <StatusBar style="light" />
-      <GestureHandlerRootView style={ROOT_STYLE}>
+      <View className="flex-1 bg-black">
         <View style={{ paddingTop: insets.top }}>
           <View className="flex-row items-center gap-2 px-2" style={{ height: TOOLBAR_HEIGHT }}>
             <IconButton icon="close" color="white" label="Close photo viewer" onPress={onClose} />
@@ -136,8 +133,8 @@ function OpenPhotoViewer({ photos, initialIndex, onClose, onRemove }: PhotoViewe
             )}
           </View>
         </View>
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </ModalLayer>
   );
 }
 

@@ -4,6 +4,7 @@ import { joinClassNames } from './classNames';
 import { CountBadge } from './CountBadge';
 import { getSpaceKeyProps } from './keyboardActivation';
 import { Text } from './Text';
+import { useIsWide } from './useIsWide';
 
 export type SegmentedTab<Value extends string> = { value: Value; label: string; badgeCount?: number };
 
@@ -12,16 +13,19 @@ type SegmentedTabsProps<Value extends string> = {
   value: Value;
   onChange: (value: Value) => void;
   accessibilityLabel?: string;
+  /** Defaults to false on a phone, where the tabs share their parent's width, and to true in the wide layout. */
+  isContentWidth?: boolean;
   className?: string;
 };
 
 export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>) {
-  const { tabs, value, onChange, accessibilityLabel, className } = props;
+  const isWide = useIsWide();
+  const { tabs, value, onChange, accessibilityLabel, isContentWidth = isWide, className } = props;
   return (
     <View
       role="tablist"
       aria-label={accessibilityLabel}
-      className={joinClassNames('flex-row rounded-[10px] bg-track px-[3px] wide:self-start', className)}
+      className={joinClassNames('flex-row rounded-[10px] bg-track px-[3px]', isContentWidth && 'self-start', className)}
     >
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
@@ -34,7 +38,11 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
             aria-label={tab.badgeCount ? `${tab.label}, ${tab.badgeCount}` : tab.label}
             onPress={selectTab}
             {...getSpaceKeyProps(selectTab)}
-            className="min-w-14 shrink grow rounded-[10px] py-[3px] active:opacity-70 wide:min-w-28"
+            // Unlike CSS, Yoga widens a content-sized row to all the available space when a child grows.
+            className={joinClassNames(
+              'min-w-14 shrink rounded-[10px] py-[3px] active:opacity-70 wide:min-w-28',
+              !isContentWidth && 'grow',
+            )}
           >
             <View
               className={joinClassNames(

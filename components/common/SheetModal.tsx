@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { Modal, Platform, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ModalLayer } from './ModalLayer';
 import { useIsWide } from './useIsWide';
 
 const OPEN_ANIMATION = { duration: 220 };
@@ -70,37 +70,14 @@ function DialogPanel({ onClose, children }: PanelProps) {
   );
 }
 
-/** Lets a sheet tell the sheet that it was opened from to leave the accessibility tree. */
-const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
-
-/** The Modal handles Android Back, Escape and the focus trap. */
 export function SheetModal({ title, ...panelProps }: PanelProps & { title: string }) {
   const Panel = useIsWide() ? DialogPanel : BottomPanel;
-  const setIsParentCovered = use(SetCoveredContext);
-  const [isCovered, setIsCovered] = useState(false);
-
-  useEffect(() => {
-    setIsParentCovered?.(true);
-    return () => setIsParentCovered?.(false);
-  }, [setIsParentCovered]);
-
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={Platform.OS === 'web' && isCovered}
-      onRequestClose={panelProps.onClose}
-    >
-      <GestureHandlerRootView style={FILL_STYLE}>
-        <View className="absolute inset-0 bg-black/40" />
-        <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
-          <SetCoveredContext value={setIsCovered}>
-            <Panel {...panelProps} />
-          </SetCoveredContext>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <ModalLayer label={title} onRequestClose={panelProps.onClose}>
+      <View className="absolute inset-0 bg-black/40" />
+      <KeyboardAvoidingView behavior="padding" style={FILL_STYLE}>
+        <Panel {...panelProps} />
+      </KeyboardAvoidingView>
+    </ModalLayer>
   );
 }

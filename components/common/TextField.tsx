@@ -38,7 +38,7 @@ export function TextField({ ref, ...props }: TextFieldProps) {
         )}
       >
         <View className="flex-1">
-          <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="caption" numberOfLines={1}>
             {label}
           </Text>
           <TextInput

@@ -1,12 +1,22 @@
 import { Image } from 'expo-image';
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 
 import { Text } from './Text';
 import { type PhotoLocation, usePhotoSource } from './usePhotoSource';
 
 const MAX_SCALE = 6;
+const MAX_DECODED_EDGE_PIXELS = 3200;
+
+/**
+ * expo-image decodes to the size of its view, so the view is laid out larger and scaled back for a sharp zoom.
+ * With `allowDownscaling={false}` instead, Android crashes when it draws artwork of more than 25 megapixels.
+ */
+function getImageStyle({ width, height }: { width: number; height: number }) {
+  const factor = Math.max(1, MAX_DECODED_EDGE_PIXELS / PixelRatio.get() / Math.max(width, height, 1));
+  return { width: width * factor, height: height * factor, transform: [{ scale: 1 / factor }] };
+}
 
 export type ZoomHandle = {
   /** Multiplies the scale by `factor`. `focus` is the point that stays fixed, relative to the top left corner. */
@@ -27,6 +37,7 @@ export function ZoomablePhoto({ photo, accessibilityLabel, onSwipe, ref }: Zooma
   const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const imageSize = aspectRatio ? fitContainer(aspectRatio, containerSize) : containerSize;
 
   useImperativeHandle(ref, () => ({
     zoomBy(factor, focus) {
@@ -48,19 +59,20 @@ export function ZoomablePhoto({ photo, accessibilityLabel, onSwipe, ref }: Zooma
       onLayout={({ nativeEvent: { layout } }) => setContainerSize({ width: layout.width, height: layout.height })}
     >
       <ResumableZoom ref={zoomRef} maxScale={MAX_SCALE} extendGestures onSwipe={onSwipe}>
-        <Image
-          source={full}
-          placeholder={'fileUrl' in photo ? thumbnail : undefined}
-          placeholderContentFit="contain"
-          contentFit="contain"
-          allowDownscaling={false}
-          draggable={false}
-          accessible
-          accessibilityLabel={accessibilityLabel}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          onError={() => setHasFailed(true)}
-          style={aspectRatio ? fitContainer(aspectRatio, containerSize) : containerSize}
-        />
+        <View className="items-center justify-center" style={imageSize}>
+          <Image
+            source={full}
+            placeholder={'fileUrl' in photo ? thumbnail : undefined}
+            placeholderContentFit="contain"
+            contentFit="contain"
+            draggable={false}
+            accessible
+            accessibilityLabel={accessibilityLabel}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            onError={() => setHasFailed(true)}
+            style={getImageStyle(imageSize)}
+          />
+        </View>
       </ResumableZoom>
       {(hasFailed || isMissing) && (
         <View role="alert" className="absolute mx-8 self-center rounded-card bg-banner px-4 py-3">
