@@ -1,8 +1,8 @@
 import { buildClientError, RequestError } from '@/services/api/apiError';
 import { callApi, callApiUnchecked, writeSucceeded } from '@/services/api/callApi';
 import type { AppThunk } from '@/services/redux/types';
-import { deleteDraft } from '@/services/storage/drafts';
 import type { StorageOwner } from '@/services/storage/records';
+import { deleteDraft } from '@/services/visits/draftStorage';
 
 import { INITIAL_ATTEMPT_STATE, type OutboxItem, type OutboxUpload } from './item';
 import { itemDiscarded } from './slice';
@@ -28,9 +28,10 @@ export function sendItemRequest(item: OutboxItem): AppThunk<Promise<unknown>> {
 // Files are deleted last, so that an interruption never leaves a draft or an item without its photos.
 function deleteItemData(item: OutboxItem): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { device, outbox }) => {
-    if (item.draftKey) await deleteDraft(getOwner(item), item.draftKey);
+    // The draft of a reopened item can have photos that the item lacks.
+    const draftFiles = item.draftKey ? await deleteDraft(getOwner(item), item.draftKey) : [];
     await outbox.queue.removeItem(item);
-    await Promise.allSettled(item.uploads.map(({ file }) => device.files.deleteFile(file)));
+    await Promise.allSettled([...item.uploads.map(({ file }) => file), ...draftFiles].map(device.files.deleteFile));
   };
 }
 

@@ -1,10 +1,16 @@
+import { LIMITS } from '@/domain/limits';
 import { callApi } from '@/services/api/callApi';
 import { sendRequest } from '@/services/api/client';
+import { discardItem } from '@/services/outbox/actions';
 import type { AppThunk } from '@/services/redux/types';
+import { buildKey, deleteRecords, listKeys } from '@/services/storage/records';
+import { deleteUserDrafts } from '@/services/visits/draftStorage';
 
 import { buildAuthHeaders } from './authHeaders';
 import { readStoredSession, type StoredSession } from './sessionStorage';
 import { accountRefreshed, signedIn, signedOut } from './slice';
+
+const MEMBERSHIPS_REQUEST = { query: { limit: LIMITS.pageSize } };
 
 // The queue is loaded first, so that the first screen can show a queued site or reopen a failed item.
 function startSession(session: StoredSession): AppThunk<Promise<void>> {
@@ -20,7 +26,7 @@ export function refreshSession(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const [user, memberships] = await Promise.all([
       dispatch(callApi('getProfile', {})),
-      dispatch(callApi('listOwnMemberships', {})),
+      dispatch(callApi('listOwnMemberships', MEMBERSHIPS_REQUEST)),
     ]);
     dispatch(accountRefreshed({ user, memberships: memberships.items }));
   };
@@ -56,7 +62,7 @@ export function verifyCode(email: string, code: string): AppThunk<Promise<void>>
     const options = { headers: buildAuthHeaders({ token }) };
     const [user, memberships] = await Promise.all([
       sendRequest(device, 'getProfile', {}, options),
-      sendRequest(device, 'listOwnMemberships', {}, options),
+      sendRequest(device, 'listOwnMemberships', MEMBERSHIPS_REQUEST, options),
     ]);
     await device.tokenStore.saveToken(token);
     await dispatch(startSession({ user, memberships: memberships.items, orgId: null }));
@@ -69,5 +75,15 @@ export function signOut(): AppThunk<Promise<void>> {
     const revocation = dispatch(callApi('signOut', { body: {} }));
     dispatch(signedOut());
     await Promise.allSettled([revocation]);
+  };
+}
+
+/** Deletes what signing out keeps for `userId`: outbox items, drafts, their files, and preferences. */
+export function deleteUserData(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device, outbox }) => {
+    for (const item of await outbox.queue.listItems(userId)) await dispatch(discardItem(item));
+    const draftFiles = await deleteUserDrafts(userId);
+    await Promise.allSettled(draftFiles.map(device.files.deleteFile));
+    await deleteRecords(await listKeys(buildKey('user', userId)));
   };
 }

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 import type { RootState } from '@/services/redux/types';
 import type { StorageOwner } from '@/services/storage/records';
 
-import { refreshSession, requestCode, signOut, verifyCode } from './actions';
+import { deleteUserData, refreshSession, requestCode, signOut, verifyCode } from './actions';
 import { buildAuthHeaders } from './authHeaders';
 import { organisationSelected, selectMember, selectStorageOwner, type SessionState } from './slice';
 
@@ -58,6 +58,7 @@ export function useSessionActions() {
       selectOrganisation: (orgId: string | null) => void dispatch(organisationSelected(orgId)),
       refreshSession: () => dispatch(refreshSession()),
       signOut: () => dispatch(signOut()),
+      deleteUserData: (userId: string) => dispatch(deleteUserData(userId)),
     }),
     [dispatch],
   );

@@ -6,7 +6,7 @@ const FORMAT_VERSION = 1;
 /** The user and organisation that a stored value belongs to. */
 export type StorageOwner = { userId: string; orgId: string };
 
-type Namespace = 'cache' | 'collection' | 'draft' | 'outbox' | 'session';
+type Namespace = 'cache' | 'collection' | 'draft' | 'outbox' | 'session' | 'user';
 
 /** Every key ends with a slash, so a key with fewer `segments` is the prefix of the keys below it. */
 export function buildKey(namespace: Namespace, ...segments: string[]): string {

@@ -9,6 +9,7 @@ import {
   type DraftInstallation,
   type DraftPhoto,
   type ImperialLength,
+  type SizeUnit,
   type VisitDraft,
   type VisitFormId,
 } from './visitDraft';
@@ -16,7 +17,7 @@ import {
 const EMPTY_DRAFT: VisitDraft = { checkIn: null, distanceReason: '', elements: [], installations: [], outcome: null };
 export const EMPTY_OUTCOME_DRAFT: VisitDraft = { ...EMPTY_DRAFT, outcome: { type: null, note: '', photos: [] } };
 
-export function createDraftElement(unit: DraftElement['unit'] = 'metric'): DraftElement {
+export function createDraftElement(unit: SizeUnit): DraftElement {
   return {
     type: '',
     unit,
@@ -90,17 +91,19 @@ function carryOverCheckIn(submission: Submission | null, userId: string): VisitD
   };
 }
 
+export type SavedFormState = { savedDraft: VisitDraft | null; preferredUnit: SizeUnit };
+
 /** Returns the values that a form opens with: `savedDraft`, or else the site's returned submission, or else blanks. */
 export function buildInitialDraft(
   { kind, isOutcome }: VisitFormId,
   site: SiteDetail,
   userId: string,
-  savedDraft: VisitDraft | null,
+  { savedDraft, preferredUnit }: SavedFormState,
 ): VisitDraft {
   if (isOutcome) return savedDraft ?? EMPTY_OUTCOME_DRAFT;
 
   if (kind === 'recce') {
-    const elements = site.elements.length > 0 ? site.elements.map(toDraftElement) : [createDraftElement()];
+    const elements = site.elements.length > 0 ? site.elements.map(toDraftElement) : [createDraftElement(preferredUnit)];
     return savedDraft ?? { ...carryOverCheckIn(site.recce, userId), elements };
   }
 

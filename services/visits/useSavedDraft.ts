@@ -2,18 +2,19 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { type ApiError, toApiError } from '@/services/api/apiError';
 import { useStorageOwner } from '@/services/session/hooks';
-import { readDraft } from '@/services/storage/drafts';
 
-import { type VisitDraft, visitDraftSchema } from './visitDraft';
+import { readDraft } from './draftStorage';
+import type { SavedFormState } from './initialDraft';
+import { readPreferredUnit } from './preferredUnit';
 
-/** Reads a draft once. `data` is undefined while it loads, and null when there is no draft. */
+/** Reads storage once. `data` is undefined while it loads. */
 export function useSavedDraft(draftKey: string) {
   const owner = useStorageOwner();
-  const [result, setResult] = useState<{ data?: VisitDraft | null; error?: ApiError }>({});
+  const [result, setResult] = useState<{ data?: SavedFormState; error?: ApiError }>({});
 
   const loadDraft = useCallback(() => {
-    readDraft(owner, draftKey, visitDraftSchema).then(
-      (data) => setResult({ data }),
+    Promise.all([readDraft(owner, draftKey), readPreferredUnit(owner.userId)]).then(
+      ([savedDraft, preferredUnit]) => setResult({ data: { savedDraft, preferredUnit } }),
       (error: unknown) => setResult({ error: toApiError(error) }),
     );
   }, [owner, draftKey]);

@@ -21,9 +21,12 @@ export type DraftCheckIn = z.infer<typeof draftCheckInSchema>;
 export const imperialLengthSchema = z.object({ feet: z.string(), inches: z.string() });
 export type ImperialLength = z.infer<typeof imperialLengthSchema>;
 
+export const sizeUnitSchema = z.enum(['metric', 'imperial']);
+export type SizeUnit = z.infer<typeof sizeUnitSchema>;
+
 const draftElementSchema = z.object({
   type: z.string(),
-  unit: z.enum(['metric', 'imperial']),
+  unit: sizeUnitSchema,
   widthCm: z.string(),
   heightCm: z.string(),
   imperialWidth: imperialLengthSchema,

@@ -78,6 +78,20 @@ test('discarding a failed recce deletes its draft and photos after a confirmatio
   expect(getStoredBytes('frontage/draft/')).toBe(0);
 });
 
+test('discarding a failed recce also deletes a photo that was added after it failed', async () => {
+  const { app } = await startWithRecceOfClosedProject();
+  await pressButton(app, 'Open');
+  await pressButton(app, 'Camera');
+  await screen.findByText('2 of 10');
+  await pressButton(app, 'Back');
+
+  await pressButton(app, 'Discard');
+  await pressButton(app, 'Discard for good');
+  await screen.findByText('Discarded');
+
+  expect(app.device.countSavedFiles()).toBe(0);
+});
+
 test('an item whose photo is missing from the device fails with the reason', async () => {
   const { surveyor, site } = await createAssignment();
   const app = await openRecceOffline(surveyor, site);

@@ -15,7 +15,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       confirmLabel="Delete my account"
       isDestructive
     >
-      <UnsentWorkNotice message="Unsent work can never be sent once your account is deleted." />
+      <UnsentWorkNotice message="Unsent work and drafts are deleted with your account." />
     </ConfirmSheet>
   );
 }

@@ -10,10 +10,10 @@ import { useDisclosure } from '@/components/common/useDisclosure';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useAppNavigation } from '@/components/layout/navigation';
 import type { SiteDetail } from '@/domain/api/sites';
-import { createVisitBodySchema, findIncompleteIndex, type VisitBody } from '@/services/visits/draftValidation';
-import { buildInitialDraft } from '@/services/visits/initialDraft';
-import { copyCheckInToOutcome } from '@/services/visits/outcomeCheckIn';
 import { useStorageOwner } from '@/services/session/hooks';
+import { createVisitBodySchema, findIncompleteIndex, type VisitBody } from '@/services/visits/draftValidation';
+import { buildInitialDraft, type SavedFormState } from '@/services/visits/initialDraft';
+import { copyCheckInToOutcome } from '@/services/visits/outcomeCheckIn';
 import { getDraftKey, type VisitDraft, type VisitFormId } from '@/services/visits/visitDraft';
 import { joinDetails } from '@/utils/formatText';
 
@@ -34,24 +34,24 @@ const ELEMENT_LISTS = { recce: RecceElementList, deploy: InstallationList };
 type VisitFormProps = {
   formId: VisitFormId;
   site: SiteDetail;
-  savedDraft: VisitDraft | null;
+  savedState: SavedFormState;
   /** Why the visit cannot be submitted at present. */
   refusal: string | null;
   /** Called when the server refuses the visit, which suggests that `site` is out of date. */
   onRefusal: () => void;
 };
 
-export function VisitForm({ formId, site, savedDraft, refusal, onRefusal }: VisitFormProps) {
+export function VisitForm({ formId, site, savedState, refusal, onRefusal }: VisitFormProps) {
   const { siteId, kind, isOutcome } = formId;
   const navigation = useAppNavigation();
   const owner = useStorageOwner();
-  const [initialDraft] = useState(() => buildInitialDraft(formId, site, owner.userId, savedDraft));
+  const [initialDraft] = useState(() => buildInitialDraft(formId, site, owner.userId, savedState));
   const form = useForm<VisitDraft, unknown, VisitBody>({
     defaultValues: initialDraft,
     resolver: (draft, ...rest) => zodResolver(createVisitBodySchema(site, kind, draft))(draft, ...rest),
     shouldFocusError: false,
   });
-  const autosave = useDraftAutosave(form, getDraftKey(formId), savedDraft !== null);
+  const autosave = useDraftAutosave(form, getDraftKey(formId), savedState.savedDraft !== null);
   const submitVisit = useVisitSubmission(formId, site, form, onRefusal);
   const discardSheet = useDisclosure();
   const [expansion, setExpansion] = useState<Expansion>(() => ({

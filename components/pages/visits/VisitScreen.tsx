@@ -32,15 +32,16 @@ function VisitLoader({ formId }: { formId: VisitFormId }) {
   const refusal = site ? getVisitRefusal(member, site, formId.kind) : null;
   const isAlreadySubmitted = wasQueuedAtMount && !queuedVisit?.error;
   // A draft opens in spite of a refusal, so that its content can be read or discarded.
-  const canOpen = !isAlreadySubmitted && draftResult.data !== undefined && (!refusal || draftResult.data !== null);
+  const canOpen =
+    !isAlreadySubmitted && draftResult.data !== undefined && (!refusal || draftResult.data.savedDraft !== null);
   if (site && canOpen && !openedSite) setOpenedSite(site);
 
-  if (site && openedSite) {
+  if (site && openedSite && draftResult.data) {
     return (
       <VisitForm
         formId={formId}
         site={site}
-        savedDraft={draftResult.data ?? null}
+        savedState={draftResult.data}
         refusal={refusal}
         onRefusal={siteResult.refetch}
       />

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { toApiError } from '@/services/api/apiError';
 import { useStorageOwner } from '@/services/session/hooks';
-import { saveDraft } from '@/services/storage/drafts';
+import { saveDraft } from '@/services/visits/draftStorage';
 
 import type { DraftForm } from './visitFormContext';
 

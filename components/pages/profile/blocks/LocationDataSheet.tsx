@@ -31,7 +31,7 @@ export function LocationDataSheet({ onClose }: { onClose: () => void }) {
         isFlush
         icon="shield"
         title="No background tracking"
-        subtitle="The position that sorts My sites and shows you on the map is never sent to Frontage."
+        subtitle="The position that sorts My sites and shows you on the map is not stored."
       />
       <Notice
         tone="grey"

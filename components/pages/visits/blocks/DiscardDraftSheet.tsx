@@ -6,7 +6,7 @@ import { useDevice } from '@/services/device/context';
 import { discardItem } from '@/services/outbox/actions';
 import { useAppDispatch } from '@/services/redux/hooks';
 import { useStorageOwner } from '@/services/session/hooks';
-import { deleteDraft } from '@/services/storage/drafts';
+import { deleteDraft } from '@/services/visits/draftStorage';
 import { useQueuedVisit } from '@/services/visits/queuedVisits';
 import { getDraftKey, listDraftFiles } from '@/services/visits/visitDraft';
 

@@ -13,9 +13,11 @@ import {
   getElementArea,
   USUAL_ELEMENT_TYPES,
 } from '@/domain/elements';
+import { useUser } from '@/services/session/hooks';
 import { isElementComplete, parseMeasurements } from '@/services/visits/draftValidation';
 import { toSizeFields } from '@/services/visits/initialDraft';
-import type { DraftElement } from '@/services/visits/visitDraft';
+import { savePreferredUnit } from '@/services/visits/preferredUnit';
+import type { SizeUnit } from '@/services/visits/visitDraft';
 import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
@@ -37,13 +39,15 @@ type RecceElementCardProps = { index: number; onDuplicate?: () => void; onRemove
 
 export function RecceElementCard({ index, onDuplicate, onRemove }: RecceElementCardProps) {
   const { site, form, capture } = useVisitForm();
+  const user = useUser();
   const name = `elements.${index}` as const;
   const element = useWatch({ control: form.control, name });
   const measurements = parseMeasurements(element);
   const types = site.project.elementTypes.length > 0 ? site.project.elementTypes : USUAL_ELEMENT_TYPES;
   const heading = `Element ${index + 1}`;
 
-  function changeUnit(unit: DraftElement['unit']) {
+  function changeUnit(unit: SizeUnit) {
+    savePreferredUnit(user.id, unit);
     // A size that already agrees is left as typed, so that switching there and back keeps 10 ft exact.
     const typedBefore = parseMeasurements({ ...element, unit });
     const isSameSize =
@@ -66,7 +70,13 @@ export function RecceElementCard({ index, onDuplicate, onRemove }: RecceElementC
         <Text role="heading" aria-level={2} variant="title">
           {heading}
         </Text>
-        <SegmentedTabs accessibilityLabel="Unit" tabs={UNIT_TABS} value={element.unit} onChange={changeUnit} />
+        <SegmentedTabs
+          isContentWidth
+          accessibilityLabel="Unit"
+          tabs={UNIT_TABS}
+          value={element.unit}
+          onChange={changeUnit}
+        />
       </View>
       <FormSelectField
         form={form}

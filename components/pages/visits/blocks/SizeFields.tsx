@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { FieldError } from '@/components/common/FieldFrame';
 import { FormTextField } from '@/components/common/FormFields';
 import { useVisitForm } from '@/components/pages/visits/visitFormContext';
-import type { DraftElement } from '@/services/visits/visitDraft';
+import type { SizeUnit } from '@/services/visits/visitDraft';
 
 // minWidth fits the label at the default font scale.
 const QUANTITY_FIELD = { key: 'qty', label: 'Quantity', inputMode: 'numeric', minWidth: 80 } as const;
@@ -31,7 +31,7 @@ const FIELD_ROWS = {
 } as const;
 
 /** The fields are too narrow for a sentence, so their errors are displayed under their row. */
-export function SizeFields({ index, unit }: { index: number; unit: DraftElement['unit'] }) {
+export function SizeFields({ index, unit }: { index: number; unit: SizeUnit }) {
   const { form } = useVisitForm();
   const { errors } = useFormState({ control: form.control });
   const { fontScale } = useWindowDimensions();
