@@ -18,8 +18,9 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
     return () => setIsParentCovered?.(false);
   }, [setIsParentCovered]);
 
+  // FullWindowOverlay ignores the index of its native children, so it must have only one.
   const content = (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView collapsable={false}>
       <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
     </GestureHandlerRootView>
   );

@@ -2,8 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { PickedDocument } from './types';
 
-export async function pickDocument(mimeTypes: string[]): Promise<PickedDocument | null> {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true, base64: false });
+export async function launchDocumentPicker(
+  mimeTypes: string[],
+  { copyToCacheDirectory = true } = {},
+): Promise<PickedDocument | null> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory, base64: false });
   const asset = assets?.[0];
   if (!asset) return null;
   return {

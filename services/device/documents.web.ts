@@ -1,4 +1,4 @@
-import { pickDocument } from './documentPicker';
+import { launchDocumentPicker } from './documentPicker';
 import type { DocumentService } from './types';
 
 // Safari reads the object URL after the click handler has returned.
@@ -13,16 +13,12 @@ function downloadBlob(blob: Blob, fileName: string): void {
 }
 
 export const documents: DocumentService = {
-  pickDocument,
+  pickDocument: launchDocumentPicker,
 
   // The file is fetched first, so that the caller can report a refusal or a lost connection.
   async exportRemoteFile({ url, headers, fileName }) {
     const response = await fetch(url, { headers });
     if (!response.ok) throw new Error(`GET ${url} answered with status ${response.status}`);
     downloadBlob(await response.blob(), fileName);
-  },
-
-  async exportTextFile({ text, fileName, mimeType }) {
-    downloadBlob(new Blob([text], { type: mimeType }), fileName);
   },
 };

@@ -7,12 +7,17 @@ const REFINEMENT_TIMEOUT_MS = 5000;
 const FRESH_FIX_MAX_AGE_MS = 60_000;
 const SUFFICIENT_ACCURACY_M = 50;
 
-export type PositionFailure = 'permission_denied' | 'services_off' | 'timeout';
+export type PositionFailure = 'permission_denied' | 'approximate_only' | 'services_off' | 'timeout';
 
 type PositionResult = { position: Position } | { failure: PositionFailure };
 
 function getAccuracyM(position: Position): number {
   return position.accuracyM ?? Infinity;
+}
+
+/** Android stamps a fix with GPS time, which the phone's clock may differ from. Only `firstFix` can be cached. */
+function isFreshFix(fix: Position, firstFix: Position): boolean {
+  return Math.abs(Date.now() - fix.timestampMs) <= FRESH_FIX_MAX_AGE_MS || fix.timestampMs > firstFix.timestampMs;
 }
 
 /** Resolves with the first accurate fresh fix, or on timeout with the most accurate fresh fix, if there was one. */
@@ -23,6 +28,7 @@ async function waitForFreshFix(location: LocationService): Promise<Position | nu
   try {
     return await new Promise((resolve, reject) => {
       let bestPosition: Position | null = null;
+      let firstFix: Position | undefined;
 
       function restartTimer(timeoutMs: number) {
         clearTimeout(timer);
@@ -31,7 +37,8 @@ async function waitForFreshFix(location: LocationService): Promise<Position | nu
 
       restartTimer(POSITION_TIMEOUT_MS);
       subscription = location.watchPosition((position) => {
-        if (Date.now() - position.timestampMs > FRESH_FIX_MAX_AGE_MS) return;
+        firstFix ??= position;
+        if (!isFreshFix(position, firstFix)) return;
         if (getAccuracyM(position) <= SUFFICIENT_ACCURACY_M) return resolve(position);
         if (!bestPosition) restartTimer(REFINEMENT_TIMEOUT_MS);
         if (!bestPosition || getAccuracyM(position) < getAccuracyM(bestPosition)) bestPosition = position;
@@ -52,7 +59,10 @@ async function waitForFreshFix(location: LocationService): Promise<Position | nu
 export async function getFreshPosition(location: LocationService): Promise<PositionResult> {
   // iOS reports the permission as denied while location services are off, so they are checked first.
   if (!(await location.hasServicesEnabled())) return { failure: 'services_off' };
-  if ((await location.requestPermission()) !== 'granted') return { failure: 'permission_denied' };
+  const permission = await location.requestPermission();
+  // An approximate fix is kilometres wide, and the system renews it only a few times an hour.
+  if (permission === 'approximate') return { failure: 'approximate_only' };
+  if (permission !== 'granted') return { failure: 'permission_denied' };
 
   try {
     const position = await waitForFreshFix(location);

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
@@ -8,6 +9,15 @@ export async function readExif(asset: ImagePickerAsset): Promise<PickedImage['ex
   return asset.exif ?? null;
 }
 
+/** The picker leaves a full-size copy of each photo in the cache. A day's work would fill a small phone. */
+function deletePickedFile(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch (error) {
+    console.warn(`Failed to delete the picked image "${uri}"`, error);
+  }
+}
+
 // The size comes from the decoded bitmap, which both platforms rotate upright on load.
 export const encodeJpeg: ImageService['encodeJpeg'] = async (uri, getTargetSize) => {
   const context = ImageManipulator.manipulate(uri);
@@ -16,5 +26,6 @@ export const encodeJpeg: ImageService['encodeJpeg'] = async (uri, getTargetSize)
   const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   // A decoded 12-megapixel photo holds 48 MB of native memory until it is released.
   for (const sharedObject of [context, original, resized]) sharedObject.release();
+  deletePickedFile(uri);
   return { ...JPEG_FILE, uri: result.uri };
 };

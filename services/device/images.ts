@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import * as ImagePicker from 'expo-image-picker';
 
 import { encodeJpeg, readExif } from './imageCodec';
@@ -33,4 +34,6 @@ export const images: ImageService = {
   },
 
   encodeJpeg,
+
+  clearCache: () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]),
 };

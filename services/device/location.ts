@@ -16,7 +16,11 @@ function toPosition({ coords, mocked, timestamp }: Location.LocationObject): Pos
 }
 
 export const location: LocationService = {
-  requestPermission: async () => toPermissionStatus(await Location.requestForegroundPermissionsAsync()),
+  async requestPermission() {
+    const response = await Location.requestForegroundPermissionsAsync();
+    const isApproximate = response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced';
+    return response.granted && isApproximate ? 'approximate' : toPermissionStatus(response);
+  },
 
   hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
 

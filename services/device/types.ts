@@ -67,7 +67,8 @@ export type Position = { point: Point; accuracyM: number | null; isMocked: boole
 
 /** Screens call `getFreshPosition` in `./freshPosition`, which adds the timeout and the age check. */
 export type LocationService = {
-  requestPermission(): Promise<PermissionStatus>;
+  /** Resolves to `approximate` when the user has granted location but not precise location. */
+  requestPermission(): Promise<PermissionStatus | 'approximate'>;
   hasServicesEnabled(): Promise<boolean>;
   /** Calls `onPosition` with each fix, of which the first may be cached. Resolves to the function that stops. */
   watchPosition(onPosition: (position: Position) => void): Promise<() => void>;
@@ -102,8 +103,10 @@ export type ImageService = {
   launchGallery(selectionLimit: number): Promise<PickedImage[]>;
   /** Returns what a picker produced after Android killed the app behind it. */
   getPendingImages(): Promise<PickedImage[]>;
-  /** Encodes an upright JPEG. `getTargetSize` receives the size after the EXIF orientation is applied. */
+  /** Replaces the file at `uri` with an upright JPEG. `getTargetSize` receives the upright size. */
   encodeJpeg(uri: string, getTargetSize: (size: ImageSize) => ImageSize): Promise<TemporaryFile>;
+  /** Deletes the downloaded images. Does nothing in the browser. */
+  clearCache(): Promise<unknown>;
 };
 
 export type PickedDocument = TemporaryFile & { sizeBytes: number | null };
@@ -115,7 +118,6 @@ export type DocumentService = {
   /** Returns null when the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedDocument | null>;
   exportRemoteFile(file: RemoteFile): Promise<void>;
-  exportTextFile(file: { text: string; fileName: string; mimeType: string }): Promise<void>;
 };
 
 export type LinkService = {

@@ -55,7 +55,8 @@ export function createListeners({ device, outbox }: StoreServices) {
     matcher: isAnyOf(signedOut, sessionExpired),
     effect: async (_action, { getOriginalState }) => {
       const { user } = getOriginalState().session;
-      if (user) await Promise.all([device.tokenStore.deleteToken(), deleteStoredSession(user.id)]);
+      if (user)
+        await Promise.all([device.tokenStore.deleteToken(), deleteStoredSession(user.id), device.images.clearCache()]);
     },
   });
 

@@ -7,10 +7,43 @@ import { pressButton, signInThroughScreens } from '@/test/support/app/interactio
 import { countApprovals, createAssignment, openRecceOffline, queueRecce } from '@/test/support/app/offlineRecce';
 import { renderApp, type TestApp } from '@/test/support/app/renderApp';
 import { getStoredBytes, limitStorage } from '@/test/support/app/stubAsyncStorage';
+import { addPhotos } from '@/test/support/app/visitForm';
 
 async function openProfile(app: TestApp): Promise<void> {
   await app.user.press(await screen.findByRole('tab', { name: /^Profile/ }));
 }
+
+async function deleteAccount(app: TestApp): Promise<void> {
+  await app.restart('/profile');
+  await pressButton(app, /^Delete account/);
+  await pressButton(app, 'Delete my account');
+}
+
+describe('deleting the account', () => {
+  test('deletes its queued recce and photo from the device', async () => {
+    const { surveyor, site } = await createAssignment();
+    const app = await openRecceOffline(surveyor, site);
+    await queueRecce(app);
+    app.network.setFault('uploadPhoto', 'stall', { faultCount: Infinity });
+    app.setOnline(true);
+
+    await deleteAccount(app);
+
+    await waitFor(() => expect(getStoredBytes('frontage/')).toBe(0));
+    expect(app.device.countSavedFiles()).toBe(0);
+  });
+
+  test('deletes its draft and photo from the device', async () => {
+    const { surveyor, site } = await createAssignment();
+    const app = await renderApp(surveyor, `/sites/${site.id}/recce`);
+    await addPhotos(app);
+
+    await deleteAccount(app);
+
+    await waitFor(() => expect(getStoredBytes('frontage/')).toBe(0));
+    expect(app.device.countSavedFiles()).toBe(0);
+  });
+});
 
 describe('session', () => {
   test("a user's queued recce is hidden from the next user, and is sent when its owner returns", async () => {
@@ -56,6 +89,15 @@ describe('session', () => {
 
     await waitFor(async () => expect(await surveyor.send('getProfile', {})).toMatchObject({ statusCode: 401 }));
     expect(await app.device.tokenStore.getToken()).toBeNull();
+  });
+
+  test('signing out deletes the downloaded images', async () => {
+    const { surveyor } = await createAssignment();
+    const app = await renderApp(surveyor, '/profile');
+
+    await pressButton(app, 'Sign out');
+
+    expect(app.device.images.clearCache).toHaveBeenCalled();
   });
 
   test('a change of rights reaches the open app', async () => {

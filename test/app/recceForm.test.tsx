@@ -4,7 +4,7 @@ import { POSITION_TIMEOUT_MS } from '@/services/device/freshPosition';
 import { enterText, pressButton } from '@/test/support/app/interactions';
 import { addPhotos, checkIn, fillElement } from '@/test/support/app/visitForm';
 import { createVisitScenario } from '@/test/support/app/visitScenario';
-import { getPointAtDistance } from '@/test/support/builders';
+import { createSite, getPointAtDistance } from '@/test/support/builders';
 
 describe('check-in', () => {
   test('350 m from the site demands a reason, and the approval is flagged', async () => {
@@ -42,6 +42,16 @@ describe('check-in', () => {
     await pressButton(app, 'Open settings');
 
     expect(app.device.links.openSettings).toHaveBeenCalled();
+  });
+
+  test('with only approximate location, it asks for precise location', async () => {
+    const { openForm } = await createVisitScenario();
+    const app = await openForm('recce');
+    app.device.location.requestPermission.mockResolvedValue('approximate');
+
+    await pressButton(app, 'Check in');
+
+    expect(await screen.findByText('Precise location is required to check in')).toBeVisible();
   });
 
   test('can be retried after location services are turned on', async () => {
@@ -86,6 +96,17 @@ describe('elements', () => {
     await enterText(app, 'Height (ft)', '3');
 
     expect(await screen.findByText('305 × 91 cm · 30 sq ft')).toBeVisible();
+  });
+
+  test('the next recce starts in the unit that was last chosen', async () => {
+    const { admin, site, openForm } = await createVisitScenario();
+    const nextSite = await createSite(admin, { id: site.projectId });
+    const app = await openForm('recce');
+    await app.user.press(await screen.findByRole('tab', { name: 'ft · in' }));
+
+    await app.restart(`/sites/${nextSite.id}/recce`);
+
+    expect(await screen.findByLabelText('Width (ft)')).toBeVisible();
   });
 
   test('a duplicate has the same size and its own photos', async () => {

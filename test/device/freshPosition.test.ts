@@ -36,6 +36,16 @@ test('times out when the only fix is ten minutes old', async () => {
   expect(await requestPosition([buildFix({ ageMs: 600_000 })])).toEqual({ failure: 'timeout' });
 });
 
+test("accepts the second fix when the phone's clock is five minutes fast", async () => {
+  const secondFix = buildFix({ ageMs: 300_000 });
+
+  expect(await requestPosition([buildFix({ ageMs: 301_000 }), secondFix])).toEqual({ position: secondFix });
+});
+
+test("skips a cached fix when the phone's clock is an hour slow", async () => {
+  expect(await requestPosition([buildFix({ ageMs: 600_000 - 3_600_000 })])).toEqual({ failure: 'timeout' });
+});
+
 test('returns the most accurate of several coarse fixes', async () => {
   const fixes = [900, 150, 400].map((accuracyM) => buildFix({ accuracyM }));
 

@@ -121,7 +121,7 @@ export function createStubDevice({ apiOrigin }: { apiOrigin: string }) {
     runWithLock: (_lockName, task) => task(),
     files: createFileStore(contentByUri),
     location: {
-      requestPermission: mockPermission(),
+      requestPermission: jest.fn(async (): Promise<PermissionStatus | 'approximate'> => 'granted'),
       hasServicesEnabled: jest.fn(async (): Promise<boolean> => true),
       watchPosition: jest.fn(async (onPosition: (position: Position) => void): Promise<() => void> => {
         onPosition(buildPosition(positionOverrides));
@@ -135,6 +135,7 @@ export function createStubDevice({ apiOrigin }: { apiOrigin: string }) {
       launchCamera: jest.fn(async () => [createImage()]),
       launchGallery: jest.fn(async (_selectionLimit: number) => [createImage()]),
       getPendingImages: jest.fn(async (): Promise<PickedImage[]> => []),
+      clearCache: jest.fn().mockResolvedValue(undefined),
       async encodeJpeg(uri, getTargetSize) {
         const size = imageSizeByUri.get(uri);
         if (!size) throw new Error(`The file at uri "${uri}" is not an image`);
@@ -146,7 +147,6 @@ export function createStubDevice({ apiOrigin }: { apiOrigin: string }) {
     documents: {
       pickDocument: jest.fn(async (_mimeTypes: string[]): Promise<PickedDocument | null> => createDocument()),
       exportRemoteFile: jest.fn().mockResolvedValue(undefined),
-      exportTextFile: jest.fn().mockResolvedValue(undefined),
     },
     links: {
       openSettings: jest.fn().mockResolvedValue(undefined),

@@ -30,15 +30,16 @@ const FAILURE_TEXTS = {
   timeout: { title: 'Couldn’t find your position in time', message: 'Move outdoors or near a window, then retry.' },
 };
 
+const PERMISSION_TEXTS = {
+  permission_denied: { title: 'Location is required to check in', permissionName: 'location' },
+  approximate_only: { title: 'Precise location is required to check in', permissionName: 'precise location' },
+};
+
 function FailureNotice({ failure }: { failure: PositionFailure }) {
-  if (failure !== 'permission_denied') return <Notice tone="amber" icon="locationOff" {...FAILURE_TEXTS[failure]} />;
-  return (
-    <PermissionNotice
-      title="Location is required to check in"
-      purpose="It shows that you were at the store."
-      permissionName="location"
-    />
-  );
+  if (failure === 'permission_denied' || failure === 'approximate_only') {
+    return <PermissionNotice {...PERMISSION_TEXTS[failure]} purpose="It shows that you were at the store." />;
+  }
+  return <Notice tone="amber" icon="locationOff" {...FAILURE_TEXTS[failure]} />;
 }
 
 type CheckInSummaryProps = {
