@@ -62,7 +62,7 @@ export async function markReportFailed(database: Database, reportId: string, rea
 export async function insertReportFile(
   database: Database,
   report: ClaimedReport,
-  file: Omit<FileRow, 'orgId'> & { contentHash: Buffer },
+  file: Omit<FileRow, 'orgId'> & { contentHash: Uint8Array },
 ): Promise<void> {
   await executeSql(
     database,

@@ -2,9 +2,9 @@ import type { Report, ReportInput } from '@/domain/api/reports';
 import type { Page, PageQuery } from '@/domain/primitives';
 import type { Member } from '@/server/access/member';
 import { selectFileUrl } from '@/server/database/fragments';
-import { buildPage, decodeCursor, instantCursorSchema } from '@/server/database/pagination';
-import { executeSql, queryOptionalRow, queryRow, queryRows, type Database } from '@/server/database/query';
-import { joinConditions, sql, type Sql } from '@/server/database/sql';
+import { queryPage, sortNewestFirst } from '@/server/database/pagination';
+import { countRows, executeSql, queryOptionalRow, queryRow, queryValues, type Database } from '@/server/database/query';
+import { sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
 import { buildReportFileAccess, buildReportScope, REPORT_EXPIRY } from './access';
@@ -51,45 +51,31 @@ export function findReport(database: Database, member: Member, reportId: string)
   );
 }
 
-export async function findReportPage(
+export function findReportPage(
   database: Database,
   member: Member,
   projectId: string,
   query: PageQuery,
 ): Promise<Page<Report>> {
-  const cursor = decodeCursor(query.cursor, instantCursorSchema);
-  const isAfterCursor = cursor && sql`(reports.created_at, reports.id) < (${cursor[0]}, ${cursor[1]})`;
-  const reports = await queryRows<Report>(
-    database,
-    sql`
-      SELECT ${buildReportColumns(member)} FROM reports
-      WHERE reports.project_id = ${projectId} AND ${joinConditions([buildReportScope(member), isAfterCursor])}
-      ORDER BY reports.created_at DESC, reports.id DESC
-      LIMIT ${query.limit + 1}`,
-  );
-  return buildPage(reports, query.limit, (report) => [report.createdAt, report.id]);
+  const condition = sql`reports.project_id = ${projectId} AND ${buildReportScope(member)}`;
+  const columns = buildReportColumns(member);
+  return queryPage(database, { columns, tables: sql`reports`, condition, order: sortNewestFirst('reports') }, query);
 }
 
-export async function countUnfinishedReports(database: Database, userId: string): Promise<number> {
-  const { count } = await queryRow<{ count: number }>(
-    database,
-    sql`
-      SELECT count(*) FROM reports
-      WHERE requested_by = ${userId} AND status IN ('queued', 'running') AND NOT ${IS_STALLED}`,
-  );
-  return count;
+export function countUnfinishedReports(database: Database, userId: string): Promise<number> {
+  const condition = sql`requested_by = ${userId} AND status IN ('queued', 'running') AND NOT ${IS_STALLED}`;
+  return countRows(database, sql`reports`, condition);
 }
 
 /** Deletes the file rows of expired and failed reports, and returns their IDs. */
-export async function deleteObsoleteReportFileRows(database: Database): Promise<string[]> {
-  const rows = await queryRows<{ id: string }>(
+export function deleteObsoleteReportFileRows(database: Database): Promise<string[]> {
+  return queryValues(
     database,
     sql`
       DELETE FROM files USING reports
       WHERE reports.id = files.report_id AND (${REPORT_EXPIRY} <= now() OR reports.status = 'failed' OR ${IS_STALLED})
       RETURNING files.id`,
   );
-  return rows.map((row) => row.id);
 }
 
 export async function deleteOldReportRows(database: Database): Promise<void> {

@@ -1,13 +1,18 @@
-import { randomUUID, subtle } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { open } from 'node:fs/promises';
+import path from 'node:path';
 
+import { XLSX_CONTENT_TYPE } from '@/domain/contentTypes';
 import { REPORT_KIND_LABELS } from '@/domain/reports';
 import type { Dependencies } from '@/server/dependencies';
+import type { FileStore } from '@/server/features/files/fileStore';
 import { createWorkerPool } from '@/server/jobs/workerPool';
 
 import { insertReportFile, type ClaimedReport, type ReportProgress } from './jobQueries';
 import type { ReportSelection } from './selection';
+import { runInTemporaryDirectory } from './temporaryDirectory';
 import { getCalendarDate } from './timeZone';
-import type { RenderTask } from './worker';
+import type { FileContent, RenderedFile, RenderTask } from './worker';
 
 /** What the steps of one running report share. */
 export type ReportRun = Dependencies & {
@@ -17,9 +22,9 @@ export type ReportRun = Dependencies & {
   saveProgress: (progress: ReportProgress) => Promise<void>;
 };
 
-const FILE_TYPES = {
+const CONTENT_TYPES = {
   pptx: 'application/vnd.openxmlformats-officedocument.presentationml.presentation',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  xlsx: XLSX_CONTENT_TYPE,
 };
 
 // File systems allow 255 bytes in a name, and a character takes up to four.
@@ -27,36 +32,40 @@ const MAX_PROJECT_NAME_LENGTH = 45;
 const RESERVED_FILE_NAME_CHARACTERS = /[\p{Cc}\s/\\:*?"<>|]+/gu;
 
 // The timeout is shorter than the five minutes after which a report counts as stalled.
-const workerPool = createWorkerPool<RenderTask, ArrayBuffer>({
+const workerPool = createWorkerPool<RenderTask, RenderedFile>({
   featureName: 'reports',
   timeoutMs: 240_000,
   maxHeapMb: 1500,
 });
 
-function buildFileName({ report, selection }: ReportRun, task: RenderTask): string {
+function buildFileName({ report, selection }: ReportRun, content: FileContent): string {
   const projectName = selection.project.name.replace(RESERVED_FILE_NAME_CHARACTERS, ' ');
   const nameParts = [
     [...projectName].slice(0, MAX_PROJECT_NAME_LENGTH).join('').trim(),
     REPORT_KIND_LABELS[report.kind],
     getCalendarDate(report.createdAt, report.timeZone),
-    task.format === 'pptx' && task.deck.partLabel,
+    content.format === 'pptx' && content.deck.partLabel,
   ];
-  return `${nameParts.filter(Boolean).join(' - ')}.${task.format}`;
+  return `${nameParts.filter(Boolean).join(' - ')}.${content.format}`;
 }
 
-/** Renders `task` in a worker thread, and stores the result as a file of the report. */
-export async function createReportFile(run: ReportRun, task: RenderTask): Promise<void> {
-  const bytes = Buffer.from(await workerPool.runTask(task));
-  // Unlike computeSha256, subtle.digest does not block the event loop.
-  const contentHash = Buffer.from(await subtle.digest('SHA-256', bytes));
-  const id = randomUUID();
-  // The row comes first, so that clean-up finds the bytes of an interrupted write. Only a completed report serves it.
-  await insertReportFile(run.pool, run.report, {
-    id,
-    fileName: buildFileName(run, task),
-    contentType: FILE_TYPES[task.format],
-    byteCount: bytes.length,
-    contentHash,
+async function copyToStore(fileStore: FileStore, sourcePath: string, key: string): Promise<void> {
+  const source = await open(sourcePath);
+  await fileStore.createFile(key, source.createReadStream()).finally(() => source.close());
+}
+
+/** Renders `content` in a worker thread, and stores the result as a file of the report. */
+export function createReportFile(run: ReportRun, content: FileContent): Promise<void> {
+  return runInTemporaryDirectory(async (outputDirectory) => {
+    const file = {
+      id: randomUUID(),
+      fileName: buildFileName(run, content),
+      contentType: CONTENT_TYPES[content.format],
+    };
+    const outputPath = path.join(outputDirectory, file.id);
+    const renderedFile = await workerPool.runTask({ ...content, outputPath });
+    // The row comes first, so that clean-up finds the bytes of an interrupted copy. Only a completed report serves it.
+    await insertReportFile(run.pool, run.report, { ...file, ...renderedFile });
+    await copyToStore(run.fileStore, outputPath, file.id);
   });
-  await run.fileStore.createFile(id, bytes);
 }

@@ -2,7 +2,7 @@ import { reportKindSchema, type ReportKind, type ReportSiteCounts } from '@/doma
 import type { SiteFilter } from '@/domain/api/sites';
 import type { ProjectRow } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
-import { queryRow, type Database } from '@/server/database/query';
+import { queryValue, type Database } from '@/server/database/query';
 import { joinConditions, joinSql, sql, type Sql } from '@/server/database/sql';
 import { buildProjectSiteFilter } from '@/server/features/sites/filter';
 
@@ -21,16 +21,15 @@ export function buildReportSiteCondition({ member, project, filter }: ReportSele
   return joinConditions([buildProjectSiteFilter(member, project.id, filter), SITE_CONDITIONS[kind]]);
 }
 
-export async function countReportSites(database: Database, selection: ReportSelection): Promise<ReportSiteCounts> {
+export function countReportSites(database: Database, selection: ReportSelection): Promise<ReportSiteCounts> {
   const { member, project, filter } = selection;
   const countEntries = reportKindSchema.options.map(
     (kind) => sql`${kind}::text, count(*) FILTER (WHERE ${SITE_CONDITIONS[kind]})`,
   );
-  const { counts } = await queryRow<{ counts: ReportSiteCounts }>(
+  return queryValue(
     database,
     sql`
       SELECT json_build_object(${joinSql(countEntries, ', ')}) AS counts
       FROM sites WHERE ${buildProjectSiteFilter(member, project.id, filter)}`,
   );
-  return counts;
 }

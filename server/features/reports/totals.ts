@@ -1,9 +1,7 @@
 import Big from 'big.js';
 
-import { getElementArea, type ElementSize } from '@/domain/elements';
+import { getElementArea, type MeasuredElement } from '@/domain/elements';
 import { toComparisonKey } from '@/domain/text';
-
-type MeasuredElement = ElementSize & { qty: number };
 
 export type Group<Item> = { label: string; items: Item[] };
 

@@ -1,25 +1,13 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import type { DeckKind } from '@/domain/api/reports';
 import { DomainError } from '@/domain/errors';
 import { EMPTY_REPORT_MESSAGES } from '@/domain/reports';
 import { createReportFile, type ReportRun } from '@/server/features/reports/reportFiles';
+import { runInTemporaryDirectory } from '@/server/features/reports/temporaryDirectory';
 
 import { writeSiteImages } from './images';
 import { splitIntoParts } from './parts';
 import { findDeckSites, findPlannedSites } from './queries';
 import type { Deck } from './types';
-
-async function runInTemporaryDirectory(operation: (directory: string) => Promise<void>): Promise<void> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'frontage-deck-'));
-  try {
-    await operation(directory);
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
-}
 
 /** Loads, renders and stores one part at a time, so the memory used does not depend on the number of parts. */
 export async function createDeckFiles(run: ReportRun, kind: DeckKind): Promise<void> {

@@ -2,6 +2,7 @@ import { colors } from '@/constants/theme';
 import type { Photo, SiteElement } from '@/domain/api/visits';
 import { formatArea, formatConvertedSize, formatElementSize, getElementArea } from '@/domain/elements';
 
+import { buildImageReference } from './archive';
 import { addBadge, type Slide } from './drawing';
 import type { Box } from './geometry';
 import { arrangePhotos } from './photoLayout';
@@ -43,7 +44,7 @@ export function addPhotos(slide: Slide, context: ElementContext, photos: Photo[]
   const { deck, site, element } = context;
   const images = photos.map((photo) => deck.imagesByPhotoId[photo.id] ?? MISSING_IMAGE);
   for (const { path, box } of arrangePhotos(images, area)) {
-    if (path) slide.addImage({ path, ...box, altText: `${element.type} at ${site.name}` });
+    if (path) slide.addImage({ data: buildImageReference(path), ...box, altText: `${element.type} at ${site.name}` });
     else addBadge(slide, 'Photo unavailable', box, 'grey');
   }
 }

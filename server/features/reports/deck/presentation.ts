@@ -3,6 +3,7 @@ import PptxGenJS from 'pptxgenjs';
 
 import { joinDetails } from '@/utils/formatText';
 
+import { writeArchive } from './archive';
 import { addCoverSlide } from './coverSlide';
 import { DECK_TITLES } from './labels';
 import { defineLayouts } from './layouts';
@@ -38,7 +39,7 @@ function createPresentation(deck: Deck): PptxGenJS {
   return presentation;
 }
 
-export async function renderDeck(rawDeck: Deck): Promise<ArrayBuffer> {
+export async function writeDeck(rawDeck: Deck, outputPath: string): Promise<void> {
   const deck = cleanDeck(rawDeck);
   const presentation = createPresentation(deck);
   addCoverSlide(presentation, deck);
@@ -52,5 +53,6 @@ export async function renderDeck(rawDeck: Deck): Promise<ArrayBuffer> {
   }
   if (indexEntries.length > 1) addIndexSlides(presentation, deck, indexEntries);
 
-  return (await presentation.write({ outputType: 'arraybuffer' })) as ArrayBuffer;
+  const archive = (await presentation.write({ outputType: 'uint8array' })) as Uint8Array;
+  writeArchive(archive, outputPath);
 }

@@ -11,11 +11,12 @@ import { buildSitesSheet } from './sitesSheet';
 export type TrackerRequest = { databaseUrl: string; selection: ReportSelection; timeZone: string };
 
 /** Reads through its own connection, because copying a large project's rows to the worker would block the main thread. */
-export async function renderTracker({ databaseUrl, selection, timeZone }: TrackerRequest): Promise<ArrayBuffer> {
+export async function writeTracker(request: TrackerRequest, outputPath: string): Promise<void> {
+  const { databaseUrl, selection, timeZone } = request;
   const pool = createPool(databaseUrl, 1);
   const content = await loadTrackerContent(pool, selection, timeZone).finally(() => pool.end());
 
   const sheets = [buildSitesSheet(content), buildElementsSheet(content), buildElementTotalsSheet(content)];
   if (content.costs) sheets.push(buildCostsSheet(content.costs, content));
-  return writeWorkbook(sheets, { fontFamily: 'Arial', fontSize: 10 }).toArrayBuffer();
+  await writeWorkbook(sheets, { fontFamily: 'Arial', fontSize: 10 }).toFile(outputPath);
 }

@@ -1,0 +1,12 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+export async function runInTemporaryDirectory(operation: (directory: string) => Promise<void>): Promise<void> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'frontage-report-'));
+  try {
+    await operation(directory);
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
+}
