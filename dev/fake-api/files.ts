@@ -32,6 +32,6 @@ export const fileHandlers: Handlers = {
 
   downloadFile({ store, user, id }) {
     const [file] = listCallers(store, user).flatMap((caller) => findVisibleFile(caller, id) ?? []);
-    return requireRecord(file, 'file').bytes;
+    return Buffer.concat(requireRecord(file, 'file').chunks);
   },
 };

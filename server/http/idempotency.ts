@@ -6,7 +6,7 @@ import { preparedSql, sql } from '@/server/database/sql';
 import { runInTransaction, type Transaction } from '@/server/database/transaction';
 
 /** `requestHash` covers everything that distinguishes the request from another with the same `clientRef`. */
-export type ClientRequest = { userId: string; clientRef: string; requestHash: Buffer };
+type ClientRequest = { userId: string; clientRef: string; requestHash: Buffer };
 
 /** Returns false when the `clientRef` is taken. The insert waits for a concurrent transaction that holds it. */
 async function claimClientRef(

@@ -4,7 +4,8 @@ import { createFieldError, DomainError } from '@/domain/errors';
 import { BYTES_PER_MEGABYTE, LIMITS } from '@/domain/limits';
 import { computeSha256 } from '@/server/hash';
 
-export type ReceivedFile = { fileName: string; bytes: Buffer; contentHash: Buffer };
+/** The content stays in the chunks in which it arrived: a copy of each photo doubles V8's full collections. */
+export type ReceivedFile = { fileName: string; chunks: Buffer[]; contentHash: Buffer };
 
 type MultipartBody = { fields: Record<string, unknown>; file: ReceivedFile };
 
@@ -32,8 +33,9 @@ async function readParts(request: FastifyRequest, maxBytes: number): Promise<Par
     if (part.type === 'field') {
       fields[part.fieldname] = part.value;
     } else {
-      const bytes = await part.toBuffer();
-      file = { fileName: sanitiseFileName(part.filename), bytes, contentHash: computeSha256(bytes) };
+      const chunks: Buffer[] = await part.file.toArray();
+      if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+      file = { fileName: sanitiseFileName(part.filename), chunks, contentHash: computeSha256(chunks) };
     }
   }
   return { fields, file };

@@ -56,9 +56,10 @@ type UploadContext<Name extends EndpointName> = Context<Name> & {
   runWrite: <Response>(operation: (transaction: Transaction) => Promise<Response>) => Promise<Response>;
 };
 
+/** A stream is sent as it is, so the handler sets its content type and the response schema does not filter it. */
 type Handler<Name extends EndpointName, HandlerContext = Context<Name>> = (
   context: HandlerContext,
-) => Promise<Endpoints[Name] extends { isDownload: true } ? Buffer | Readable : EndpointResponse<Name>>;
+) => Promise<Readable | (Endpoints[Name] extends { isDownload: true } ? Buffer : EndpointResponse<Name>)>;
 
 /** Registers handlers by endpoint name. The endpoint's definition supplies the path, access and validation. */
 export type Router = {

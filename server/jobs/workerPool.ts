@@ -10,7 +10,7 @@ export function isResourceLimitError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
 }
 
-export type WorkerPool<Input, Output> = {
+type WorkerPool<Input, Output> = {
   /** Rejects with `WorkerTimeoutError`, and ends the thread, when the task is not finished within the timeout. */
   runTask: (input: Input, transferList?: ArrayBuffer[]) => Promise<Output>;
 };
@@ -23,6 +23,8 @@ type WorkerPoolOptions = {
   maxThreadCount?: number;
   /** The limit of each thread's V8 old generation. */
   maxHeapMb?: number;
+  /** The size of each thread's V8 young generation. Node's default is 48. */
+  maxYoungHeapMb?: number;
 };
 
 const IDLE_THREAD_TIMEOUT_MS = 2000;
@@ -32,14 +34,14 @@ const IDLE_THREAD_TIMEOUT_MS = 2000;
  * Inputs, outputs and errors are structured clones, so a task returns a refusal as a value instead of throwing it.
  */
 export function createWorkerPool<Input, Output>(options: WorkerPoolOptions): WorkerPool<Input, Output> {
-  const { featureName, timeoutMs, maxThreadCount = 1, maxHeapMb } = options;
+  const { featureName, timeoutMs, maxThreadCount = 1, maxHeapMb, maxYoungHeapMb } = options;
   const piscina = new Piscina<Input, Output>({
     filename: getWorkerPath(featureName),
     name: 'runTask',
     minThreads: 0,
     maxThreads: maxThreadCount,
     idleTimeout: IDLE_THREAD_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb, maxYoungGenerationSizeMb: maxYoungHeapMb },
   });
 
   return {

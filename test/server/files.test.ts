@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import { LIMITS } from '@/domain/limits';
+import { requireFileType } from '@/server/features/files/contentType';
 import { createMember, createOrganisation, type Actor } from '@/test/support/actors';
 import { createProject, createSite, submitRecce, uploadDocument, uploadPhoto } from '@/test/support/builders';
 import { createUniqueJpeg, createUniquePdf } from '@/test/support/sampleFiles';
@@ -34,6 +35,14 @@ function createDecompressionBomb(sidePixels: number): Buffer {
   bytes.writeUInt16BE(sidePixels, frameHeaderOffset + 7);
   return bytes;
 }
+
+test('finds an image header that extends past the first chunk', async () => {
+  const jpeg = createUniqueJpeg();
+
+  expect(await requireFileType([jpeg.subarray(0, 20), jpeg.subarray(20)], 'photo')).toMatchObject({
+    mime: 'image/jpeg',
+  });
+});
 
 describe('an upload', () => {
   test('is served back unchanged from its fileUrl', async () => {

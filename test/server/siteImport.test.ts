@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
+import { endpoints } from '@/domain/api';
+import { BATCH_ROW_COUNT } from '@/server/features/site-import/rowBatch';
 import { createMember, createOrganisation } from '@/test/support/actors';
 import { createProject, createSite, createVendor, SITE_LOCATION, submitRecce } from '@/test/support/builders';
 import { setUpServer } from '@/test/support/setUpServer';
@@ -27,6 +29,29 @@ test('imports the valid rows and reports each other row once', async () => {
     errors: [{ rowNumber: 3, storeId: 'A-2', message: 'Name is required' }],
   });
   expect(await listSites(project)).toMatchObject([{ storeId: 'A-1' }, { storeId: 'A-3' }]);
+});
+
+test('accounts for every row of a list that spans several batches', async () => {
+  const project = await createProject(administrator);
+  const rows = Array.from(
+    { length: 3 * BATCH_ROW_COUNT },
+    (_, index) => `${index},${index % BATCH_ROW_COUNT ? 'Shop' : ''}`,
+  );
+
+  const { body } = await sendImport(administrator, project, ['Store ID,Name', ...rows].join('\n'));
+
+  expect(body.errors.map((error) => Number(error.storeId))).toEqual([0, BATCH_ROW_COUNT, 2 * BATCH_ROW_COUNT]);
+  expect((await administrator.call('listSites', { id: project.id })).totalCount).toBe(rows.length - 3);
+});
+
+test('previews a list with the result of its dry run', async () => {
+  const project = await createProject(administrator);
+  const file = { fileName: 'stores.csv', bytes: Buffer.from(LIST_WITH_ERROR) };
+
+  const preview = await administrator.call('previewImport', { id: project.id, body: {}, file });
+
+  const dryRun = await sendImport(administrator, project, LIST_WITH_ERROR, { dryRun: true });
+  expect(endpoints.previewImport.response.parse(preview).result).toEqual(dryRun.body);
 });
 
 test('answers a dry run as the import that follows it', async () => {

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import type { ImportOptions } from '@/domain/api/siteImport';
 import { LIMITS } from '@/domain/limits';
-import { decodeBatch, parseStoreList } from '@/server/features/site-import/storeList';
+import { decodeBatch } from '@/server/features/site-import/rowBatch';
+import { parseStoreList } from '@/server/features/site-import/storeList';
 import { createWorkbook } from '@/test/support/storeLists';
 
 function parseList(content: string | Uint8Array, options: ImportOptions = {}) {
@@ -41,6 +42,12 @@ describe('a list as people save it', () => {
     const rows = await parseRows('Store ID,Name,City\n1,"Big store,Pune\n2,24" Mart,Agra\n3,"Last, store",Goa');
 
     expect(rows.map((row) => row.values.name)).toEqual(['"Big store', '24" Mart', 'Last, store']);
+  });
+
+  test('keeps the non-ASCII text around an unclosed quote', async () => {
+    const rows = await parseRows('Store ID,Name,City\n1,दुकान,Pune\n2,"Café,Agra');
+
+    expect(rows.map((row) => row.values.name)).toEqual(['दुकान', '"Café']);
   });
 
   test('numbers rows as a spreadsheet does', async () => {

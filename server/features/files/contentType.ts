@@ -3,28 +3,22 @@ import path from 'node:path';
 import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 import sharp from 'sharp';
 
+import { DOCUMENT_CONTENT_TYPES, IMAGE_CONTENT_TYPES } from '@/domain/contentTypes';
 import { DomainError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 
 export type UploadKind = 'photo' | 'document';
 
-const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-
 const UPLOAD_RULES: Record<UploadKind, { contentTypes: string[]; refusal: string }> = {
-  photo: { contentTypes: IMAGE_TYPES, refusal: 'A photo must be a JPEG, PNG or WebP image.' },
+  photo: { contentTypes: IMAGE_CONTENT_TYPES, refusal: 'A photo must be a JPEG, PNG or WebP image.' },
   document: {
-    contentTypes: [
-      ...IMAGE_TYPES,
-      'application/pdf',
-      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-      'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-    ],
+    contentTypes: DOCUMENT_CONTENT_TYPES,
     refusal: 'A document must be a PDF, JPEG, PNG, WebP, XLSX or DOCX file.',
   },
 };
 
 export function isImageType(contentType: string): boolean {
-  return IMAGE_TYPES.includes(contentType);
+  return IMAGE_CONTENT_TYPES.includes(contentType);
 }
 
 export function throwUnreadableFile(): never {
@@ -44,14 +38,20 @@ async function assertWithinPixelLimit(bytes: Buffer): Promise<void> {
   }
 }
 
-/** Returns the type found in `bytes`, whatever the client declared, and refuses a type that `kind` does not allow. */
-export async function requireFileType(bytes: Buffer, kind: UploadKind): Promise<FileTypeResult> {
+async function detectAllowedType(bytes: Buffer, kind: UploadKind): Promise<FileTypeResult> {
   const { contentTypes, refusal } = UPLOAD_RULES[kind];
   const detectedType = await fileTypeFromBuffer(bytes).catch(throwUnreadableFile);
   if (!detectedType || !contentTypes.includes(detectedType.mime))
     throw new DomainError('unsupported_file_type', refusal);
   if (isImageType(detectedType.mime)) await assertWithinPixelLimit(bytes);
   return detectedType;
+}
+
+/** Returns the type found in `chunks`, whatever the client declared, and refuses a type that `kind` does not allow. */
+export function requireFileType(chunks: Buffer[], kind: UploadKind): Promise<FileTypeResult> {
+  // The first chunk nearly always holds the whole header. Only the whole file can justify a refusal.
+  const [firstChunk = Buffer.alloc(0)] = chunks;
+  return detectAllowedType(firstChunk, kind).catch(() => detectAllowedType(Buffer.concat(chunks), kind));
 }
 
 /** Appends the extension of `fileType` unless `fileName` has it, so that a saved file opens as what it is. */

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, writeFile, type FileHandle } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
 export class FileStoreError extends Error {}
 
+type FileContent = Uint8Array[] | Readable;
+
 /** Stores bytes by key. A key starts with the ID of its `files` row. Every I/O failure is a `FileStoreError`. */
 export type FileStore = {
   /** Resolves once the file is durable. `key` must be new, and unknown to readers until then. */
-  createFile: (key: string, bytes: Uint8Array) => Promise<void>;
+  createFile: (key: string, content: FileContent) => Promise<void>;
   /** Writes atomically, so a concurrent reader of `key` never sees a partial file. */
   replaceFile: (key: string, bytes: Uint8Array) => Promise<void>;
   /** Resolves to null when `key` does not exist. */
@@ -47,18 +49,38 @@ async function createShardDirectory(shardDirectory: string): Promise<void> {
   await syncDirectory(path.dirname(shardDirectory));
 }
 
-async function writeFileDurably(filePath: string, bytes: Uint8Array): Promise<void> {
-  const shardDirectory = path.dirname(filePath);
+async function openNewFile(filePath: string): Promise<FileHandle> {
   try {
-    await writeFile(filePath, bytes, { flush: true });
+    return await open(filePath, 'w');
+  } catch (error) {
+    if (!hasErrorCode(error, 'ENOENT')) throw error;
+    await createShardDirectory(path.dirname(filePath));
+    return open(filePath, 'w');
+  }
+}
+
+export function countBytes(chunks: Uint8Array[]): number {
+  return chunks.reduce((total, chunk) => total + chunk.length, 0);
+}
+
+async function writeChunks(handle: FileHandle, chunks: Uint8Array[]): Promise<void> {
+  // writev reports a full disk as a short write, not as an error.
+  const { bytesWritten } = await handle.writev(chunks);
+  if (bytesWritten < countBytes(chunks)) throw new Error(`writev wrote ${bytesWritten} of ${countBytes(chunks)} bytes`);
+}
+
+async function writeFileDurably(filePath: string, content: FileContent): Promise<void> {
+  const handle = await openNewFile(filePath);
+  try {
+    await (Array.isArray(content) ? writeChunks(handle, content) : writeFile(handle, content));
+    await Promise.all([handle.sync(), syncDirectory(path.dirname(filePath))]);
   } catch (error) {
     // A full disk leaves a partial file.
     await rm(filePath, { force: true });
-    if (!hasErrorCode(error, 'ENOENT')) throw error;
-    await createShardDirectory(shardDirectory);
-    await writeFile(filePath, bytes, { flush: true });
+    throw error;
+  } finally {
+    await handle.close();
   }
-  await syncDirectory(shardDirectory);
 }
 
 /** Stores each file in a subdirectory of `fileDirectory` named after the first two characters of its key. */
@@ -71,10 +93,10 @@ export async function createDiskFileStore(fileDirectory: string): Promise<FileSt
   }
 
   return {
-    createFile: (key, bytes) => writeFileDurably(getPath(key), bytes).catch(throwStoreError),
+    createFile: (key, content) => writeFileDurably(getPath(key), content).catch(throwStoreError),
     async replaceFile(key, bytes) {
       const temporaryPath = getPath(`${randomUUID()}.tmp`);
-      await writeFileDurably(temporaryPath, bytes).catch(throwStoreError);
+      await writeFileDurably(temporaryPath, [bytes]).catch(throwStoreError);
       await rename(temporaryPath, getPath(key)).catch(throwStoreError);
     },
     readFile: (key) => readFile(getPath(key)).catch(mapMissingPathToNull),

@@ -8,7 +8,7 @@ import type { Dependencies } from '@/server/dependencies';
 import type { ReceivedFile } from '@/server/http/multipart';
 
 import { ensureExtension, isImageType, requireFileType, throwUnreadableFile, type UploadKind } from './contentType';
-import type { FileStore } from './fileStore';
+import { countBytes, type FileStore } from './fileStore';
 import {
   deleteUnattachedUploadRows,
   findFile,
@@ -27,18 +27,18 @@ type Upload = ReceivedFile & { kind: UploadKind; clientRef: string };
 export async function storeUpload(
   { pool, fileStore }: Dependencies,
   member: Member,
-  { bytes, ...upload }: Upload,
+  { chunks, ...upload }: Upload,
 ): Promise<UploadedFile> {
-  const fileType = await requireFileType(bytes, upload.kind);
+  const fileType = await requireFileType(chunks, upload.kind);
   const id = randomUUID();
-  await fileStore.createFile(id, bytes);
+  await fileStore.createFile(id, chunks);
 
   const uploadedFile = await upsertUpload(pool, member, {
     ...upload,
     id,
     fileName: ensureExtension(upload.fileName, fileType),
     contentType: fileType.mime,
-    byteCount: bytes.length,
+    byteCount: countBytes(chunks),
   });
   if (uploadedFile?.id !== id) await fileStore.deleteFile(id);
   if (!uploadedFile) throw createClientRefReusedError();

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { normaliseLocation, pointSchema, type Point } from '@/domain/geo';
 import { IMPORT_FIELD_LABELS, type ImportValues } from '@/domain/importFields';
 
@@ -6,6 +8,10 @@ type Problem = { problem: string };
 
 const MISSING_VALUE = /^(|null|nil|none|nan|#?n\.?\/?a\.?|[-–—]+)$/i;
 const DEGREES = /^([+\-−]?)((?:\d*[.,])?\d+(?:e[+-]\d+)?) ?°? ?([NSEW]?)$/i;
+const AXIS_SCHEMAS = {
+  latitude: z.compile(pointSchema.shape.latitude),
+  longitude: z.compile(pointSchema.shape.longitude),
+};
 const HEMISPHERES: Record<Axis, string[]> = { latitude: ['', 'N', 'S'], longitude: ['', 'E', 'W'] };
 // In order of certainty. A bare comma comes last, because it can be a decimal comma.
 const PAIR_SEPARATORS = [/\s*;\s*/, /\s*,\s+/, /(?<=[\d°NS])\s+(?=[-+−\d])/i, /(?<=\..*),|,(?=.*\.)|(?<=^0),(?=0$)/];
@@ -18,7 +24,7 @@ function parseDegrees(axis: Axis, text: string): number | Problem {
   }
   const isNegative = ['-', '−', 'S', 'W'].includes(sign || hemisphere);
   const degrees = Number(digits.replace(',', '.')) * (isNegative ? -1 : 1);
-  const issue = pointSchema.shape[axis].safeParse(degrees).error?.issues[0];
+  const issue = AXIS_SCHEMAS[axis].safeParse(degrees).error?.issues[0];
   return issue ? { problem: `${issue.message}, but is ${text}` } : degrees;
 }
 

@@ -1,68 +1,84 @@
-import { parse } from 'csv-parse/sync';
+import { isUtf8 } from 'node:buffer';
+import { Readable } from 'node:stream';
+
+import { parse, type Info } from 'csv-parse';
 
 import { DomainError } from '@/domain/errors';
 import type { ColumnMapping } from '@/domain/importFields';
 
 import { chooseReading } from './headings';
-import { assertWithinRowLimit, buildSheetRow, TOP_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
+import { buildSheetRow, readTopRows, type Sheet, type SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_LENGTH = 64 * 1024;
-// Excel takes this line as the choice of delimiter, and does not show it as a row.
-const DELIMITER_HINT = /^"?sep=."?(\r\n|\n|\r)/i;
+const CHUNK_BYTE_COUNT = 64 * 1024;
+// A byte order mark, and the line that Excel takes as the choice of delimiter and does not show as a row.
+const PREAMBLE = /^\ufeff?("?sep=."?(\r\n|\n|\r))?/i;
 
-function createEncodingError(): DomainError {
-  return new DomainError(
-    'unreadable_file',
-    'This file is neither UTF-8 text nor an XLSX workbook. Save it as “CSV UTF-8”, or upload the workbook.',
-  );
-}
-
-function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw createEncodingError();
+function* splitBytes(bytes: Buffer): Generator<Buffer> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    yield bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
   }
 }
 
-/** Escapes each field that starts with a quote but is not a quoted field. It would absorb the rows after it. */
-function escapeStrayQuotes(text: string, delimiter: string): string {
+/**
+ * Yields `bytes` in chunks. Removes the spaces around quoted fields, and escapes each field that starts with a quote
+ * but is not a quoted field, because it would absorb the rows after it.
+ */
+function* repairQuotes(bytes: Buffer, delimiter: string): Generator<Buffer> {
   const boundary = `[${delimiter}\\r\\n]`;
   const quotedField = `("[^"]*(?:""[^"]*)*") *(?=${boundary}|$)`;
   const strayField = `("[^${delimiter}\\r\\n]*)`;
-  return text.replace(
-    new RegExp(`(?<=^|${boundary}) *(?:${quotedField}|${strayField})`, 'g'),
-    (_match, quoted: string | undefined, stray: string) => quoted ?? `"${stray.replaceAll('"', '""')}"`,
-  );
+  const pattern = new RegExp(`(?<=^|${boundary}) *(?:${quotedField}|${strayField})`, 'g');
+
+  let offset = 0;
+  // Latin-1 gives each byte one character, so the index of a match is its offset in `bytes`.
+  for (const match of bytes.toString('latin1').matchAll(pattern)) {
+    const [field, quoted, stray = ''] = match;
+    if (field === quoted) continue;
+    yield* splitBytes(bytes.subarray(offset, match.index));
+    yield Buffer.from(quoted ?? `"${stray.replaceAll('"', '""')}"`, 'latin1');
+    offset = match.index + field.length;
+  }
+  yield* splitBytes(bytes.subarray(offset));
 }
 
-function parseRows(text: string, delimiter: string): SheetRow[] {
-  const rows: SheetRow[] = [];
-  parse(escapeStrayQuotes(text, delimiter), {
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_quotes: true,
-    relax_column_count: true,
-    skip_empty_lines: true,
-    on_record(cells, info) {
-      const row = buildSheetRow(info.records + info.empty_lines, cells);
-      if (row) rows.push(row);
-      assertWithinRowLimit(rows.length - TOP_ROW_COUNT);
-      return null;
-    },
-  });
-  return rows;
+async function* parseRows(chunks: Iterable<Buffer>, delimiter: string): AsyncGenerator<SheetRow> {
+  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunks).pipe(
+    parse({
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_quotes: true,
+      relax_column_count: true,
+      skip_empty_lines: true,
+      info: true,
+    }),
+  );
+  for await (const { record, info } of records) {
+    const row = buildSheetRow(info.records + info.empty_lines, record);
+    if (row) yield row;
+  }
 }
 
-export function readCsv(bytes: Uint8Array, columnMapping?: ColumnMapping): Sheet {
-  const text = decodeUtf8(bytes).replace(DELIMITER_HINT, '');
-  if (text.includes('\0')) throw createEncodingError();
+async function detectDelimiter(bytes: Buffer, columnMapping?: ColumnMapping): Promise<string> {
+  const sample = bytes.subarray(0, CHUNK_BYTE_COUNT);
+  const readings: [string, SheetRow[]][] = [];
+  for (const delimiter of DELIMITERS) {
+    readings.push([delimiter, await readTopRows(parseRows(repairQuotes(sample, delimiter), delimiter))]);
+  }
+  return chooseReading(readings, columnMapping) ?? ',';
+}
 
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  const delimiter = chooseReading(
-    DELIMITERS.map((candidate) => [candidate, parseRows(sample, candidate).slice(0, TOP_ROW_COUNT)]),
-    columnMapping,
-  );
-  return { sheetNames: [], sheetName: null, rows: parseRows(text, delimiter ?? ',') };
+export async function readCsv(bytes: Buffer, columnMapping?: ColumnMapping): Promise<Sheet> {
+  if (!isUtf8(bytes) || bytes.includes(0)) {
+    throw new DomainError(
+      'unreadable_file',
+      'This file is neither UTF-8 text nor an XLSX workbook. Save it as “CSV UTF-8”, or upload the workbook.',
+    );
+  }
+
+  const [preamble = ''] = PREAMBLE.exec(bytes.toString('utf8', 0, CHUNK_BYTE_COUNT)) ?? [];
+  const content = bytes.subarray(Buffer.byteLength(preamble));
+  const delimiter = await detectDelimiter(content, columnMapping);
+  const chunks = [...repairQuotes(content, delimiter)];
+  return { sheetNames: [], sheetName: null, readRows: () => parseRows(chunks, delimiter) };
 }

@@ -55,7 +55,7 @@ const HEADING_KEYS: Record<ImportField, string[]> = {
 };
 
 /** Reduces a heading to its lower-case letters and digits. "Store #" reads as "Store No". */
-export function toHeadingKey(heading: string): string {
+function toHeadingKey(heading: string): string {
   return heading
     .normalize('NFC')
     .toLowerCase()
@@ -63,7 +63,7 @@ export function toHeadingKey(heading: string): string {
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-export type HeadingCandidate = { row: SheetRow; matchCount: number; filledCellCount: number };
+type HeadingCandidate = { row: SheetRow; matchCount: number; filledCellCount: number };
 
 function compareCandidates(first: HeadingCandidate, second: HeadingCandidate): number {
   return second.matchCount - first.matchCount || second.filledCellCount - first.filledCellCount;
@@ -86,7 +86,7 @@ export function findHeadingRow(topRows: SheetRow[], columnMapping: ColumnMapping
   return candidates.find((candidate) => candidate.filledCellCount > maxCellCount / 2);
 }
 
-/** Returns the key of the reading of a file whose heading row is the most convincing. */
+/** Returns the key of the reading of a file that has the best-matching heading row. */
 export function chooseReading<Key>(readings: [Key, SheetRow[]][], columnMapping?: ColumnMapping): Key | undefined {
   const candidates = readings.flatMap(([key, topRows]) => {
     const candidate = findHeadingRow(topRows, columnMapping);

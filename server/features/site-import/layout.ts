@@ -2,15 +2,19 @@ import type { ImportLayout, ImportOptions } from '@/domain/api/siteImport';
 import { DomainError } from '@/domain/errors';
 
 import { findHeading, findHeadingRow, nameColumns, resolveColumnMapping } from './headings';
-import { assertWithinRowLimit, TOP_ROW_COUNT, type Sheet } from './sheet';
+import { findRow, readTopRows, type Sheet } from './sheet';
 
 const ROW_SUMMARY_LENGTH = 80;
 
-export function buildLayout({ sheetNames, sheetName, rows }: Sheet, options: ImportOptions): ImportLayout {
+/** `rowCount` is 0: the caller counts the rows as it reads them. */
+export async function buildLayout(
+  { sheetNames, sheetName, readRows }: Sheet,
+  options: ImportOptions,
+): Promise<ImportLayout> {
   const { headingRowNumber, columnMapping } = options;
-  const topRows = rows.slice(0, TOP_ROW_COUNT);
+  const topRows = await readTopRows(readRows());
   const headingRow = headingRowNumber
-    ? rows.find((row) => row.rowNumber === headingRowNumber)
+    ? await findRow(readRows(), headingRowNumber)
     : findHeadingRow(topRows, columnMapping)?.row;
   if (!headingRow) {
     throw new DomainError(
@@ -19,8 +23,6 @@ export function buildLayout({ sheetNames, sheetName, rows }: Sheet, options: Imp
     );
   }
 
-  const rowCount = rows.length - rows.indexOf(headingRow) - 1;
-  assertWithinRowLimit(rowCount);
   const headings = nameColumns(headingRow.cells);
   return {
     sheetNames,
@@ -32,7 +34,7 @@ export function buildLayout({ sheetNames, sheetName, rows }: Sheet, options: Imp
     })),
     headings,
     columnMapping: resolveColumnMapping(headings, columnMapping),
-    rowCount,
+    rowCount: 0,
   };
 }
 

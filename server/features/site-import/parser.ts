@@ -1,5 +1,7 @@
+import type { ImportOptions } from '@/domain/api/siteImport';
 import { DomainError } from '@/domain/errors';
-import { createWorkerPool, WorkerTimeoutError } from '@/server/jobs/workerPool';
+import { countBytes } from '@/server/features/files/fileStore';
+import { createWorkerPool, isResourceLimitError } from '@/server/jobs/workerPool';
 
 import type { StoreList } from './storeList';
 import type { ParseOutcome, ParseTask } from './worker';
@@ -9,14 +11,20 @@ const workerPool = createWorkerPool<ParseTask, ParseOutcome>({
   timeoutMs: 60_000,
   maxThreadCount: 2,
   maxHeapMb: 400,
+  maxYoungHeapMb: 12,
 });
 
-function isResourceLimitError(error: NodeJS.ErrnoException): boolean {
-  return error instanceof WorkerTimeoutError || error.code === 'ERR_WORKER_OUT_OF_MEMORY';
+/** Unlike `Buffer.concat`, never returns Node's shared pool, which cannot be transferred to a thread. */
+function concatenateChunks(chunks: Buffer[]): ArrayBuffer {
+  const bytes = new Uint8Array(countBytes(chunks));
+  let offset = 0;
+  for (const chunk of chunks) offset += chunk.copy(bytes, offset);
+  return bytes.buffer;
 }
 
-export async function parseInWorker(task: ParseTask): Promise<StoreList> {
-  const outcome = await workerPool.runTask(task).catch((error: NodeJS.ErrnoException) => {
+export async function parseInWorker(chunks: Buffer[], options: ImportOptions): Promise<StoreList> {
+  const bytes = concatenateChunks(chunks);
+  const outcome = await workerPool.runTask({ bytes, options }, [bytes]).catch((error: unknown) => {
     if (!isResourceLimitError(error)) throw error;
     throw new DomainError(
       'limit_exceeded',

@@ -8,13 +8,13 @@ import { buildNewSite } from '@/domain/sites';
 import { toComparisonKey } from '@/domain/text';
 import type { Member } from '@/server/access/member';
 
-import type { Directory, ExistingSite } from './queries';
+import type { Directory, ImportTarget } from './queries';
 import type { ValidRow } from './rows';
 
-export type PlanningContext = Directory & { member: Member; projectId: string; options: ImportOptions };
+export type PlanningContext = Directory & ImportTarget;
 
 /** The site that a row creates or updates, or the reason why it cannot. */
-export type RowPlan = { site: Site } | { problem: string };
+type RowPlan = { site: Site } | { problem: string };
 
 function describeDuplicate({ storeIdPrefix }: ImportOptions, row: ValidRow): string {
   const hint =
@@ -59,9 +59,9 @@ function findSiteProblem(member: Member, base: Site, site: Site): string | null 
   return isReassigned && !hasRight(member, 'site.assign') ? 'Your role does not allow you to assign sites' : null;
 }
 
-export function planRow(context: PlanningContext, row: ValidRow, existingSite: ExistingSite | undefined): RowPlan {
-  const canUpdate = context.options.onDuplicate === 'update' && existingSite?.isInScope;
-  if (existingSite && !canUpdate) return { problem: describeDuplicate(context.options, row) };
+/** `existingSite` is null when the project has the row's store ID but the import may not update that site. */
+export function planRow(context: PlanningContext, row: ValidRow, existingSite: Site | null | undefined): RowPlan {
+  if (existingSite === null) return { problem: describeDuplicate(context.options, row) };
 
   const base = existingSite ?? buildBlankSite(context, row.storeId);
   const plan = applyRow(context, base, row);

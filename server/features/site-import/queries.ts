@@ -1,3 +1,4 @@
+import type { ImportOptions } from '@/domain/api/siteImport';
 import type { Site } from '@/domain/api/sites';
 import { buildSearchKey } from '@/domain/sites';
 import { toComparisonKey } from '@/domain/text';
@@ -10,10 +11,15 @@ import { ASSIGNED_VENDOR_COLUMNS, type AssignedVendor } from '@/server/features/
 import { EDITABLE_COLUMNS, SITE_COLUMNS } from '@/server/features/sites/queries';
 import { buildVendorScope } from '@/server/features/vendors/queries';
 
+import type { RowBatch } from './rowBatch';
+
 /** The people and vendors that the rows of an import can name. */
 export type Directory = { assigneesByEmail: Map<string, Member>; vendorsByKey: Map<string, AssignedVendor> };
 
-export type ExistingSite = Site & { storeKey: string; isInScope: boolean };
+export type ImportTarget = { member: Member; projectId: string; options: ImportOptions };
+
+/** Sites by store key. A site that the import may not update is null. */
+export type ExistingSites = Map<string, Site | null>;
 
 const IMPORTED_COLUMNS = sql`${EDITABLE_COLUMNS}, assignee_id, vendor_id`;
 
@@ -30,7 +36,7 @@ export async function getDirectory(database: Database, member: Member): Promise<
   );
   const vendors = await queryRows<AssignedVendor>(
     database,
-    sql`SELECT ${ASSIGNED_VENDOR_COLUMNS} FROM vendors WHERE ${buildVendorScope(member)}`,
+    sql`SELECT ${ASSIGNED_VENDOR_COLUMNS} FROM vendors WHERE ${buildVendorScope(member)} FOR KEY SHARE OF vendors`,
   );
   return {
     assigneesByEmail: new Map(assignees.map(({ email, assignee }) => [email, assignee])),
@@ -38,40 +44,49 @@ export async function getDirectory(database: Database, member: Member): Promise<
   };
 }
 
-/** Runs the imports of one project in turn, and locks the sites that this one updates, in ID order. */
+/** Selects `columns` from the project's site for each key of the JSON array `storeKeys`. */
+function selectListedSites(columns: Sql, projectId: string, storeKeys: string | Sql): Sql {
+  // LIMIT forces one index look-up for each key. The statistics do not know of the rows that this import has added.
+  return sql`
+    SELECT matched.* FROM json_array_elements_text(${storeKeys}) AS listed_key, LATERAL (
+      SELECT ${columns} FROM sites WHERE sites.project_id = ${projectId} AND sites.store_key = listed_key LIMIT 1
+    ) AS matched`;
+}
+
+/** Serialises the imports of one project, and locks the sites that this one updates, in ID order. */
 export async function lockImportedSites(
   transaction: Transaction,
-  projectId: string,
-  storeKeys: string[],
+  { projectId, options }: ImportTarget,
+  batches: RowBatch[],
 ): Promise<void> {
   await executeSql(transaction, sql`SELECT pg_advisory_xact_lock(hashtextextended(${`site-import:${projectId}`}, 0))`);
-  if (storeKeys.length === 0) return;
+  if (options.onDuplicate !== 'update') return;
   await executeSql(
     transaction,
     sql`
       SELECT count(*) FROM (
-        SELECT FROM sites WHERE project_id = ${projectId} AND store_key = ANY(${storeKeys})
+        SELECT FROM sites WHERE id IN (
+          SELECT listed.id FROM unnest(${batches.map((batch) => batch.storeKeysJson)}::json[]) AS store_keys,
+            LATERAL (${selectListedSites(sql`sites.id`, projectId, sql`store_keys`)}) AS listed)
         ORDER BY id FOR NO KEY UPDATE
       ) AS locked`,
   );
 }
 
-export async function findSitesByStoreKey(
+export async function findExistingSites(
   database: Database,
-  member: Member,
-  projectId: string,
-  storeKeys: string[],
-): Promise<Map<string, ExistingSite>> {
-  // LIMIT forces one index look-up for each key. The statistics do not know of the rows that this import has added.
-  const sites = await queryRows<ExistingSite>(
+  { member, projectId, options }: ImportTarget,
+  storeKeysJson: string,
+): Promise<ExistingSites> {
+  const siteColumns =
+    options.onDuplicate === 'update'
+      ? sql`${SITE_COLUMNS}, ${buildSiteRestriction(member)} IS TRUE AS can_update`
+      : sql`FALSE AS can_update`;
+  const sites = await queryRows<{ storeKey: string } & ({ canUpdate: false } | (Site & { canUpdate: true }))>(
     database,
-    sql`
-      SELECT matched.* FROM json_array_elements_text(${JSON.stringify(storeKeys)}) AS listed_key, LATERAL (
-        SELECT ${SITE_COLUMNS}, sites.store_key, ${buildSiteRestriction(member)} IS TRUE AS is_in_scope
-        FROM sites WHERE sites.project_id = ${projectId} AND sites.store_key = listed_key LIMIT 1
-      ) AS matched`,
+    selectListedSites(sql`sites.store_key, ${siteColumns}`, projectId, storeKeysJson),
   );
-  return new Map(sites.map((site) => [site.storeKey, site]));
+  return new Map(sites.map((site) => [site.storeKey, site.canUpdate ? site : null]));
 }
 
 function buildRecordset(sites: Site[]): Sql {
@@ -99,23 +114,15 @@ function buildRecordset(sites: Site[]): Sql {
       vendor_id uuid)`;
 }
 
-export async function insertSites(transaction: Transaction, projectId: string, sites: Site[]): Promise<void> {
-  if (sites.length === 0) return;
-  await executeSql(
-    transaction,
-    sql`
-      INSERT INTO sites (id, project_id, ${IMPORTED_COLUMNS})
-      SELECT site_id, ${projectId}, ${IMPORTED_COLUMNS} FROM ${buildRecordset(sites)}`,
-  );
+export function buildSiteInsert(projectId: string, sites: Site[]): Sql {
+  return sql`
+    INSERT INTO sites (id, project_id, ${IMPORTED_COLUMNS})
+    SELECT site_id, ${projectId}, ${IMPORTED_COLUMNS} FROM ${buildRecordset(sites)}`;
 }
 
-export async function updateSites(transaction: Transaction, sites: Site[]): Promise<void> {
-  if (sites.length === 0) return;
-  await executeSql(
-    transaction,
-    sql`
-      UPDATE sites
-      SET (${IMPORTED_COLUMNS}) = (SELECT ${IMPORTED_COLUMNS} FROM (SELECT imported.*) AS new_values), updated_at = now()
-      FROM ${buildRecordset(sites)} WHERE sites.id = imported.site_id`,
-  );
+export function buildSiteUpdate(sites: Site[]): Sql {
+  return sql`
+    UPDATE sites
+    SET (${IMPORTED_COLUMNS}) = (SELECT ${IMPORTED_COLUMNS} FROM (SELECT imported.*) AS new_values), updated_at = now()
+    FROM ${buildRecordset(sites)} WHERE sites.id = imported.site_id`;
 }

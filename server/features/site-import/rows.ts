@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { ImportLayout, ImportRow } from '@/domain/api/siteImport';
 import { siteInputSchema } from '@/domain/api/sites';
 import type { Point } from '@/domain/geo';
@@ -16,7 +18,7 @@ const GENERATED_ID_DIGIT_COUNT = 4;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 const LINE_BREAK_OR_TAB = /[\r\n\t]/;
 
-const rowSchema = siteInputSchema.partial({ name: true });
+const rowSchema = z.compile(siteInputSchema.partial({ name: true }));
 
 /** Joins the lines of a cell, so that a site's fields are single lines. */
 function joinLines(field: ImportField, cell: string): string {

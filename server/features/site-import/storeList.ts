@@ -3,26 +3,15 @@ import { DomainError } from '@/domain/errors';
 
 import { readCsv } from './csv';
 import { buildLayout, findMappingProblem } from './layout';
+import { BATCH_ROW_COUNT, encodeBatch, type RowBatch } from './rowBatch';
 import { createRowParser, type ParsedRow } from './rows';
-import type { Sheet } from './sheet';
+import { assertWithinRowLimit, type Sheet } from './sheet';
 import { readWorkbook } from './workbook';
 
-const BATCH_ROW_COUNT = 2000;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const PDF_SIGNATURE = '%PDF';
 
-export type StoreList = {
-  layout: ImportLayout;
-  mappingProblem: string | null;
-  /** Each is the JSON of a `ParsedRow[]`, so that the main thread deserialises one batch at a time. */
-  batches: string[];
-  /** The keys of the valid rows, when the import updates existing sites. */
-  updatedStoreKeys: string[];
-};
-
-export function decodeBatch(batch: string): ParsedRow[] {
-  return JSON.parse(batch);
-}
+export type StoreList = { layout: ImportLayout; mappingProblem: string | null; batches: RowBatch[] };
 
 async function readSheet(bytes: Buffer, options: ImportOptions): Promise<Sheet> {
   const signature = bytes.toString('latin1', 0, 4);
@@ -37,28 +26,19 @@ async function readSheet(bytes: Buffer, options: ImportOptions): Promise<Sheet> 
 /** Applies every check that needs only the file. */
 export async function parseStoreList(bytes: Buffer, options: ImportOptions): Promise<StoreList> {
   const sheet = await readSheet(bytes, options);
-  const layout = buildLayout(sheet, options);
-  const list: StoreList = {
-    layout,
-    mappingProblem: findMappingProblem(layout, options),
-    batches: [],
-    updatedStoreKeys: [],
-  };
-  if (list.mappingProblem) return list;
-
+  const layout = await buildLayout(sheet, options);
+  const mappingProblem = findMappingProblem(layout, options);
   const parseRow = createRowParser(layout, options.storeIdPrefix);
-  for (
-    let startIndex = sheet.rows.length - layout.rowCount;
-    startIndex < sheet.rows.length;
-    startIndex += BATCH_ROW_COUNT
-  ) {
-    const rows = sheet.rows.slice(startIndex, startIndex + BATCH_ROW_COUNT).map(parseRow);
-    list.batches.push(JSON.stringify(rows));
-    if (options.onDuplicate === 'update') list.updatedStoreKeys.push(...listStoreKeys(rows));
-  }
-  return list;
-}
 
-export function listStoreKeys(rows: ParsedRow[]): string[] {
-  return rows.flatMap((row) => ('storeKey' in row ? row.storeKey : []));
+  const batches: RowBatch[] = [];
+  const pendingRows: ParsedRow[] = [];
+  for await (const row of sheet.readRows()) {
+    if (row.rowNumber <= layout.headingRowNumber) continue;
+    layout.rowCount += 1;
+    assertWithinRowLimit(layout.rowCount);
+    if (!mappingProblem) pendingRows.push(parseRow(row));
+    if (pendingRows.length === BATCH_ROW_COUNT) batches.push(encodeBatch(pendingRows.splice(0)));
+  }
+  if (pendingRows.length > 0) batches.push(encodeBatch(pendingRows));
+  return { layout, mappingProblem, batches };
 }

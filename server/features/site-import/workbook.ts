@@ -4,7 +4,7 @@ import { Parse, type Entry } from 'unzipper-esm';
 import { DomainError } from '@/domain/errors';
 import { BYTES_PER_MEGABYTE, LIMITS } from '@/domain/limits';
 
-import { buildSheetRow, type Sheet } from './sheet';
+import { buildSheetRow, type Sheet, type SheetRow } from './sheet';
 
 /** Counts bytes while inflating, with the zip reader that read-excel-file uses. Declared sizes can be false. */
 function assertWithinInflatedLimit(bytes: Buffer): Promise<void> {
@@ -46,6 +46,13 @@ function formatCell(cell: unknown): string {
   return cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? '');
 }
 
+function* buildSheetRows(data: unknown[][]): Generator<SheetRow> {
+  for (const [index, cells] of data.entries()) {
+    const row = buildSheetRow(index + 1, cells.map(formatCell));
+    if (row) yield row;
+  }
+}
+
 /** Reads the sheet named `sheetName`, or the first sheet that has any rows. */
 export async function readWorkbook(bytes: Buffer, sheetName?: string): Promise<Sheet> {
   const sheets = (await readSheets(bytes)).filter(({ data }) => data.length > 0);
@@ -60,6 +67,6 @@ export async function readWorkbook(bytes: Buffer, sheetName?: string): Promise<S
   return {
     sheetNames: sheets.map(({ sheet }) => sheet),
     sheetName: chosenSheet.sheet,
-    rows: chosenSheet.data.flatMap((cells, index) => buildSheetRow(index + 1, cells.map(formatCell)) ?? []),
+    readRows: () => buildSheetRows(chosenSheet.data),
   };
 }

@@ -3,12 +3,12 @@ import { DomainError } from '@/domain/errors';
 
 import { parseStoreList, type StoreList } from './storeList';
 
-export type ParseTask = { bytes: Uint8Array; options: ImportOptions };
+export type ParseTask = { bytes: ArrayBuffer; options: ImportOptions };
 export type ParseOutcome = { list: StoreList } | { refusal: Pick<DomainError, 'code' | 'message'> };
 
 export async function runTask({ bytes, options }: ParseTask): Promise<ParseOutcome> {
   try {
-    return { list: await parseStoreList(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), options) };
+    return { list: await parseStoreList(Buffer.from(bytes), options) };
   } catch (error) {
     if (error instanceof DomainError) return { refusal: { code: error.code, message: error.message } };
     throw error;

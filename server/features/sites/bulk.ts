@@ -11,6 +11,7 @@ import { applyAssignment, isEmptyAssignment } from './assignment';
 import { buildProjectSiteFilter } from './filter';
 import { countSites } from './list';
 import { updateCancellation } from './queries';
+import { enqueueVacuumIfLarge } from './vacuum';
 
 /** Converts `selection` to a condition on `sites`. Refuses `siteIds` that name a site which the member cannot see. */
 async function resolveSelection(
@@ -39,7 +40,9 @@ export async function assignSites(
   const project = await lockOpenProject(transaction, member, projectId);
   const selection = await resolveSelection(transaction, member, projectId, input);
   if (isEmptyAssignment(input)) throw createFieldError('assigneeId', 'Choose a person or a vendor');
-  return { updatedCount: await applyAssignment(transaction, member, project, selection, input) };
+  const updatedCount = await applyAssignment(transaction, member, project, selection, input);
+  await enqueueVacuumIfLarge(transaction, updatedCount);
+  return { updatedCount };
 }
 
 export async function setSitesCancelled(
@@ -51,5 +54,7 @@ export async function setSitesCancelled(
   assertRight(member, 'site.create');
   await lockOpenProject(transaction, member, projectId);
   const selection = await resolveSelection(transaction, member, projectId, input);
-  return { updatedCount: await updateCancellation(transaction, member, selection, input.isCancelled) };
+  const updatedCount = await updateCancellation(transaction, member, selection, input.isCancelled);
+  await enqueueVacuumIfLarge(transaction, updatedCount);
+  return { updatedCount };
 }

@@ -1,0 +1,16 @@
+import { packJson, unpackJson, type PackedJson } from './packedJson';
+import type { ParsedRow } from './rows';
+
+/** A `ParsedRow[]`, with the JSON array of the keys of its valid rows. */
+export type RowBatch = { packedRows: PackedJson; storeKeysJson: string };
+
+export const BATCH_ROW_COUNT = 500;
+
+export function encodeBatch(rows: ParsedRow[]): RowBatch {
+  const storeKeys = rows.flatMap((row) => ('storeKey' in row ? row.storeKey : []));
+  return { packedRows: packJson(rows), storeKeysJson: JSON.stringify(storeKeys) };
+}
+
+export function decodeBatch(batch: RowBatch): ParsedRow[] {
+  return JSON.parse(unpackJson(batch.packedRows).toString());
+}
