@@ -6,6 +6,15 @@ const DEFAULT_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  // JIT compilation takes longer than any query of this server runs.
+  'jit=off',
+  // Keeps a join or a sort of 100,000 sites in memory.
+  'work_mem=16MB',
+];
+
 /** Defaults the user to the operating-system account, as psql does. pg reads only $USER, which may be unset. */
 function addDefaultUser(databaseUrl: string): string {
   const url = new URL(databaseUrl);
@@ -25,8 +34,7 @@ export function createPool(databaseUrl: string, maxConnectionCount = DEFAULT_POO
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'frontage',
-    // JIT compilation takes longer than any query of this server runs.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));

@@ -5,6 +5,7 @@ import { USUAL_ELEMENT_TYPES } from '@/domain/elements';
 import { createMember, createOrganisation } from '@/test/support/actors';
 import {
   approveSubmission,
+  buildCheckInBody,
   createProject,
   createSite,
   rejectSubmission,
@@ -125,6 +126,16 @@ describe('forecast', () => {
     const site = await createSite(administrator, project);
     await rejectSubmission(administrator, await submitElements(site, [{ ...BOARD, qty: 20 }]));
     await approveSubmission(administrator, await submitElements(site, [BOARD]));
+
+    expect((await administrator.call('getForecast', { id: project.id })).amounts?.forecast).toBe('18000');
+  });
+
+  test('ignores a check-in that arrives after the recce was submitted', async () => {
+    const project = await createRatedProject();
+    const site = await createSite(administrator, project);
+    const recce = await submitElements(site, [BOARD]);
+    await administrator.call('createCheckIn', { body: buildCheckInBody(site, 'recce') });
+    await approveSubmission(administrator, recce);
 
     expect((await administrator.call('getForecast', { id: project.id })).amounts?.forecast).toBe('18000');
   });

@@ -187,7 +187,10 @@ describe('deployment', () => {
     const site = await createSite(admin, project);
 
     const response = await surveyor.send('submitVisit', {
-      body: { ...buildCheckInBody(site, 'deploy'), elements: [] },
+      body: {
+        ...buildCheckInBody(site, 'deploy'),
+        elements: [{ elementId: crypto.randomUUID(), installDate: '2027-01-05', photos: [] }],
+      },
     });
 
     expect(response).toMatchObject({ statusCode: 409, body: { code: 'invalid_status' } });

@@ -58,7 +58,8 @@ CREATE INDEX sites_search_index ON sites USING gin (search_key gin_trgm_ops);
 CREATE INDEX sites_progress_index
   ON sites (project_id, is_cancelled, recce_status, deploy_status, rejection_kind, vendor_id, region_key);
 CREATE INDEX sites_assignee_index ON sites (assignee_id, project_id, store_key) WHERE assignee_id IS NOT NULL;
-CREATE INDEX sites_vendor_index ON sites (vendor_id, project_id, store_key) WHERE vendor_id IS NOT NULL;
+-- id lets a vendor's scope be checked without reading the table.
+CREATE INDEX sites_vendor_index ON sites (vendor_id, project_id, store_key) INCLUDE (id) WHERE vendor_id IS NOT NULL;
 
 CREATE TABLE comments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

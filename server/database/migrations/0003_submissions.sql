@@ -39,7 +39,9 @@ CREATE TABLE visits (
 CREATE INDEX visits_site_index ON visits (site_id, kind, submitted_at);
 CREATE INDEX visits_user_index ON visits (user_id, check_in_at);
 
--- A site's elements are those of its latest submitted recce.
+-- The site's latest submitted recce, whose elements are the site's elements.
+ALTER TABLE sites ADD recce_visit_id uuid REFERENCES visits;
+
 CREATE TABLE elements (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   visit_id uuid NOT NULL REFERENCES visits,
@@ -136,5 +138,6 @@ CREATE TABLE approvals (
 CREATE UNIQUE INDEX approvals_pending_visit_unique ON approvals (site_id, target_type)
   WHERE status = 'pending' AND target_type IN ('recce', 'deploy');
 CREATE INDEX approvals_pending_index ON approvals (org_id, submitted_at, id) WHERE status = 'pending';
+CREATE INDEX approvals_pending_project_index ON approvals (project_id) WHERE status = 'pending';
 CREATE INDEX approvals_decided_index ON approvals (org_id, decided_at, id) WHERE status <> 'pending';
 CREATE INDEX approvals_site_index ON approvals (site_id);

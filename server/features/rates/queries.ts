@@ -7,7 +7,7 @@ import { buildSiteScope } from '@/server/access/scope';
 import { type Database, executeSql, queryOptionalRow, queryRows } from '@/server/database/query';
 import { preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
-import { buildElementsJson, buildLatestSubmissionId } from '@/server/features/visits/visitJson';
+import { buildElementsJson } from '@/server/features/visits/visitJson';
 
 export function findRates(database: Database, projectId: string): Promise<Rate[]> {
   return queryRows(
@@ -26,7 +26,7 @@ export async function insertRates(transaction: Transaction, projectId: string, r
     transaction,
     sql`
       INSERT INTO rates (project_id, type_key, type, position, unit, rate)
-      SELECT ${projectId}, "typeKey", type, position, unit, trim_scale(rate)
+      SELECT ${projectId}, "typeKey", type, position, unit, rate
       FROM json_to_recordset(${JSON.stringify(rows)})
         AS new_rates("typeKey" text, type text, position integer, unit text, rate numeric)`,
   );
@@ -38,8 +38,7 @@ export function findApprovedElements(
   member: Member,
   siteId: string,
 ): Promise<{ projectId: string; currency: string; elements: EstimatedElement[] } | null> {
-  const approvedRecceId = sql`
-    CASE sites.recce_status WHEN 'approved' THEN ${buildLatestSubmissionId(sql`sites.id`, 'recce')} END`;
+  const approvedRecceId = sql`CASE sites.recce_status WHEN 'approved' THEN sites.recce_visit_id END`;
   return queryOptionalRow(
     database,
     preparedSql`
@@ -50,34 +49,32 @@ export function findApprovedElements(
 }
 
 /** Sums the approved recces of the sites that match `siteCondition`. The most frequent type comes first. */
-export function sumApprovedElements(
+export async function sumApprovedElements(
   database: Database,
   projectId: string,
   siteCondition: Sql,
 ): Promise<ElementGroup[]> {
+  // A parameter, unlike a subquery, lets the planner estimate how few elements have no rate.
+  const rates = await findRates(database, projectId);
+  const ratedTypeKeys = rates.filter(({ rate }) => rate !== null).map(({ type }) => toComparisonKey(type));
   return queryRows(
     database,
     sql`
-      WITH approved_recces AS (
-        SELECT DISTINCT ON (visits.site_id) visits.id
-        FROM sites JOIN visits ON visits.site_id = sites.id
+      WITH approved_elements AS NOT MATERIALIZED (
+        SELECT elements.* FROM sites JOIN elements ON elements.visit_id = sites.recce_visit_id
         WHERE ${siteCondition} AND sites.recce_status = 'approved'
-          AND visits.kind = 'recce' AND visits.submitted_at IS NOT NULL AND visits.outcome IS NULL
-        ORDER BY visits.site_id DESC, visits.submitted_at DESC
-      ), approved_elements AS (
-        SELECT elements.*, rates.unit, rates.rate, row_number() OVER recce = 1 AS is_first,
-          every(rates.rate IS NOT NULL) OVER recce AS is_site_fully_rated
-        FROM approved_recces
-        JOIN elements ON elements.visit_id = approved_recces.id
-        LEFT JOIN rates ON rates.project_id = ${projectId} AND rates.type_key = elements.type_key
-        WINDOW recce AS (PARTITION BY elements.visit_id)
+      ), partly_rated_recces AS (
+        SELECT DISTINCT visit_id FROM approved_elements WHERE type_key <> ALL(${ratedTypeKeys})
+      ), element_groups AS (
+        SELECT type_key, min(type COLLATE "C") AS type, partly_rated_recces.visit_id IS NULL AS is_site_fully_rated,
+          count(*) AS element_count, count(*) FILTER (WHERE position = 0) AS site_count, sum(qty) AS qty,
+          coalesce(sum(qty::bigint * width_cm * height_cm) FILTER (WHERE width_inches IS NULL), 0)
+            + coalesce(sum(qty * width_inches * height_inches), 0) * ${CM_PER_INCH} * ${CM_PER_INCH} AS area_sq_cm
+        FROM approved_elements LEFT JOIN partly_rated_recces USING (visit_id)
+        GROUP BY type_key, is_site_fully_rated
       )
-      SELECT min(type COLLATE "C") AS type, unit, rate, is_site_fully_rated, count(*) FILTER (WHERE is_first) AS site_count,
-        sum(qty) AS qty,
-        coalesce(sum(qty::bigint * width_cm * height_cm) FILTER (WHERE width_inches IS NULL), 0)
-          + coalesce(sum(qty * width_inches * height_inches), 0) * ${CM_PER_INCH} * ${CM_PER_INCH} AS area_sq_cm
-      FROM approved_elements
-      GROUP BY type_key, unit, rate, is_site_fully_rated
-      ORDER BY count(*) DESC, type_key`,
+      SELECT element_groups.type, rates.unit, rates.rate, is_site_fully_rated, site_count, qty, area_sq_cm
+      FROM element_groups LEFT JOIN rates ON rates.project_id = ${projectId} AND rates.type_key = element_groups.type_key
+      ORDER BY element_count DESC, element_groups.type_key`,
   );
 }

@@ -1,10 +1,12 @@
 import type { CheckInInput, OutcomeInput, Visit, VisitInput } from '@/domain/api/visits';
 import type { DeployStatus, RecceStatus } from '@/domain/statuses';
 import { type Evidence, type EvidenceReferences, listPhotoRefs } from '@/domain/visitEvidence';
+import type { Member } from '@/server/access/member';
 import { selectPoint } from '@/server/database/fragments';
 import { executeSql, queryOptionalRow, queryRow } from '@/server/database/query';
 import { joinSql, preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
+import { buildAuditEntriesInsert, type NewAuditEntry } from '@/server/features/audit/writer';
 
 import { buildLatestSubmissionId } from './visitJson';
 
@@ -74,6 +76,7 @@ type VisitChange = {
   evidence: Evidence;
   /** The site's new status for the visit's kind. */
   status: RecceStatus | DeployStatus;
+  auditEntries: NewAuditEntry[];
 };
 
 function buildVisitUpsert({ visit, outcome }: VisitChange): Sql {
@@ -115,9 +118,11 @@ function buildPhotosInsert({ visit, evidence }: VisitChange): Sql {
 }
 
 function buildSiteUpdate({ visit, outcome, status }: VisitChange): Sql {
+  const isSubmission = visit.submittedAt !== null && !outcome;
   const assignments = [sql`${STATUS_COLUMNS[visit.kind]} = ${status}`, sql`updated_at = now()`];
   if (outcome) assignments.push(sql`outcome = ${outcome.type}`);
-  else if (visit.submittedAt) assignments.push(sql`outcome = NULL, rejection_kind = NULL, rejection_comment = NULL`);
+  if (isSubmission) assignments.push(sql`outcome = NULL, rejection_kind = NULL, rejection_comment = NULL`);
+  if (isSubmission && visit.kind === 'recce') assignments.push(sql`recce_visit_id = ${visit.id}`);
   return sql`UPDATE sites SET ${joinSql(assignments, ', ')} WHERE id = ${visit.siteId}`;
 }
 
@@ -132,8 +137,8 @@ function buildLastLocationUpdate({ visit }: VisitChange): Sql {
       FOR NO KEY UPDATE SKIP LOCKED)`;
 }
 
-/** Stores the visit with its evidence, and updates the site and the user's last location, in one round trip. */
-export async function saveVisit(transaction: Transaction, change: VisitChange): Promise<void> {
+/** Stores the visit with its evidence and audit entries, and updates the site and the user's last location, in one round trip. */
+export async function saveVisit(transaction: Transaction, member: Member, change: VisitChange): Promise<void> {
   await executeSql(
     transaction,
     preparedSql`
@@ -141,6 +146,7 @@ export async function saveVisit(transaction: Transaction, change: VisitChange): 
         inserted_elements AS (${buildElementsInsert(change)}),
         inserted_installations AS (${buildInstallationsInsert(change)}),
         inserted_photos AS (${buildPhotosInsert(change)}),
+        inserted_audit_entries AS (${buildAuditEntriesInsert(member, change.auditEntries)}),
         updated_user AS (${buildLastLocationUpdate(change)})
       ${buildSiteUpdate(change)}`,
   );

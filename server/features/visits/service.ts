@@ -17,7 +17,6 @@ import { lockOrganisationSite, type SiteRow } from '@/server/access/locks';
 import type { Member } from '@/server/access/member';
 import type { Transaction } from '@/server/database/transaction';
 import { insertVisitApproval } from '@/server/features/approvals/creation';
-import { insertAuditEntries, insertAuditEntry } from '@/server/features/audit/writer';
 import { notifyMembers } from '@/server/features/notifications/notify';
 
 import { findVisitCoveringCheckIn, getSubmissionReferences, saveVisit } from './queries';
@@ -55,8 +54,12 @@ export async function createCheckIn(transaction: Transaction, member: Member, in
   const status = getStatusAfterCheckIn(site, input.kind);
 
   const visit = buildCheckIn(randomUUID(), member.userId, site, input);
-  await saveVisit(transaction, { visit, evidence: NO_EVIDENCE, status });
-  await insertAuditEntry(transaction, member, buildCheckInEntry(site, visit));
+  await saveVisit(transaction, member, {
+    visit,
+    evidence: NO_EVIDENCE,
+    status,
+    auditEntries: [buildCheckInEntry(site, visit)],
+  });
   return visit;
 }
 
@@ -79,12 +82,9 @@ export async function submitVisit(transaction: Transaction, member: Member, inpu
     distanceReason,
     submittedAt: new Date().toISOString(),
   };
-  await saveVisit(transaction, { visit, outcome, evidence, status: outcome ? UNDER_WAY_STATUSES[kind] : 'submitted' });
-  await insertAuditEntries(
-    transaction,
-    member,
-    buildVisitEntries(site, visit, { outcome, isCheckInStored: references.isCheckInStored }),
-  );
+  const status = outcome ? UNDER_WAY_STATUSES[kind] : 'submitted';
+  const auditEntries = buildVisitEntries(site, visit, { outcome, isCheckInStored: references.isCheckInStored });
+  await saveVisit(transaction, member, { visit, outcome, evidence, status, auditEntries });
 
   if (outcome) {
     await notifyOfOutcome(transaction, member, site, visit, outcome);
