@@ -67,12 +67,14 @@ test('a deck without sites is disabled and says why', async () => {
   expect(screen.getByRole('button', { name: 'Create completion deck' })).toBeDisabled();
 });
 
-test('a failed report can be run again', async () => {
+test('a failed report can be run again from its notification', async () => {
   const body = { kind: 'recce_deck', filter: { region: 'South' } } as const;
   await manager.call('createReport', { id: project.id, body });
   await backend.runJobs();
-  const app = await renderApp(manager, reportsPath);
-  await screen.findByText('None of these sites has a submitted or approved recce.');
+  // Another test file's runJobs call can have taken the job.
+  await waitFor(async () => expect(await listReports()).toMatchObject([{ status: 'failed' }]));
+  const app = await renderApp(manager, '/notifications');
+  await pressButton(app, /Recce deck could not be made/);
 
   await pressButton(app, 'Run again');
 

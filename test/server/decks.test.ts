@@ -60,7 +60,7 @@ function createLandscapeImage() {
 
 describe('a recce deck', async () => {
   const siteFields = { storeId: '00042', name: 'श्री गणेश किराना', address: '12 Ring Road' };
-  const { slides } = await readRecceDeck({ siteFields });
+  const { slides, xml } = await readRecceDeck({ siteFields });
   const [cover, summary, siteSlide] = slides;
 
   test('has a cover with the agency, the project and the client', () => {
@@ -83,6 +83,16 @@ describe('a recce deck', async () => {
 
   test("dates the visit in the requester's time zone", () => {
     expect(siteSlide).toContain('10 Mar 2025');
+  });
+
+  test('declares only the slide master that it contains', () => {
+    expect(xml).not.toContain('slideMaster2.xml');
+  });
+
+  test('gives each shape on a slide its own ID', () => {
+    const idLists = xml.split('<p:spTree>').map((shapeTree) => shapeTree.match(/cNvPr id="\d+"/g) ?? []);
+
+    expect(idLists).toEqual(idLists.map((ids) => [...new Set(ids)]));
   });
 
   test('marks a recce that is not approved yet', () => {

@@ -43,10 +43,10 @@ test('completes with a named file and its progress', async () => {
 test('notifies the requester when the report is ready', async () => {
   const approver = await createMember(administrator, 'Approver');
 
-  await runReport(approver, project, 'recce_deck');
+  const { id } = await runReport(approver, project, 'recce_deck');
 
   expect((await approver.call('listNotifications', {})).items).toMatchObject([
-    { title: 'Recce deck is ready', subjectPath: `/projects/${project.id}/reports` },
+    { title: 'Recce deck is ready', subjectPath: `/projects/${project.id}/reports?reportId=${id}` },
   ]);
 });
 

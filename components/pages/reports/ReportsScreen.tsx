@@ -12,14 +12,20 @@ import { useRecentReports } from '@/services/api/reports';
 import { NewReportSection } from './blocks/NewReportSection';
 import { ReportCard } from './blocks/ReportCard';
 import { describeFilter } from './describeFilter';
-import { useScrollToNewReport } from './useScrollToNewReport';
+import { useScrollToReport } from './useScrollToReport';
 
-type ReportsScreenProps = { project: Project; filter: SiteFilter; onFilterChange: (filter: SiteFilter) => void };
+type ReportsScreenProps = {
+  project: Project;
+  /** The report that was just requested, or that a notification links to. */
+  reportId?: string;
+  filter: SiteFilter;
+  onFilterChange: (filter: SiteFilter) => void;
+};
 
-export function ReportsScreen({ project, filter, onFilterChange }: ReportsScreenProps) {
+export function ReportsScreen({ project, reportId, filter, onFilterChange }: ReportsScreenProps) {
   const breadcrumb = useProjectBreadcrumb(project);
   const reports = useRecentReports(project.id);
-  const listRef = useScrollToNewReport(reports.data);
+  const listRef = useScrollToReport(reports.data, reportId);
   const { data: progress } = useProjectProgress({ id: project.id });
 
   return (
@@ -27,6 +33,7 @@ export function ReportsScreen({ project, filter, onFilterChange }: ReportsScreen
       <ItemList
         ref={listRef}
         result={reports}
+        columnCount={1}
         getKey={(report) => report.id}
         renderItem={(report) => (
           <ReportCard report={report} filterDescription={describeFilter(report.filter, progress)} />

@@ -46,7 +46,7 @@ async function createTrackerFile(run: ReportRun): Promise<void> {
 
 function notifyRequester(transaction: Transaction, report: ClaimedReport, title: string, body: string): Promise<void> {
   const { projectId, requestedBy } = report;
-  const subjectPath = `/projects/${projectId}/reports`;
+  const subjectPath = `/projects/${projectId}/reports?reportId=${report.id}`;
   return notifyMembers(
     transaction,
     { userIds: [requestedBy] },

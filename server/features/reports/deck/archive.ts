@@ -5,6 +5,8 @@ import { crc32, deflateRawSync } from 'node:zlib';
 
 import { strFromU8, unzipSync, Zip, type ZipInputFile } from 'fflate';
 
+import { repairXml } from './xmlRepairs';
+
 const MEDIA_DIRECTORY = 'ppt/media/';
 const ZIP_DEFLATE_METHOD = 8;
 
@@ -20,7 +22,7 @@ function addEntry(zip: Zip, filename: string, content: Uint8Array, options?: { l
   entry.ondata?.(null, deflateRawSync(content, options), true);
 }
 
-/** Writes the PPTX `archive` to the new file `outputPath`, with its XML compressed and its image references resolved. */
+/** Writes the PPTX `archive` to the new file `outputPath`, with its XML repaired and its image references resolved. */
 export function writeArchive(archive: Uint8Array, outputPath: string): void {
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -29,8 +31,9 @@ export function writeArchive(archive: Uint8Array, outputPath: string): void {
   const contentsByName = unzipSync(archive, { filter: ({ name }) => !name.endsWith('/') });
 
   for (const [name, content] of Object.entries(contentsByName)) {
-    if (name.startsWith(MEDIA_DIRECTORY)) addEntry(zip, name, readFileSync(strFromU8(content)), { level: 0 });
-    else addEntry(zip, name, content);
+    const text = strFromU8(content);
+    if (name.startsWith(MEDIA_DIRECTORY)) addEntry(zip, name, readFileSync(text), { level: 0 });
+    else addEntry(zip, name, Buffer.from(repairXml(text)));
   }
   zip.end();
 }
