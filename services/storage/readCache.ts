@@ -48,7 +48,7 @@ async function deleteEntries(keys: string[]): Promise<void> {
 async function evictEntries(incoming: EntrySummary): Promise<void> {
   const keys = await listKeys(buildKey('cache'));
   const summaries = await Promise.all(keys.filter((key) => key !== incoming.key).map(getSummary));
-  summaries.sort((left, right) => right.savedAt.localeCompare(left.savedAt));
+  summaries.sort((left, right) => (left.savedAt < right.savedAt ? 1 : -1));
 
   const evictedKeys: string[] = [];
   let totalBytes = incoming.sizeBytes;

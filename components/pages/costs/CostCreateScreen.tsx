@@ -18,6 +18,7 @@ import { useProjectBreadcrumb } from '@/components/pages/projects/useProjectBrea
 import { costInputSchema } from '@/domain/api/costs';
 import type { Project } from '@/domain/api/projects';
 import { type Budget, getBudget, getCapRefusal, getRemainingAmount } from '@/domain/cap';
+import { DOCUMENT_CONTENT_TYPES } from '@/domain/contentTypes';
 import { createTypedAmountSchema } from '@/domain/money';
 import { isTransientError } from '@/services/api/apiError';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
@@ -31,15 +32,6 @@ import { joinDetails } from '@/utils/formatText';
 
 import { AmountField } from './blocks/AmountField';
 import { CATEGORY_OPTIONS } from './costOptions';
-
-const QUOTE_MIME_TYPES = [
-  'application/pdf',
-  'image/jpeg',
-  'image/png',
-  'image/webp',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-];
 
 function createCostFormSchema(currency: string) {
   return costInputSchema
@@ -124,7 +116,7 @@ export function CostCreateScreen({ project, siteId }: { project: Project; siteId
       <FormTextField form={form} name="description" label="Description" />
       <DocumentField
         label="Attach a quote (optional)"
-        mimeTypes={QUOTE_MIME_TYPES}
+        mimeTypes={DOCUMENT_CONTENT_TYPES}
         typeDescription="PDF, image, Excel or Word"
         value={quoteField.value}
         onChange={quoteField.onChange}

@@ -65,12 +65,13 @@ export function SiteMap({ source, size, ...props }: SiteMapProps) {
 
   const message = props.message ?? getMessage();
   const markers = groups.map((group) => createGroupMarker(group, () => openGroup(group)));
-  if (ownLocation) markers.push(createOwnLocationMarker(ownLocation));
+  // First, so that it is drawn under the sites.
+  if (ownLocation) markers.unshift(createOwnLocationMarker(ownLocation));
 
   // The controls precede the markers, so that the Tab key reaches them first.
   return (
     <>
-      {message && <MapMessage {...message} className="absolute inset-x-4 top-[60px] z-10 wide:right-auto" />}
+      {message && <MapMessage {...message} className="z-10 mx-4 mt-[60px] wide:self-start" />}
       <MapControls
         zoom={camera.zoom}
         isLocating={isLocating}

@@ -9,7 +9,8 @@ import { getOnlySite, MAP_STATUSES, type SiteGroup } from './siteGroups';
 
 /** The native map clips an icon to its square, so the square includes the ring's shadow. */
 const RING_SHADOW_MARGIN = 5;
-const OWN_LOCATION_SIZE = 40;
+/** The halo is wider than a ring, so it stays visible under one. */
+const OWN_LOCATION_SIZE = 72;
 
 /** "64 sites around New Delhi: 40 completed, 24 pending" */
 function describeCluster({ siteCount, city, counts }: SiteGroup): string {

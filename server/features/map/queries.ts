@@ -31,7 +31,7 @@ export function buildAreaFilter({ west, south, east, north, statuses }: MapAreaQ
   ]);
 }
 
-export function selectExtent(database: Database, condition: Sql): Promise<MapExtent> {
+export function getExtent(database: Database, condition: Sql): Promise<MapExtent> {
   return queryRow<MapExtent>(
     database,
     sql`
@@ -41,7 +41,7 @@ export function selectExtent(database: Database, condition: Sql): Promise<MapExt
   );
 }
 
-export function selectMapSites(database: Database, condition: Sql, storeKeys?: string[]): Promise<MapSite[]> {
+export function findMapSites(database: Database, condition: Sql, storeKeys?: string[]): Promise<MapSite[]> {
   return queryRows<MapSite>(
     database,
     sql`
@@ -53,7 +53,7 @@ export function selectMapSites(database: Database, condition: Sql, storeKeys?: s
   );
 }
 
-export function selectCells(database: Database, condition: Sql, cellDegrees: number): Promise<CellRow[]> {
+export function findCells(database: Database, condition: Sql, cellDegrees: number): Promise<CellRow[]> {
   return queryRows<CellRow>(
     database,
     sql`

@@ -5,7 +5,7 @@ import type { Database } from '@/server/database/query';
 import { joinConditions, type Sql } from '@/server/database/sql';
 import { buildProjectSiteFilter } from '@/server/features/sites/filter';
 
-import { buildAreaFilter, selectCells, selectExtent, selectMapSites } from './queries';
+import { buildAreaFilter, findCells, findMapSites, getExtent } from './queries';
 
 /** A project up to this size is sent whole, so its cached map works offline at every zoom. */
 export const MAX_LISTED_PROJECT_SITE_COUNT = 2000;
@@ -22,14 +22,13 @@ function getCellDegrees({ west, south, east, north }: Bounds): number {
 }
 
 async function loadMap(database: Database, condition: Sql, maxListedSiteCount: number): Promise<ProjectMap> {
-  const { siteCount, ...extent } = await selectExtent(database, condition);
+  const { siteCount, ...extent } = await getExtent(database, condition);
   if (!extent.bounds) return { ...extent, sites: [], cells: [] };
-  if (siteCount <= maxListedSiteCount)
-    return { ...extent, sites: await selectMapSites(database, condition), cells: [] };
+  if (siteCount <= maxListedSiteCount) return { ...extent, sites: await findMapSites(database, condition), cells: [] };
 
-  const rows = await selectCells(database, condition, getCellDegrees(extent.bounds));
+  const rows = await findCells(database, condition, getCellDegrees(extent.bounds));
   const storeKeys = rows.flatMap((row) => row.onlyStoreKey ?? []);
-  const sites = await selectMapSites(database, condition, storeKeys);
+  const sites = await findMapSites(database, condition, storeKeys);
   return { ...extent, sites, cells: rows.filter((row) => row.onlyStoreKey === null) };
 }
 

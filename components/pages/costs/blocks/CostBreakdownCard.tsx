@@ -49,15 +49,13 @@ export function CostBreakdownCard({ summary, currency, onSelect }: CostBreakdown
   return (
     <Card title={hasVendorGrouping ? undefined : 'By category'}>
       {hasVendorGrouping && (
-        <View className="flex-row">
-          <SegmentedTabs
-            accessibilityLabel="Group costs"
-            tabs={GROUPING_TABS}
-            value={grouping}
-            onChange={setGrouping}
-            className="flex-1"
-          />
-        </View>
+        <SegmentedTabs
+          accessibilityLabel="Group costs"
+          tabs={GROUPING_TABS}
+          value={grouping}
+          onChange={setGrouping}
+          isContentWidth={false}
+        />
       )}
       <View className="-mx-2 -my-1">
         {listGroups(summary, grouping).map(({ label, totals, filter }) => (

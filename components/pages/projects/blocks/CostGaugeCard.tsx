@@ -17,7 +17,7 @@ const RING_WIDTH = 10;
 const CHART_STYLE = { margin: RING_RADIUS + RING_WIDTH / 2 - CHART_SIZE / 2 };
 const CHART_THEME = { background: colors.transparent };
 
-// The browser ignores adjustsFontSizeToFit, so a longer amount takes a smaller variant.
+/** A longer amount takes a smaller variant. */
 const MAX_HEADLINE_LENGTH = 12;
 
 function CostRing({ budget }: { budget: Budget }) {
@@ -62,7 +62,7 @@ export function CostGaugeCard({ budget, onPress, className }: CostGaugeCardProps
             variant={spent.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
             weight="bold"
             numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.15}
           >
             {spent}
           </Text>
