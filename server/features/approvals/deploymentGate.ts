@@ -3,12 +3,11 @@ import { executeSql } from '@/server/database/query';
 import { sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { buildAuditInsert } from '@/server/features/audit/writer';
-import { buildLatestSubmissionId } from '@/server/features/visits/visitJson';
 
 const IS_WAITING_FOR_DESIGN = sql`(projects.requires_design_approval AND NOT EXISTS (
   SELECT FROM designs JOIN approvals ON approvals.target_id = designs.id
   WHERE designs.site_id = sites.id AND approvals.status = 'approved'
-    AND designs.recce_visit_id = ${buildLatestSubmissionId(sql`sites.id`, 'recce')}))`;
+    AND designs.recce_visit_id = sites.recce_visit_id))`;
 
 /**
  * Moves each site that matches `siteCondition` and has an approved recce between Blocked and Pending, according to

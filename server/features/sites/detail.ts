@@ -22,7 +22,7 @@ export const SITE_PROJECT_JSON = sql`json_build_object(
 
 /** Selects each visible site that matches `condition` as a `SiteDetail` without its project. */
 export function selectSiteDetails(member: Member, condition: Sql): Sql {
-  const recceId = buildLatestSubmissionId(sql`sites.id`, 'recce');
+  const recceId = sql`sites.recce_visit_id`;
   const deploymentId = buildLatestSubmissionId(sql`sites.id`, 'deploy');
   return sql`
     SELECT ${SITE_COLUMNS},
