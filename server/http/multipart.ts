@@ -12,10 +12,19 @@ type MultipartBody = { fields: Record<string, unknown>; file: ReceivedFile };
 const MAX_FIELD_COUNT = 10;
 const MAX_FIELD_BYTES = 64 * 1024;
 
+/** React Native percent-encodes a part's file name. A browser does not, so `rawName` may have a literal "%". */
+function decodeFileName(rawName: string): string {
+  try {
+    return decodeURIComponent(rawName).replace(/[/\\]/g, '_');
+  } catch {
+    return rawName;
+  }
+}
+
 function sanitiseFileName(rawName = ''): string {
   // Truncating from the start keeps the extension.
   return (
-    rawName
+    decodeFileName(rawName)
       .replace(/\p{Cc}/gu, '')
       .trim()
       .slice(-LIMITS.nameLength) || 'file'
