@@ -8,7 +8,7 @@ import { buildElementsJson, buildLatestSubmissionId, buildSubmissionJson } from 
 import type { PlannedSite } from './parts';
 import type { DeckSite } from './types';
 
-const RECCE_ID = buildLatestSubmissionId(sql`sites.id`, 'recce');
+const RECCE_ID = sql`sites.recce_visit_id`;
 
 const SUBMISSIONS = {
   recce_deck: { id: RECCE_ID, isApproved: sql`sites.recce_status = 'approved'` },

@@ -21,7 +21,7 @@ export type TrackerSite = Site & {
 const MAX_SHEET_ROW_COUNT = 1_000_000;
 
 export function findTrackerSites(database: Database, selection: ReportSelection): Promise<TrackerSite[]> {
-  const recceId = buildLatestSubmissionId(sql`sites.id`, 'recce');
+  const recceId = sql`sites.recce_visit_id`;
   const deploymentId = buildLatestSubmissionId(sql`sites.id`, 'deploy');
   return queryRows(
     database,
