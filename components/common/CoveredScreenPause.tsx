@@ -1,6 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode } from 'react';
+import { Activity, type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+
+/** Reports whether the effects of the enclosing `Activity` are running. */
+function EffectStatus({ onChange }: { onChange: (isRunning: boolean) => void }) {
+  useEffect(() => {
+    onChange(true);
+    return () => onChange(false);
+  }, [onChange]);
+  return null;
+}
 
 /**
  * Suspends the effects of `children` while another screen covers theirs in the browser. A covered screen has
@@ -8,6 +17,16 @@ import { Platform } from 'react-native';
  */
 export function CoveredScreenPause({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
+  const [areEffectsRunning, setAreEffectsRunning] = useState(false);
+  const [shownChildren, setShownChildren] = useState(children);
   if (Platform.OS !== 'web') return children;
-  return <Activity mode={isFocused ? 'visible' : 'hidden'}>{children}</Activity>;
+
+  // A FlashList whose effects are suspended throws when its data shrinks, so `children` change only after they resume.
+  if (isFocused && areEffectsRunning && children !== shownChildren) setShownChildren(children);
+  return (
+    <Activity mode={isFocused ? 'visible' : 'hidden'}>
+      {shownChildren}
+      <EffectStatus onChange={setAreEffectsRunning} />
+    </Activity>
+  );
 }
