@@ -4,7 +4,7 @@ import { createMember, createOrganisation } from '@/test/support/actors';
 import { backend } from '@/test/support/app/backend';
 import { enterText, pressButton } from '@/test/support/app/interactions';
 import { renderApp, type TestApp } from '@/test/support/app/renderApp';
-import { createCost, createProject, createSite, submitRecce } from '@/test/support/builders';
+import { approveSubmission, createCost, createProject, createSite, submitRecce } from '@/test/support/builders';
 
 async function fillProjectForm(app: TestApp) {
   await enterText(app, 'Project name', 'Festive rollout');
@@ -108,4 +108,16 @@ test('activates a draft project', async () => {
 
   await screen.findByText('Project activated');
   expect(await administrator.call('getProject', { id: project.id })).toMatchObject({ status: 'active' });
+});
+
+test('counts the sites whose deployment waits for a design', async () => {
+  const administrator = await createOrganisation(backend);
+  const surveyor = await createMember(administrator, 'Field executive');
+  const project = await createProject(administrator, { requiresDesignApproval: true });
+  await createSite(administrator, project);
+  await approveSubmission(administrator, await submitRecce(surveyor, await createSite(administrator, project)));
+
+  await renderApp(administrator, `/projects/${project.id}`);
+
+  expect(await screen.findByRole('button', { name: 'Waiting for a design: 1 site' })).toBeOnTheScreen();
 });

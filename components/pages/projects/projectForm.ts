@@ -6,6 +6,7 @@ import { projectInputSchema } from '@/domain/api/projects';
 import { createTypedAmountSchema } from '@/domain/money';
 import { DATE_ORDER_MESSAGE, hasOrderedDates } from '@/domain/projects';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 
 function createProjectFormSchema(currency: string) {
   return projectInputSchema
@@ -27,12 +28,14 @@ export type ProjectFormValues = z.input<ProjectFormSchema>;
 
 export function useProjectForm(defaultValues: ProjectFormValues, outboxRef: string | undefined) {
   const reopenedValues = useReopenedFormValues<Partial<ProjectFormValues>>(outboxRef);
-  return useForm<ProjectFormValues, unknown, z.output<ProjectFormSchema>>({
+  const form = useForm<ProjectFormValues, unknown, z.output<ProjectFormSchema>>({
     defaultValues: { ...defaultValues, ...reopenedValues },
     // The cap's allowed decimals depend on the chosen currency.
     resolver: (values, context, options) =>
       zodResolver(createProjectFormSchema(values.currency))(values, context, options),
   });
+  useReopenedRefusal(form, outboxRef);
+  return form;
 }
 
 export type ProjectForm = ReturnType<typeof useProjectForm>;

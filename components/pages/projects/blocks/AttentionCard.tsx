@@ -2,7 +2,7 @@ import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Text } from '@/components/common/Text';
-import type { ProjectProgress } from '@/domain/api/projects';
+import type { Project, ProjectProgress } from '@/domain/api/projects';
 import { NO_VALUE_FILTER, type SiteFilter } from '@/domain/api/sites';
 import { formatCount, formatQuantity } from '@/utils/formatNumber';
 
@@ -22,12 +22,25 @@ const ATTENTION_ROWS = [
     tone: 'amber',
     filter: { outcome: 'any' },
   },
+  {
+    countField: 'designPendingCount',
+    title: 'Waiting for a design',
+    icon: 'design',
+    tone: 'navy',
+    filter: { recceStatus: 'approved', deployStatus: 'blocked' },
+  },
 ] as const;
 
-type AttentionCardProps = { progress: ProjectProgress; onOpenList: (filter: SiteFilter) => void };
+/** Every site without an approved recce is blocked. Any other blocked site is waiting for an approved design. */
+function countDesignPendingSites({ siteCount, recceCounts, deployCounts }: Project): number {
+  return deployCounts.blocked - (siteCount - recceCounts.approved);
+}
 
-export function AttentionCard({ progress, onOpenList }: AttentionCardProps) {
-  const rows = ATTENTION_ROWS.filter((row) => progress[row.countField] > 0);
+type AttentionCardProps = { project: Project; progress: ProjectProgress; onOpenList: (filter: SiteFilter) => void };
+
+export function AttentionCard({ project, progress, onOpenList }: AttentionCardProps) {
+  const counts = { ...progress, designPendingCount: countDesignPendingSites(project) };
+  const rows = ATTENTION_ROWS.filter((row) => counts[row.countField] > 0);
   return (
     <Card isFlush title="Needs attention" className="pb-1.5">
       {rows.length === 0 && (
@@ -42,8 +55,8 @@ export function AttentionCard({ progress, onOpenList }: AttentionCardProps) {
           key={countField}
           leading={<IconTile icon={icon} tone={tone} />}
           title={title}
-          trailing={<Text variant="title">{formatCount(progress[countField])}</Text>}
-          accessibilityLabel={`${title}: ${formatQuantity(progress[countField], 'site')}`}
+          trailing={<Text variant="title">{formatCount(counts[countField])}</Text>}
+          accessibilityLabel={`${title}: ${formatQuantity(counts[countField], 'site')}`}
           onPress={() => onOpenList(filter)}
         />
       ))}

@@ -10,7 +10,7 @@ import { useOutboxStatus } from '@/services/outbox/hooks';
 
 const BANNER_CLASS_NAME = 'flex-row items-center gap-3 rounded-card bg-card px-4 py-2.5';
 
-const STATUS_MESSAGES = { draft: 'Set-up only.', closed: 'Read-only.' };
+const STATUS_MESSAGES = { draft: 'No visits or costs yet.', closed: 'Read-only.' };
 
 /** Explains an unsent change, or a draft or closed project. `action` makes that project active. */
 export function ProjectStatusBanner({ project, action }: { project: Project; action?: Action }) {

@@ -42,7 +42,7 @@ export function OverviewTab({ project, dashboard }: { project: Project; dashboar
 
   const approvalsCard = <ApprovalQueueCard projectId={project.id} onSeeAll={() => dashboard.selectTab('approvals')} />;
   const attentionCard = hasSites && progressResult.data && (
-    <AttentionCard progress={progressResult.data} onOpenList={openList} />
+    <AttentionCard project={project} progress={progressResult.data} onOpenList={openList} />
   );
   const forecastCard = budget && <ForecastCard projectId={project.id} budget={budget} />;
   const progressCard = hasSites && (
