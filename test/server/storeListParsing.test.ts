@@ -156,6 +156,14 @@ describe('workbooks', () => {
     expect(await parseRows(await createWorkbook(sheets), { sheetName: 'East' })).toMatchObject([{ storeId: 'E-1' }]);
   });
 
+  test('refuses a zip that declares a size past the limit', async () => {
+    const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(100) }));
+    const uncompressedSizeOffset = 22;
+    zip.writeUInt32LE(LIMITS.importInflatedBytes + 1, uncompressedSizeOffset);
+
+    await expect(parseList(zip)).rejects.toThrow('limit of 100 MB when unzipped');
+  });
+
   test('refuses a zip that inflates past the limit', async () => {
     const zip = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(LIMITS.importInflatedBytes + 1) }, { level: 1 });
 

@@ -54,9 +54,10 @@ CREATE TABLE sites (
   CONSTRAINT sites_store_key_unique UNIQUE (project_id, store_key)
 );
 CREATE INDEX sites_search_index ON sites USING gin (search_key gin_trgm_ops);
--- Serves status counts as an index-only scan.
+-- Serves status counts as an index-only scan. Being partial also keeps the planner from choosing it for a look-up by
+-- store_key in a project that the statistics do not cover yet, which would make an import quadratic.
 CREATE INDEX sites_progress_index
-  ON sites (project_id, is_cancelled, recce_status, deploy_status, rejection_kind, vendor_id, region_key);
+  ON sites (project_id, recce_status, deploy_status, rejection_kind, vendor_id, region_key) WHERE NOT is_cancelled;
 CREATE INDEX sites_assignee_index ON sites (assignee_id, project_id, store_key) WHERE assignee_id IS NOT NULL;
 -- id lets a vendor's scope be checked without reading the table.
 CREATE INDEX sites_vendor_index ON sites (vendor_id, project_id, store_key) INCLUDE (id) WHERE vendor_id IS NOT NULL;

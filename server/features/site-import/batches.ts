@@ -6,7 +6,7 @@ import type { Sql } from '@/server/database/sql';
 
 import { packJson } from './packedJson';
 import { planRow, type PlanningContext } from './planning';
-import { findExistingSites, type ExistingSites } from './queries';
+import { findExistingSites, hasSites, type ExistingSites } from './queries';
 import type { PackedImportResult } from './response';
 import { decodeBatch, type RowBatch } from './rowBatch';
 import type { StoreList } from './storeList';
@@ -44,7 +44,7 @@ function planBatch(
     if (previous && !auditChange && site.assigneeId === previous.assigneeId) result.unchangedCount += 1;
     else changes.push({ site, previous, auditChange });
   }
-  if (errors.length > 0) result.errorBatches.push(packJson(errors));
+  if (errors.length > 0) result.errorBatches.push(packJson(errors).toString('base64'));
   return changes;
 }
 
@@ -68,9 +68,10 @@ export async function processBatches(
     errorBatches: [],
   };
 
+  const isProjectEmpty = !(await hasSites(database, context.projectId));
   let writes: Sql[] = [];
   for (const batch of list.batches) {
-    const existingSites = await findExistingSites(database, context, batch.storeKeysJson);
+    const existingSites = isProjectEmpty ? new Map() : await findExistingSites(database, context, batch.storeKeysJson);
     // PostgreSQL saves the previous batch while this one is planned. No store ID is in two batches.
     const previousWrites = executeStatements(database, writes);
     try {

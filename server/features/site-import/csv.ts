@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 
-import { parse, type Info } from 'csv-parse';
+import { parse } from 'csv-parse';
 
 import { DomainError } from '@/domain/errors';
 import type { ColumnMapping } from '@/domain/importFields';
@@ -43,18 +43,18 @@ function* repairQuotes(bytes: Buffer, delimiter: string): Generator<Buffer> {
 }
 
 async function* parseRows(chunks: Iterable<Buffer>, delimiter: string): AsyncGenerator<SheetRow> {
-  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(chunks).pipe(
+  const records: AsyncIterable<string[]> = Readable.from(chunks).pipe(
     parse({
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_quotes: true,
       relax_column_count: true,
-      skip_empty_lines: true,
-      info: true,
     }),
   );
-  for await (const { record, info } of records) {
-    const row = buildSheetRow(info.records + info.empty_lines, record);
+  let rowNumber = 0;
+  for await (const cells of records) {
+    rowNumber += 1;
+    const row = buildSheetRow(rowNumber, cells);
     if (row) yield row;
   }
 }

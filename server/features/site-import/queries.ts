@@ -4,8 +4,8 @@ import { buildSearchKey } from '@/domain/sites';
 import { toComparisonKey } from '@/domain/text';
 import { MEMBER_JSON, type Member } from '@/server/access/member';
 import { buildSiteRestriction } from '@/server/access/scope';
-import { executeSql, queryRows, type Database } from '@/server/database/query';
-import { joinConditions, sql, type Sql } from '@/server/database/sql';
+import { executeSql, queryOptionalRow, queryRows, type Database } from '@/server/database/query';
+import { joinConditions, preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { ASSIGNED_VENDOR_COLUMNS, type AssignedVendor } from '@/server/features/sites/assignmentQueries';
 import { EDITABLE_COLUMNS, SITE_COLUMNS } from '@/server/features/sites/queries';
@@ -73,6 +73,10 @@ export async function lockImportedSites(
   );
 }
 
+export async function hasSites(database: Database, projectId: string): Promise<boolean> {
+  return (await queryOptionalRow(database, sql`SELECT id FROM sites WHERE project_id = ${projectId} LIMIT 1`)) !== null;
+}
+
 export async function findExistingSites(
   database: Database,
   { member, projectId, options }: ImportTarget,
@@ -107,15 +111,16 @@ function buildRecordset(sites: Site[]): Sql {
     assignee_id: site.assigneeId,
     vendor_id: site.vendorId,
   }));
+  // A string of this size would move to V8's old generation while it waits to be sent.
   return sql`
-    json_to_recordset(${JSON.stringify(records)}) AS imported(
+    json_to_recordset(${Buffer.from(JSON.stringify(records))}) AS imported(
       site_id uuid, store_id text, store_key text, name text, city text, search_key text, address text, region text,
       region_key text, latitude float8, longitude float8, contact_role text, contact_phone text, assignee_id uuid,
       vendor_id uuid)`;
 }
 
 export function buildSiteInsert(projectId: string, sites: Site[]): Sql {
-  return sql`
+  return preparedSql`
     INSERT INTO sites (id, project_id, ${IMPORTED_COLUMNS})
     SELECT site_id, ${projectId}, ${IMPORTED_COLUMNS} FROM ${buildRecordset(sites)}`;
 }

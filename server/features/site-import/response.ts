@@ -1,10 +1,10 @@
 import type { ImportResult } from '@/domain/api/siteImport';
 
-import { unpackJson, type PackedJson } from './packedJson';
+import { unpackJson } from './packedJson';
 import type { StoreList } from './storeList';
 
-/** Each of `errorBatches` is a non-empty `ImportError[]`. */
-export type PackedImportResult = Omit<ImportResult, 'errors'> & { errorBatches: PackedJson[] };
+/** Each of `errorBatches` is a packed, non-empty `ImportError[]`, in base64 so that it can be stored as JSON. */
+export type PackedImportResult = Omit<ImportResult, 'errors'> & { errorBatches: string[] };
 
 export type JsonChunks = Iterable<string | Buffer>;
 
@@ -15,11 +15,11 @@ function* serialiseObject(fields: object, lastKey: string, lastValue: JsonChunks
   yield '}';
 }
 
-function* concatenateArrays(packedArrays: PackedJson[]): JsonChunks {
+function* concatenateArrays(packedArrays: string[]): JsonChunks {
   yield '[';
   for (const [index, packedArray] of packedArrays.entries()) {
     if (index > 0) yield ',';
-    yield unpackJson(packedArray).subarray(1, -1);
+    yield unpackJson(Buffer.from(packedArray, 'base64')).subarray(1, -1);
   }
   yield ']';
 }

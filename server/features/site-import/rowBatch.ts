@@ -1,9 +1,10 @@
-import { packJson, unpackJson, type PackedJson } from './packedJson';
+import { packJson, unpackJson } from './packedJson';
 import type { ParsedRow } from './rows';
 
-/** A `ParsedRow[]`, with the JSON array of the keys of its valid rows. */
-export type RowBatch = { packedRows: PackedJson; storeKeysJson: string };
+/** A packed `ParsedRow[]`, with the JSON array of the keys of its valid rows. */
+export type RowBatch = { packedRows: Uint8Array; storeKeysJson: string };
 
+// The main thread plans a batch of this size in about 15 ms, and serves other requests in between.
 export const BATCH_ROW_COUNT = 500;
 
 export function encodeBatch(rows: ParsedRow[]): RowBatch {

@@ -10,19 +10,27 @@ import { buildSheetRow, type Sheet, type SheetRow } from './sheet';
 function assertWithinInflatedLimit(bytes: Buffer): Promise<void> {
   return new Promise((resolve, reject) => {
     let inflatedByteCount = 0;
+    let declaredByteCount = 0;
     const zipParser = Parse();
+
+    function enforceLimit(entry: Entry, byteCount: number): void {
+      if (byteCount <= LIMITS.importInflatedBytes) return;
+      const limitMb = LIMITS.importInflatedBytes / BYTES_PER_MEGABYTE;
+      reject(
+        new DomainError('limit_exceeded', `This workbook is larger than the limit of ${limitMb} MB when unzipped.`),
+      );
+      entry.destroy();
+      zipParser.destroy();
+    }
 
     function countEntryBytes(entry: Entry): void {
       entry.on('error', reject).on('data', (chunk: Buffer) => {
         inflatedByteCount += chunk.length;
-        if (inflatedByteCount <= LIMITS.importInflatedBytes) return;
-        const limitMb = LIMITS.importInflatedBytes / BYTES_PER_MEGABYTE;
-        reject(
-          new DomainError('limit_exceeded', `This workbook is larger than the limit of ${limitMb} MB when unzipped.`),
-        );
-        entry.destroy();
-        zipParser.destroy();
+        enforceLimit(entry, inflatedByteCount);
       });
+      // read-excel-file allocates the declared size, however few bytes follow.
+      if ('uncompressedSize' in entry.vars) declaredByteCount += Number(entry.vars.uncompressedSize);
+      enforceLimit(entry, declaredByteCount);
     }
 
     zipParser.on('entry', countEntryBytes).on('error', reject).on('finish', resolve).end(bytes);

@@ -7,7 +7,7 @@ import { preparedSql, sql, type Sql } from '@/server/database/sql';
 import { buildRecceDesignsJson } from '@/server/features/designs/queries';
 import {
   buildElementsJson,
-  buildLatestSubmissionId,
+  buildLatestDeploymentId,
   buildOutcomeVisitJson,
   buildSubmissionJson,
 } from '@/server/features/visits/visitJson';
@@ -23,7 +23,7 @@ export const SITE_PROJECT_JSON = sql`json_build_object(
 /** Selects each visible site that matches `condition` as a `SiteDetail` without its project. */
 export function selectSiteDetails(member: Member, condition: Sql): Sql {
   const recceId = sql`sites.recce_visit_id`;
-  const deploymentId = buildLatestSubmissionId(sql`sites.id`, 'deploy');
+  const deploymentId = buildLatestDeploymentId(sql`sites.id`);
   return sql`
     SELECT ${SITE_COLUMNS},
       ${buildElementsJson(recceId)} AS elements,

@@ -8,8 +8,6 @@ import { joinSql, preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { buildAuditEntriesInsert, type NewAuditEntry } from '@/server/features/audit/writer';
 
-import { buildLatestSubmissionId } from './visitJson';
-
 const STATUS_COLUMNS = { recce: sql`recce_status`, deploy: sql`deploy_status` };
 
 function buildOwnVisitCondition(userId: string, { siteId, kind }: CheckInInput): Sql {
@@ -48,7 +46,8 @@ export function getSubmissionReferences(
   uploader: { userId: string; orgId: string },
   input: VisitInput,
 ): Promise<SubmissionReferences> {
-  const recceVisitId = input.kind === 'deploy' ? buildLatestSubmissionId(sql`${input.siteId}`, 'recce') : sql`NULL`;
+  const recceVisitId =
+    input.kind === 'deploy' ? sql`(SELECT recce_visit_id FROM sites WHERE id = ${input.siteId})` : sql`NULL`;
   return queryRow<SubmissionReferences>(
     transaction,
     preparedSql`

@@ -1,6 +1,5 @@
 // SQL expressions that evaluate to the JSON of the schemas in domain/api/visits.ts, for use in any query.
 // Their table aliases start with json_, so that they do not shadow the aliases in an argument.
-import type { VisitKind } from '@/domain/statuses';
 import { selectFileUrl, selectInstant, selectPoint } from '@/server/database/fragments';
 import { sql, type Sql } from '@/server/database/sql';
 
@@ -35,11 +34,11 @@ function buildInstallationsJson(visitId: Sql): Sql {
   )`;
 }
 
-/** The ID of the site's latest submission of `kind`, or NULL. A check-in or an outcome is not a submission. */
-export function buildLatestSubmissionId(siteId: Sql, kind: VisitKind): Sql {
+/** The ID of the site's latest submitted deployment, or NULL. A check-in or an outcome is not a submission. */
+export function buildLatestDeploymentId(siteId: Sql): Sql {
   return sql`(
     SELECT json_latest.id FROM visits json_latest
-    WHERE json_latest.site_id = ${siteId} AND json_latest.kind = ${kind}
+    WHERE json_latest.site_id = ${siteId} AND json_latest.kind = 'deploy'
       AND json_latest.submitted_at IS NOT NULL AND json_latest.outcome IS NULL
     ORDER BY json_latest.submitted_at DESC LIMIT 1
   )`;

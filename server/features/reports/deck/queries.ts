@@ -3,7 +3,7 @@ import { selectPoint } from '@/server/database/fragments';
 import { queryRows, type Database } from '@/server/database/query';
 import { sql } from '@/server/database/sql';
 import { buildReportSiteCondition, type ReportSelection } from '@/server/features/reports/selection';
-import { buildElementsJson, buildLatestSubmissionId, buildSubmissionJson } from '@/server/features/visits/visitJson';
+import { buildElementsJson, buildLatestDeploymentId, buildSubmissionJson } from '@/server/features/visits/visitJson';
 
 import type { PlannedSite } from './parts';
 import type { DeckSite } from './types';
@@ -13,7 +13,7 @@ const RECCE_ID = sql`sites.recce_visit_id`;
 const SUBMISSIONS = {
   recce_deck: { id: RECCE_ID, isApproved: sql`sites.recce_status = 'approved'` },
   completion_deck: {
-    id: buildLatestSubmissionId(sql`sites.id`, 'deploy'),
+    id: buildLatestDeploymentId(sql`sites.id`),
     isApproved: sql`sites.deploy_status = 'completed'`,
   },
 };

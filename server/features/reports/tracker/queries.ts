@@ -7,7 +7,7 @@ import { joinConditions, sql } from '@/server/database/sql';
 import { buildCostCondition, findCostPage } from '@/server/features/costs/queries';
 import { buildReportSiteCondition, type ReportSelection } from '@/server/features/reports/selection';
 import { SITE_COLUMNS } from '@/server/features/sites/queries';
-import { buildLatestSubmissionId } from '@/server/features/visits/visitJson';
+import { buildLatestDeploymentId } from '@/server/features/visits/visitJson';
 
 export type TrackerSite = Site & {
   /** The check-in time of the submitted or approved recce. */
@@ -22,7 +22,7 @@ const MAX_SHEET_ROW_COUNT = 1_000_000;
 
 export function findTrackerSites(database: Database, selection: ReportSelection): Promise<TrackerSite[]> {
   const recceId = sql`sites.recce_visit_id`;
-  const deploymentId = buildLatestSubmissionId(sql`sites.id`, 'deploy');
+  const deploymentId = buildLatestDeploymentId(sql`sites.id`);
   return queryRows(
     database,
     sql`
