@@ -42,14 +42,14 @@ export async function advanceSite(site: DemoSite): Promise<void> {
 
   if (stage === 'recce_resubmitted') await rejectSubmission(approver, await submitRecce(site), RECCE_REJECTION);
   const recce = await submitRecce(site);
-  if (stage === 'recce_submitted') return;
+  if (stage === 'recce_submitted' || stage === 'recce_resubmitted') return;
   if (stage === 'recce_rejected') return rejectSubmission(approver, recce, RECCE_REJECTION);
   await approveSubmission(approver, recce);
 
   if (site.project.requiresDesignApproval) {
     if (stage === 'design_resubmitted') await rejectSubmission(approver, await submitDesign(site), DESIGN_REJECTION);
     const design = await submitDesign(site);
-    if (stage === 'design_submitted') return;
+    if (stage === 'design_submitted' || stage === 'design_resubmitted') return;
     if (stage === 'design_rejected') return rejectSubmission(approver, design, DESIGN_REJECTION);
     await approveSubmission(approver, design);
   }
