@@ -6,5 +6,6 @@ import type { CameraService } from './types';
 
 export const camera: CameraService = {
   requestPermission: async () => toPermissionStatus(await Camera.requestCameraPermissionsAsync()),
+  loadDecoder: null,
   ScannerView: BarcodeCameraView,
 };

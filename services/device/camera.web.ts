@@ -5,10 +5,16 @@ import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 import { BarcodeCameraView } from './BarcodeCameraView';
 import type { CameraService } from './types';
 
-/** Points expo-camera's decoder at the app's own copy of the WebAssembly module. Its default is a CDN. */
-async function configureDecoder(): Promise<void> {
-  const { prepareZXingModule } = await import('barcode-detector');
-  prepareZXingModule({ overrides: { locateFile: getDecoderUrl } });
+/** Loads expo-camera's decoder from the app's own copy of the WebAssembly module. Its default is a CDN. */
+async function loadDecoder(): Promise<void> {
+  const { prepareZXingModule, purgeZXingModule } = await import('barcode-detector');
+  try {
+    await prepareZXingModule({ overrides: { locateFile: getDecoderUrl }, fireImmediately: true });
+  } catch (error) {
+    // The library caches a failed download.
+    purgeZXingModule();
+    throw error;
+  }
 }
 
 function getDecoderUrl(): string {
@@ -19,8 +25,9 @@ export const camera: CameraService = {
   async requestPermission() {
     const { granted } = await Camera.requestCameraPermissionsAsync();
     if (!granted) return 'blocked';
-    await configureDecoder();
+    await loadDecoder();
     return 'granted';
   },
+  loadDecoder,
   ScannerView: BarcodeCameraView,
 };

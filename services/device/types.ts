@@ -86,6 +86,8 @@ export type ScannerViewProps = {
 
 export type CameraService = {
   requestPermission(): Promise<PermissionStatus>;
+  /** Downloads the barcode decoder. Null on the phone, where it is built in. */
+  loadDecoder: (() => Promise<void>) | null;
   /** A camera preview that fills its parent and reads QR codes and barcodes. Mount it only with the permission. */
   ScannerView: ComponentType<ScannerViewProps>;
 };

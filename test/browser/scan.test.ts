@@ -1,3 +1,4 @@
+import { createMember } from '@/test/support/actors';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -28,6 +29,27 @@ test('a barcode in front of the camera opens the site with that store ID', async
   const project = await createProject(administrator);
   await createSite(administrator, project, { storeId: 'ST-101', name: 'Ridge Road Stores' });
   await openAs(page, administrator, `/projects/${project.id}?tab=sites`);
+
+  await page.getByRole('button', { name: 'Scan store ID' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Ridge Road Stores' })).toBeVisible();
+});
+
+test('an assigned site is scanned in a tab that went offline before its first scan', async ({
+  page,
+  administrator,
+}) => {
+  const surveyor = await createMember(administrator, 'Field executive');
+  const project = await createProject(administrator);
+  await createSite(administrator, project, {
+    storeId: 'ST-101',
+    name: 'Ridge Road Stores',
+    assigneeId: surveyor.userId,
+  });
+  const decoderDownload = page.waitForEvent('requestfinished', (request) => request.url().endsWith('.wasm'));
+  await openAs(page, surveyor, '/my-sites');
+  await decoderDownload;
+  await page.context().setOffline(true);
 
   await page.getByRole('button', { name: 'Scan store ID' }).click();
 

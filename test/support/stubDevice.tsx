@@ -129,7 +129,7 @@ export function createStubDevice({ apiOrigin }: { apiOrigin: string }) {
       }),
       getLastPosition: jest.fn(async (): Promise<Position | null> => buildPosition(positionOverrides)),
     },
-    camera: { requestPermission: mockPermission(), ScannerView },
+    camera: { requestPermission: mockPermission(), loadDecoder: null, ScannerView },
     images: {
       requestCameraPermission: mockPermission(),
       launchCamera: jest.fn(async () => [createImage()]),
