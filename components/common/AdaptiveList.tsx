@@ -34,7 +34,11 @@ export function AdaptiveList<Item>(props: AdaptiveListProps<Item>) {
       {toolbar}
       <ItemList
         {...itemSource}
-        renderItem={(item) => <Card onPress={onItemPress && (() => onItemPress(item))}>{renderCardContent(item)}</Card>}
+        renderItem={(item) => (
+          <Card className="grow justify-between" onPress={onItemPress && (() => onItemPress(item))}>
+            {renderCardContent(item)}
+          </Card>
+        )}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { joinClassNames } from './classNames';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -22,19 +23,21 @@ export function Notice({ tone = 'blue', icon, title, message, action, children }
   return (
     <View
       role={tone === 'red' ? 'alert' : undefined}
-      className="flex-row gap-2.5 rounded-card p-3"
+      className={joinClassNames('flex-row gap-2.5 rounded-card p-3', action && 'wide:items-center')}
       style={{ backgroundColor: tones[tone].background }}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'info'} tone={tone} />
-      <View className="flex-1 gap-0.5">
-        {title ? (
-          <Text variant="label" tone={tone}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? <Text tone={tone}>{message}</Text> : null}
-        {children}
-        {action && <Button {...action} variant="secondary" size="small" className="mt-2 self-start" />}
+      <View className="flex-1 gap-2.5 wide:flex-row wide:items-center">
+        <View className="gap-0.5 wide:flex-1">
+          {title ? (
+            <Text variant="label" tone={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text tone={tone}>{message}</Text> : null}
+          {children}
+        </View>
+        {action && <Button {...action} variant="secondary" size="small" className="self-start" />}
       </View>
     </View>
   );

@@ -1,3 +1,5 @@
+import { MountLimit } from './MountLimit';
+import { DecoderPrefetch } from '@/components/pages/scan/DecoderPrefetch';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
@@ -39,6 +41,10 @@ function renderGuardedPage({ route, children }: ComponentProps<typeof RouteGuard
   return <RouteGuard route={route}>{children}</RouteGuard>;
 }
 
+function renderStackPage(props: ComponentProps<typeof RouteGuard> & { route: { key: string } }) {
+  return <MountLimit routeKey={props.route.key}>{renderGuardedPage(props)}</MountLimit>;
+}
+
 function TabNavigator({ pages }: { pages: Pages }) {
   const member = useMember();
   return (
@@ -55,13 +61,14 @@ function TabNavigator({ pages }: { pages: Pages }) {
       </Tabs.Navigator>
       <InterruptedVisitRedirect />
       <VisitThumbnailPrefetch />
+      <DecoderPrefetch />
     </>
   );
 }
 
 function StackNavigator({ pages }: { pages: Pages }) {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderGuardedPage}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderStackPage}>
       <Stack.Screen name="Tabs">{() => <TabNavigator pages={pages} />}</Stack.Screen>
       {STACK_ROUTE_NAMES.map((name) => (
         <Stack.Screen key={name} name={name} component={pages[name] as ComponentType} />

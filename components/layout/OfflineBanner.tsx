@@ -21,15 +21,16 @@ export function OfflineBanner() {
   const queuedCount = outboxItems.filter((item) => !item.error).length;
   if (isOnline && !cachedAt) return null;
 
+  const queueText =
+    !isOnline && queuedCount > 0 && `${formatQuantity(queuedCount, 'item')} will send when you reconnect`;
+  const statusText = joinDetails(isOnline ? 'Saved copy' : 'Offline', queueText);
+  const ageText = cachedAt && `Updated ${formatRelativeTime(cachedAt)}`;
+
   return (
     <View role="status" className="flex-row items-center gap-2 bg-banner px-4 py-2 wide:px-8">
       <Icon name="offline" size={16} color="white" />
       <Text variant="caption" color="white" className="flex-1">
-        {joinDetails(
-          isOnline ? 'Saved copy' : 'Offline',
-          !isOnline && queuedCount > 0 && `${formatQuantity(queuedCount, 'item')} will send when you reconnect`,
-          cachedAt && `Updated ${formatRelativeTime(cachedAt)}`,
-        )}
+        {queueText && ageText ? `${statusText}\n${ageText}` : joinDetails(statusText, ageText)}
       </Text>
       {outboxItems.length > 0 && route.name !== 'Outbox' && (
         <TextLink label="Outbox" color="white" onPress={() => navigation.navigate('Outbox')} />

@@ -1,3 +1,4 @@
+import { useBadgeCounts } from '@/services/api/notifications';
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
@@ -50,6 +51,8 @@ function PhoneScreenHeader({ title, subtitle, actions = [], menuActions = [] }: 
 
 function WideScreenHeader(props: ScreenProps) {
   const { title, subtitle, badge, headerAccessory, primaryAction, actions, menuActions = [] } = props;
+  // The sidebar is outside every screen. This read refreshes its badges when the screen gains focus.
+  useBadgeCounts();
   const breadcrumbs = props.breadcrumbs ?? (subtitle ? [{ label: subtitle }] : []);
   const trailing = (
     <>

@@ -24,6 +24,17 @@ test('returns to the previous section on Back', async ({ page, administrator }) 
   await expect(page.getByRole('heading', { name: 'Roles' })).toBeVisible();
 });
 
+test('keeps at most six visited pages mounted', async ({ page, administrator }) => {
+  await openAs(page, administrator, '/projects');
+
+  for (const name of ['Roles', 'Vendors', 'Roles', 'Vendors', 'Roles', 'Vendors', 'Audit log']) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+
+  await expect(page).toHaveTitle(/^Audit log/);
+  await expect(page.getByRole('main', { includeHidden: true })).toHaveCount(6);
+});
+
 test('skips the controls of an inactive tab in the Tab order', async ({ page, administrator }) => {
   await openAs(page, administrator, '/projects');
   await page.getByRole('button', { name: /^Profile/ }).press('Enter');
