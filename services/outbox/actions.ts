@@ -1,3 +1,4 @@
+import { getPartialRefusal } from './partialRefusal';
 import { buildClientError, RequestError } from '@/services/api/apiError';
 import { callApi, callApiUnchecked, writeSucceeded } from '@/services/api/callApi';
 import type { AppThunk } from '@/services/redux/types';
@@ -22,7 +23,15 @@ export function uploadItemFile(item: OutboxItem, { endpointName, file }: OutboxU
 }
 
 export function sendItemRequest(item: OutboxItem): AppThunk<Promise<unknown>> {
-  return callApiUnchecked(item.endpointName, item.request, { owner: getOwner(item) });
+  return async (dispatch, _getState, { outbox }) => {
+    const response = await dispatch(callApiUnchecked(item.endpointName, item.request, { owner: getOwner(item) }));
+    const refusal = getPartialRefusal(item, response);
+    if (!refusal || outbox.sender.hasListener(item.clientRef)) return response;
+
+    // No screen awaits the response, so only a failed item can report what the server refused.
+    dispatch(writeSucceeded());
+    throw new RequestError(refusal);
+  };
 }
 
 // Files are deleted last, so that an interruption never leaves a draft or an item without its photos.

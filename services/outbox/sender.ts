@@ -96,5 +96,6 @@ export function createSender({
     unsubscribe(clientRef: string): void {
       listenersByClientRef.delete(clientRef);
     },
+    hasListener: (clientRef: string) => listenersByClientRef.has(clientRef),
   };
 }

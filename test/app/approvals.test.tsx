@@ -208,4 +208,18 @@ describe('approving a selection', () => {
     expect(await screen.findByText('Already rejected by Anil Kapadia.')).toBeVisible();
     expect(screen.getByText('1 of 2 approved')).toBeVisible();
   });
+
+  test('that was queued reports its refusals in the outbox', async () => {
+    await surveyStore('ST-101');
+    const contestedRecce = await surveyStore('ST-102');
+    const app = await selectAllUnflagged();
+    app.setOnline(false);
+    await pressButton(app, 'Approve all');
+    await pressButton(app, 'Outbox');
+    await rejectSubmission(approver, contestedRecce);
+
+    app.setOnline(true);
+
+    expect(await screen.findByText('1 of 2 approved. ST-102: Already rejected by Anil Kapadia.')).toBeVisible();
+  });
 });

@@ -23,9 +23,7 @@ function InboxReviewPane({ queue }: { queue: ApprovalQueue }) {
     if (approvalId === undefined && firstId !== undefined) selectApproval(firstId);
   }, [approvalId, firstId, selectApproval]);
 
-  return approvalId === undefined && firstId === undefined && !queue.list.isLoading ? null : (
-    <ReviewPane review={review} />
-  );
+  return <ReviewPane review={review} />;
 }
 
 /** The filters and the list, beside the review pane in the wide layout. `fixedFilter` cannot be changed by the user. */
@@ -66,19 +64,19 @@ export function ApprovalInbox({ fixedFilter }: { fixedFilter: Pick<ApprovalFilte
     return (
       <>
         {filters}
-        <Card isFlush className="mb-3 flex-1">
-          {list}
-        </Card>
+        {list}
       </>
     );
   }
+
+  const hasReviewPane = approvalId !== undefined || queue.approvals.length > 0 || queue.list.isLoading;
   return (
     <View className="flex-1 flex-row gap-4">
-      <Card isFlush className="min-w-[270px] flex-[5]">
+      <Card isFlush className={hasReviewPane ? 'w-[35%] min-w-[270px]' : 'flex-1'}>
         <View className="border-b border-divider px-3 py-1.5">{filters}</View>
         {list}
       </Card>
-      <InboxReviewPane queue={queue} />
+      {hasReviewPane && <InboxReviewPane queue={queue} />}
     </View>
   );
 }

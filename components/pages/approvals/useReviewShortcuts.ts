@@ -4,12 +4,18 @@ import { Platform } from 'react-native';
 
 import type { Review } from './useReview';
 
-export const SHORTCUT_HINTS = [
+const NAVIGATION_HINTS = [
   { key: 'J', label: 'Next' },
   { key: 'K', label: 'Previous' },
+];
+const DECISION_HINTS = [
   { key: 'A', label: 'Approve' },
   { key: 'R', label: 'Reject' },
 ];
+
+export function listShortcutHints({ index, canDecide }: Review) {
+  return [...(index >= 0 ? NAVIGATION_HINTS : []), ...(canDecide ? DECISION_HINTS : [])];
+}
 
 function getShortcutAction(review: Review, event: KeyboardEvent): (() => unknown) | undefined {
   // Holding a key down must not decide one item after another.

@@ -1,3 +1,6 @@
+import { RowsSkeleton } from '@/components/common/Skeleton';
+import { Card } from '@/components/common/Card';
+import { useIsWide } from '@/components/common/useIsWide';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
@@ -30,7 +33,7 @@ const NOTHING_DECIDED: EmptyStateProps = {
 function ListToolbar({ summary, selection }: { summary: string; selection: ApprovalSelection }) {
   const { isActive, selectableApprovals, selectedApprovals, selectApprovals, stopSelecting } = selection;
   return (
-    <View className="flex-row items-center gap-4 border-b border-divider px-4 py-3">
+    <View className="flex-row items-center gap-4 border-divider wide:border-b wide:px-4 wide:py-3">
       <Text color={isActive ? 'ink' : 'muted'} className="flex-1">
         {isActive ? `${formatCount(selectedApprovals.length)} selected` : summary}
       </Text>
@@ -73,8 +76,9 @@ type ApprovalListProps = {
   onClearFilters?: () => void;
 };
 
-/** The content of a flush card. */
+/** Cards on a phone, and the rows of a flush card in the wide layout. */
 export function ApprovalList({ queue, isPending, currentId, onOpen, onClearFilters }: ApprovalListProps) {
+  const isWide = useIsWide();
   const selection = useApprovalSelection(queue);
   const listRef = useScrollToRow(queue.approvals.findIndex(({ id }) => id === currentId));
   const summary = `${formatCount(queue.totalCount)} ${isPending ? 'waiting, oldest first' : 'decided, latest first'}`;
@@ -104,10 +108,17 @@ export function ApprovalList({ queue, isPending, currentId, onOpen, onClearFilte
       {queue.approvals.length > 0 && <ListToolbar summary={summary} selection={selection} />}
       <ItemList
         ref={listRef}
-        variant="rows"
+        variant={isWide ? 'rows' : 'cards'}
         result={queue.list}
         getKey={(approval) => approval.id}
-        renderItem={renderRow}
+        renderItem={(approval) => (isWide ? renderRow(approval) : <Card isFlush>{renderRow(approval)}</Card>)}
+        skeleton={
+          isWide ? undefined : (
+            <Card isFlush>
+              <RowsSkeleton />
+            </Card>
+          )
+        }
         empty={isPending ? NOTHING_PENDING : NOTHING_DECIDED}
         onClearFilters={onClearFilters}
       />

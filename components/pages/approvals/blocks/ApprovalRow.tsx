@@ -95,7 +95,7 @@ export function SelectableApprovalRow({ approval, isChecked, isDisabled, onToggl
       disabled={isDisabled}
       onPress={onToggle}
       {...(isDisabled ? {} : getSpaceKeyProps(onToggle))}
-      className={joinClassNames(ROW_CLASS_NAME, isChecked && 'bg-tint', isDisabled && 'opacity-50')}
+      className={joinClassNames(ROW_CLASS_NAME, isChecked && 'bg-tile wide:bg-tint', isDisabled && 'opacity-50')}
     >
       <CheckboxMark isChecked={isChecked} />
       <RowContent approval={approval} />

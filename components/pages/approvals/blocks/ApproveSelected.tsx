@@ -6,15 +6,12 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { showWriteToast } from '@/components/common/toasts';
-import { getSubjectName } from '@/components/pages/approvals/approvalText';
-import { enqueueDecision } from '@/components/pages/approvals/enqueueDecision';
+import { getSubjectName, getSubjectReference } from '@/components/pages/approvals/approvalText';
 import type { ApprovalQueue } from '@/components/pages/approvals/useApprovalQueue';
 import type { ApprovalSelection } from '@/components/pages/approvals/useApprovalSelection';
 import type { Approval, SelectionResult } from '@/domain/api/approvals';
 import { TARGET_TYPE_LABELS, targetTypeSchema } from '@/domain/statuses';
-import { useIsOnline } from '@/services/connection/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
-import { useAppDispatch } from '@/services/redux/hooks';
 import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
@@ -50,14 +47,12 @@ function RefusalSheet({ report, onClose }: { report: RefusalReport; onClose: () 
 }
 
 export function ApproveSelected({ queue, selection }: { queue: ApprovalQueue; selection: ApprovalSelection }) {
-  const isOnline = useIsOnline();
   const { submit } = useOutboxWrite('approveSelected');
-  const dispatch = useAppDispatch();
   // A copy of the selection, so that a refresh of the list does not change what the user is confirming.
   const [approvals, setApprovals] = useState<Approval[]>([]);
   const [report, setReport] = useState<RefusalReport>();
 
-  async function approveTogether() {
+  async function submitApprovals() {
     const approvalIds = approvals.map(({ id }) => id);
     const result = await submit(
       { body: { approvalIds } },
@@ -65,6 +60,7 @@ export function ApproveSelected({ queue, selection }: { queue: ApprovalQueue; se
         title: `Approve ${formatQuantity(approvals.length, 'item')}`,
         subtitle: summariseTypes(approvals),
         targetIds: approvalIds,
+        formValues: Object.fromEntries(approvals.map((approval) => [approval.id, getSubjectReference(approval)])),
       },
     );
     if (result.status === 'sent' && result.response.refusals.length > 0) {
@@ -75,16 +71,8 @@ export function ApproveSelected({ queue, selection }: { queue: ApprovalQueue; se
     showWriteToast(result, `${formatQuantity(approvals.length, 'item')} approved`);
   }
 
-  // The outbox discards the response to a queued write, so only separate decisions can report a later refusal.
-  async function approveSeparately() {
-    const results = await Promise.all(
-      approvals.map((approval) => dispatch(enqueueDecision(approval, { status: 'approved' }))),
-    );
-    showWriteToast(results.find(({ status }) => status === 'refused') ?? { status: 'queued' }, 'Approved');
-  }
-
   async function approveSelected() {
-    await (isOnline ? approveTogether() : approveSeparately());
+    await submitApprovals();
     setApprovals([]);
     selection.stopSelecting();
   }
@@ -92,7 +80,7 @@ export function ApproveSelected({ queue, selection }: { queue: ApprovalQueue; se
   return (
     <>
       {selection.isActive && (
-        <View className="border-t border-divider p-3">
+        <View className="-mx-4 -mt-3 border-t border-divider bg-card px-4 py-3 wide:mx-0 wide:mt-0">
           <Button
             label="Approve selected"
             isDisabled={selection.selectedApprovals.length === 0}

@@ -10,17 +10,20 @@ import { describeRestriction, getSubjectName, SUBMISSION_TITLES } from '@/compon
 import { EvidencePrefetch } from '@/components/pages/approvals/evidence/EvidencePrefetch';
 import { EvidenceSkeleton, EvidenceView } from '@/components/pages/approvals/evidence/EvidenceView';
 import type { Review } from '@/components/pages/approvals/useReview';
-import { SHORTCUT_HINTS, useReviewShortcuts } from '@/components/pages/approvals/useReviewShortcuts';
+import { listShortcutHints, useReviewShortcuts } from '@/components/pages/approvals/useReviewShortcuts';
 import type { ApprovalDetail } from '@/domain/api/approvals';
 import { formatDateTime } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
 
 import { DecisionButtons } from './DecisionButtons';
 
-function ShortcutHints() {
+function ShortcutHints({ review }: { review: Review }) {
+  const hints = listShortcutHints(review);
+  if (hints.length === 0) return null;
+
   return (
     <View className="flex-row flex-wrap gap-x-3 border-t border-divider px-6 py-2.5">
-      {SHORTCUT_HINTS.map(({ key, label }) => (
+      {hints.map(({ key, label }) => (
         <View key={key} className="flex-row items-center gap-1.5">
           <View className="min-w-5 items-center rounded border border-input bg-subtle py-px">
             <Text variant="caption" weight="medium" color="ink">
@@ -36,7 +39,7 @@ function ShortcutHints() {
 
 function PaneContent({ approval, review }: { approval: ApprovalDetail; review: Review }) {
   const navigation = useAppNavigation();
-  const { siteId, storeId, city, targetType, submittedByName, submittedAt } = approval;
+  const { siteId, storeId, city, projectName, targetType, submittedByName, submittedAt } = approval;
   const restriction = describeRestriction(approval);
 
   return (
@@ -46,7 +49,7 @@ function PaneContent({ approval, review }: { approval: ApprovalDetail; review: R
           <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
             {getSubjectName(approval)}
           </Text>
-          <View className="flex-row items-start gap-x-2">
+          <View className="flex-row items-start gap-x-1">
             {siteId && storeId ? (
               <TextLink
                 label={storeId}
@@ -54,10 +57,15 @@ function PaneContent({ approval, review }: { approval: ApprovalDetail; review: R
                 onPress={() => navigation.navigate('Site', { siteId })}
               />
             ) : null}
-            <Text color="muted" className="shrink">
-              {joinDetails(city, `${SUBMISSION_TITLES[targetType]} by ${submittedByName}`, formatDateTime(submittedAt))}
-            </Text>
+            {siteId !== null && (
+              <Text color="muted" numberOfLines={1} className="shrink">
+                · {joinDetails(city, projectName)}
+              </Text>
+            )}
           </View>
+          <Text color="muted">
+            {joinDetails(`${SUBMISSION_TITLES[targetType]} by ${submittedByName}`, formatDateTime(submittedAt))}
+          </Text>
         </View>
         <DecisionButtons approval={approval} review={review} />
       </View>
@@ -78,13 +86,13 @@ function PaneContent({ approval, review }: { approval: ApprovalDetail; review: R
 export function ReviewPane({ review }: { review: Review }) {
   useReviewShortcuts(review);
   return (
-    <Card isFlush className="flex-[9]">
+    <Card isFlush className="flex-1">
       <View className="flex-1">
         <QueryView result={review.result} skeleton={<EvidenceSkeleton />}>
           {(approval) => <PaneContent approval={approval} review={review} />}
         </QueryView>
       </View>
-      {Platform.OS === 'web' && <ShortcutHints />}
+      {Platform.OS === 'web' && <ShortcutHints review={review} />}
       {review.prefetchedIds.map((approvalId) => (
         <EvidencePrefetch key={approvalId} approvalId={approvalId} />
       ))}

@@ -24,6 +24,7 @@ function RejectedEvidence({ rejection, siteLocation }: EarlierRejectionProps) {
 
   return (
     <>
+      <Text variant="caption">What was rejected</Text>
       <PhotoGrid photos={photos} />
       {!rejection.deployment && (
         <Text variant="caption">{sections.map(({ title, summary }) => joinDetails(title, summary)).join('\n')}</Text>

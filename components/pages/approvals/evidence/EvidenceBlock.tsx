@@ -9,7 +9,7 @@ const WIDE_LAYOUTS = {
   panel: 'gap-2.5 rounded-card border border-divider p-4',
   full: 'w-full gap-2.5',
   // Two in succession share a row, and one alone fills it.
-  half: 'grow basis-2/5 gap-2.5',
+  half: 'min-w-64 grow basis-2/5 gap-2.5',
 };
 
 type EvidenceBlockProps = {
