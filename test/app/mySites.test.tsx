@@ -80,6 +80,15 @@ test('lists a submitted site under Waiting', async () => {
   expect(await screen.findByText('Surveyed shop')).toBeVisible();
 });
 
+test('says that a surveyed site is waiting for its design', async () => {
+  project = await createProject(admin, { requiresDesignApproval: true });
+  await approveSubmission(admin, await submitRecce(executive, await createOwnSite('Surveyed shop')));
+
+  await renderApp(executive, '/my-sites?tab=waiting');
+
+  expect(await screen.findByText('Waiting for an approved design.')).toBeVisible();
+});
+
 test('does not download unchanged sites again', async () => {
   await createOwnSite('Kept shop');
   const removedSite = await createOwnSite('Removed shop');

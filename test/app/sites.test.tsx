@@ -102,6 +102,33 @@ describe('the site form', () => {
   });
 });
 
+describe('an edit that failed in the outbox', () => {
+  async function reopenDuplicateEdit() {
+    const app = await renderApp(admin, `/sites/${northSite.id}/edit`);
+    await enterText(app, 'Store ID', 'ST-102');
+    app.setOnline(false);
+    await pressButton(app, 'Save changes');
+    await screen.findByText('Edit site · ST-101');
+    await admin.call('updateSite', { id: northSite.id, body: { city: 'Noida' } });
+    app.setOnline(true);
+    await pressButton(app, 'Open outbox');
+    await pressButton(app, 'Open');
+  }
+
+  test('reopens with the refusal under its field', async () => {
+    await reopenDuplicateEdit();
+
+    await screen.findByDisplayValue('ST-102');
+    expect(screen.getByText(/^Duplicate store ID/)).toBeVisible();
+  });
+
+  test("reopens with another user's later change", async () => {
+    await reopenDuplicateEdit();
+
+    expect(await screen.findByLabelText('City')).toHaveDisplayValue('Noida');
+  });
+});
+
 describe('site detail', () => {
   test('shows deployment as Pending on a refresh after the recce is approved', async () => {
     const recce = await submitRecce(executive, northSite);

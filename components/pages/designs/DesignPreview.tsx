@@ -9,8 +9,10 @@ import { isImageArtwork } from '@/domain/designs';
 
 import { describeDesign } from './designText';
 
+type DesignPreviewProps = { design: Design; title: string; hasZoomIcon?: boolean };
+
 /** A row that opens an image in the viewer, or a PDF outside the app. */
-export function DesignPreview({ design, title }: { design: Design; title: string }) {
+export function DesignPreview({ design, title, hasZoomIcon = true }: DesignPreviewProps) {
   const viewer = useDisclosure();
   const { fileUrl, fileName } = design;
   const caption = describeDesign(design);
@@ -25,7 +27,7 @@ export function DesignPreview({ design, title }: { design: Design; title: string
         subtitle={caption}
         accessibilityLabel={`View ${title}, version ${design.version}`}
         leading={<PhotoImage photo={{ fileUrl }} contentFit="contain" className="h-12 w-16 border border-divider" />}
-        trailing={<Icon name="zoomIn" color="accent" />}
+        trailing={hasZoomIcon && <Icon name="zoomIn" color="accent" />}
         hasChevron={false}
         onPress={viewer.open}
       />

@@ -1,3 +1,6 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
+import { getClosedReason } from '@/components/pages/projects/disabledReasons';
+import { useSiteBreadcrumbs } from '@/components/pages/sites/useSiteBreadcrumbs';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Image } from 'expo-image';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -47,8 +50,16 @@ const formSchema = z.object({
 export type DesignUploadParams = { siteId: string; elementId?: string; outboxRef?: string };
 
 function getDisabledReason(site: SiteDetail, elementId: string | null): string | null {
-  if (site.project.status === 'closed') return 'This project is closed.';
-  return hasPendingDesign(site.designs, elementId) ? PENDING_DESIGN_MESSAGE : getDesignRefusal(site);
+  const designRefusal = hasPendingDesign(site.designs, elementId) ? PENDING_DESIGN_MESSAGE : getDesignRefusal(site);
+  return getClosedReason(site.project) ?? designRefusal;
+}
+
+/** One line for each element that the artwork has to fit. */
+function describeSizes({ elements }: SiteDetail, elementId: string | null): string {
+  return elements
+    .filter(({ id }) => elementId === null || id === elementId)
+    .map((element) => joinDetails(element.type, formatElementSummary(element)))
+    .join('\n');
 }
 
 function ArtworkPreview({ artwork: { uri, storedFile } }: { artwork: Artwork }) {
@@ -66,12 +77,14 @@ function ArtworkPreview({ artwork: { uri, storedFile } }: { artwork: Artwork }) 
 function DesignForm({ site, params }: { site: SiteDetail; params: DesignUploadParams }) {
   const navigation = useAppNavigation();
   const { files } = useDevice();
+  const breadcrumbs = useSiteBreadcrumbs(site);
   const { submit } = useOutboxWrite('submitDesign', params.outboxRef);
   const reopenedValues = useReopenedFormValues<z.input<typeof formSchema>>(params.outboxRef);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: reopenedValues ?? { artwork: null, target: params.elementId ?? WHOLE_SITE_TARGET, notes: '' },
   });
+  useReopenedRefusal(form, params.outboxRef);
 
   const [target, chosenArtwork] = useWatch({ control: form.control, name: ['target', 'artwork'] });
   const elementId = target === WHOLE_SITE_TARGET ? null : target;
@@ -109,7 +122,7 @@ function DesignForm({ site, params }: { site: SiteDetail; params: DesignUploadPa
       applyFieldErrors(form, result.error, { documentRef: 'artwork', elementId: 'target' });
       return;
     }
-    showWriteToast(result, 'Design sent for approval');
+    showWriteToast(result, 'Design submitted for approval');
     navigation.goBack();
   }
 
@@ -118,13 +131,20 @@ function DesignForm({ site, params }: { site: SiteDetail; params: DesignUploadPa
       form={form}
       title={TITLE}
       subtitle={joinDetails(site.storeId, site.name)}
+      breadcrumbs={breadcrumbs}
       submitButton={{
         label: 'Submit for approval',
         disabledReason: getDisabledReason(site, elementId),
         onPress: form.handleSubmit(submitDesign),
       }}
     >
-      <FormSelectField form={form} name="target" label="Design for" options={targetOptions} />
+      <FormSelectField
+        form={form}
+        name="target"
+        label="Design for"
+        options={targetOptions}
+        hint={describeSizes(site, elementId)}
+      />
       {previousDesign?.status === 'rejected' && (
         <Notice
           tone="red"

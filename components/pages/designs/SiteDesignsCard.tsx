@@ -27,6 +27,19 @@ function describeAwaitedStep(designs: readonly Design[]): string {
   return 'This project needs an approved design first, and none has been uploaded.';
 }
 
+function DesignRow({ design, title }: { design: Design; title: string }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1 gap-2">
+        <DesignPreview design={design} title={title} hasZoomIcon={false} />
+      </View>
+      <View>
+        <StatusBadge status={design.status} />
+      </View>
+    </View>
+  );
+}
+
 function EarlierVersionsLink({ title, designs }: { title: string; designs: Design[] }) {
   const sheet = useDisclosure();
   return (
@@ -35,8 +48,7 @@ function EarlierVersionsLink({ title, designs }: { title: string; designs: Desig
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title="Earlier versions" subtitle={title}>
         {designs.map((design) => (
           <View key={design.id} className="gap-2 pb-2">
-            <DesignPreview design={design} title={design.fileName} />
-            <StatusBadge status={design.status} />
+            <DesignRow design={design} title={design.fileName} />
             {design.comment ? <Text color="muted">“{design.comment}”</Text> : null}
           </View>
         ))}
@@ -51,31 +63,33 @@ function LatestDesign({ site, design, canUpload }: { site: SiteDetail; design: D
   const { elementId, approvalId, status, comment } = design;
   const title = getDesignTargetLabel(site.elements, elementId);
   const earlierDesigns = site.designs.filter((other) => other.elementId === elementId && other !== design);
+  const hasLinks = earlierDesigns.length > 0 || (status === 'pending' ? canReview : canUpload);
 
   return (
     <View className="gap-3">
-      <DesignPreview design={design} title={title} />
+      <DesignRow design={design} title={title} />
       {status === 'rejected' && <Text color="danger">“{comment}”</Text>}
-      <View className="flex-row flex-wrap items-center gap-4">
-        <View className="grow">
-          <StatusBadge status={status} />
+      {hasLinks && (
+        <View className="flex-row flex-wrap items-center gap-4">
+          {earlierDesigns.length > 0 && <EarlierVersionsLink title={title} designs={earlierDesigns} />}
+          {status === 'pending' && canReview && (
+            <TextLink
+              label="Review"
+              accessibilityLabel={`Review the design for ${title}`}
+              onPress={() => navigation.navigate('Approval', { approvalId })}
+            />
+          )}
+          {status !== 'pending' && canUpload && (
+            <TextLink
+              label="New version"
+              accessibilityLabel={`New version of ${title}`}
+              onPress={() =>
+                navigation.navigate('DesignUpload', { siteId: site.id, elementId: elementId ?? undefined })
+              }
+            />
+          )}
         </View>
-        {earlierDesigns.length > 0 && <EarlierVersionsLink title={title} designs={earlierDesigns} />}
-        {status === 'pending' && canReview && (
-          <TextLink
-            label="Review"
-            accessibilityLabel={`Review the design for ${title}`}
-            onPress={() => navigation.navigate('Approval', { approvalId })}
-          />
-        )}
-        {status !== 'pending' && canUpload && (
-          <TextLink
-            label="New version"
-            accessibilityLabel={`New version of ${title}`}
-            onPress={() => navigation.navigate('DesignUpload', { siteId: site.id, elementId: elementId ?? undefined })}
-          />
-        )}
-      </View>
+      )}
     </View>
   );
 }

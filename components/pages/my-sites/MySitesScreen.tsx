@@ -6,7 +6,7 @@ import { Notice } from '@/components/common/Notice';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { IconButton } from '@/components/common/IconButton';
-import { useIsWide } from '@/components/common/useIsWide';
+
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { useOwnLocation } from '@/components/pages/sites/useOwnLocation';
@@ -40,7 +40,7 @@ const TABS: [WorkTab, ...WorkTab[]] = [
     empty: {
       icon: 'clock',
       title: 'Nothing is waiting',
-      message: 'Sites that are waiting for an approval appear here.',
+      message: 'Sites that are waiting for someone else appear here.',
     },
   },
   {
@@ -62,7 +62,6 @@ function filterByState(items: WorkItem[], state: WorkState): WorkItem[] {
 
 export function MySitesScreen({ tab, search = '' }: MySitesParams) {
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
   const result = useMySites();
   const { ownLocation, requestPosition, isLocating } = useOwnLocation();
   const items = useWorkList(result.data, ownLocation);
@@ -113,7 +112,7 @@ export function MySitesScreen({ tab, search = '' }: MySitesParams) {
         }}
         getKey={(item) => item.site.id}
         renderItem={(item) => <WorkCard item={item} />}
-        columnCount={isWide ? 2 : 1}
+
         empty={activeTab.empty}
         onClearFilters={searchKey ? () => navigation.setParams({ search: undefined }) : undefined}
         header={

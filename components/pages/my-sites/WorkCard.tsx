@@ -1,3 +1,6 @@
+import { Badge } from '@/components/common/Badge';
+import { TARGET_TYPE_LABELS } from '@/domain/statuses';
+
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -14,8 +17,18 @@ import { joinDetails } from '@/utils/formatText';
 
 import type { WorkItem } from './useWorkList';
 
-export function WorkCard({ item: { site, distanceM } }: { item: WorkItem }) {
+/** Returns null when the site is not waiting, or when its status badge already says for what. */
+function describeWait({ site, state, isQueued }: WorkItem): string | null {
+  if (state !== 'waiting' || isQueued) return null;
+  if (site.deployStatus !== 'blocked' || site.recceStatus === 'submitted') return null;
+  return site.recceStatus === 'approved' ? 'Waiting for an approved design.' : 'Waiting for the recce.';
+}
+
+export function WorkCard({ item }: { item: WorkItem }) {
   const navigation = useAppNavigation();
+  const { site, distanceM, isQueued } = item;
+  const kind = getCurrentVisitKind(site);
+  const waitReason = describeWait(item);
   return (
     <View className="grow">
       <Card className="grow" onPress={() => navigation.navigate('Site', { siteId: site.id })}>
@@ -26,13 +39,20 @@ export function WorkCard({ item: { site, distanceM } }: { item: WorkItem }) {
           <StoreIdLine storeId={site.storeId} detail={site.project.client} />
         </View>
         <View className="flex-row flex-wrap items-center gap-2">
-          <SiteStatusBadge site={site} kind={getCurrentVisitKind(site)} />
-          <SiteConditionBadges site={site} />
+          {isQueued ? (
+            <Badge label={joinDetails(TARGET_TYPE_LABELS[kind], 'Queued')} tone="blue" icon="clock" />
+          ) : (
+            <>
+              <SiteStatusBadge site={site} kind={kind} />
+              <SiteConditionBadges site={site} />
+            </>
+          )}
           <Text variant="caption" numberOfLines={1} className="grow text-right">
             {joinDetails(site.city, distanceM !== null && formatDistance(distanceM))}
           </Text>
         </View>
-        {site.rejection && (
+        {waitReason !== null && <Text variant="caption">{waitReason}</Text>}
+        {site.rejection && !isQueued && (
           <View className="flex-row items-center gap-2 rounded-photo bg-page px-2.5 py-2">
             <Icon name="comment" size={16} color="muted" />
             <Text numberOfLines={3} className="flex-1">

@@ -6,7 +6,14 @@ import { buildSearchKey, getWorkState, type WorkState } from '@/domain/sites';
 import { useMember } from '@/services/session/hooks';
 import { useUnsentSubmissions } from '@/services/sites/localSites';
 
-export type WorkItem = { site: SiteDetail; state: WorkState; distanceM: number | null; searchKey: string };
+export type WorkItem = {
+  site: SiteDetail;
+  state: WorkState;
+  /** The site's recce or deployment is in the outbox, so its status is out of date. */
+  isQueued: boolean;
+  distanceM: number | null;
+  searchKey: string;
+};
 
 /** Rejected work comes first, then the nearest. Sites without a distance follow in the order of their store IDs. */
 function compareWorkItems(left: WorkItem, right: WorkItem): number {
@@ -29,6 +36,7 @@ export function useWorkList(sites: SiteDetail[] | undefined, origin: Point | nul
     const items = sites?.map((site): WorkItem => ({
       site,
       state: queuedSiteIds.has(site.id) ? 'waiting' : getWorkState(member, site),
+      isQueued: queuedSiteIds.has(site.id),
       distanceM: origin && site.location && getDistanceM(origin, site.location),
       searchKey: buildSearchKey(site),
     }));

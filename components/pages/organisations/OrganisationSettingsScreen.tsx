@@ -1,3 +1,4 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
@@ -23,6 +24,7 @@ export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }
     resolver: zodResolver(organisationInputSchema),
     defaultValues: useReopenedFormValues<OrganisationInput>(outboxRef) ?? savedValues,
   });
+  useReopenedRefusal(form, outboxRef);
   const isEditable = isUnrestricted(member);
 
   const saveOrganisation = form.handleSubmit(async (values) => {
@@ -47,6 +49,9 @@ export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }
       title="Organisation"
       subtitle={member.orgName}
       submitButton={isEditable && { label: 'Save changes', onPress: saveOrganisation }}
+      secondaryButton={
+        isEditable && { label: 'Reset', isDisabled: !form.formState.isDirty, onPress: () => form.reset() }
+      }
     >
       <QueuedWritesNotice endpointName="updateOrganisation" />
       {!isEditable && <Notice message="Only someone with access to every project and site can change these." />}

@@ -1,3 +1,4 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
@@ -39,6 +40,7 @@ export function RoleForm({ initialValues, role, actions, outboxRef }: RoleFormPr
     values: useReopenedFormValues<RoleInput>(outboxRef) ?? initialValues,
     resetOptions: { keepDirtyValues: true },
   });
+  useReopenedRefusal(form, outboxRef);
   const { value: rights, onChange: setRights } = useController({ control: form.control, name: 'rights' }).field;
   const isEditable = holdsAllRights(member, initialValues.rights);
 

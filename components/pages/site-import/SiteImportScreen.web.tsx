@@ -1,3 +1,4 @@
+import { EmptyState } from '@/components/common/EmptyState';
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { CardsSkeleton } from '@/components/common/Skeleton';
@@ -42,10 +43,8 @@ function ImportFooter({ state, onImport, onOpenSites }: ImportFooterProps) {
 export function SiteImportScreen({ projectId }: { projectId: string }) {
   const navigation = useAppNavigation();
   const { documents } = useDevice();
-  const breadcrumb = useProjectBreadcrumb({
-    id: projectId,
-    name: useProject({ id: projectId }).data?.name ?? 'Project',
-  });
+  const project = useProject({ id: projectId }).data;
+  const breadcrumb = useProjectBreadcrumb({ id: projectId, name: project?.name ?? 'Project' });
   const { state, uploadProgress, chooseFile, changeOptions, importSites } = useSiteImport(projectId);
   const isDragging = useFileDrop(chooseFile);
 
@@ -57,7 +56,11 @@ export function SiteImportScreen({ projectId }: { projectId: string }) {
   if (!state) {
     return (
       <Screen title="Import sites" breadcrumbs={[breadcrumb]}>
-        <DropZone isDragging={isDragging} onPickFile={pickFile} />
+        {project?.status === 'closed' ? (
+          <EmptyState icon="lock" tone="grey" title="This project is closed" message="Reopen it to import sites." />
+        ) : (
+          <DropZone isDragging={isDragging} onPickFile={pickFile} />
+        )}
       </Screen>
     );
   }

@@ -1,3 +1,7 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
+import { getClosedReason } from '@/components/pages/projects/disabledReasons';
+import { useProject } from '@/services/api/projects';
+import { useProjectBreadcrumb } from '@/components/pages/projects/useProjectBreadcrumb';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
@@ -34,18 +38,21 @@ function buildDefaultValues(member: OwnMembership, storeId?: string): SiteFormVa
 export function SiteCreateScreen({ projectId, storeId, outboxRef }: SiteCreateParams) {
   const navigation = useAppNavigation();
   const member = useMember();
-  const project = useOfflineProjects().find(({ id }) => id === projectId);
+  const downloadedProject = useOfflineProjects().find(({ id }) => id === projectId);
+  const project = useProject(downloadedProject ? null : { id: projectId }).data ?? downloadedProject;
+  const breadcrumb = useProjectBreadcrumb({ id: projectId, name: project?.name ?? 'Project' });
   const { submit } = useOutboxWrite('createSite', outboxRef);
   const form = useForm({
     resolver: zodResolver(siteFormSchema),
     defaultValues: useReopenedFormValues<SiteFormValues>(outboxRef) ?? buildDefaultValues(member, storeId),
   });
+  useReopenedRefusal(form, outboxRef);
 
   async function saveSite(body: SiteFormOutput) {
     const result = await submit(
       { id: projectId, body },
       {
-        title: joinDetails('New site', body.storeId),
+        title: joinDetails('Add site', body.storeId),
         subtitle: body.name,
         formRoute: { name: 'SiteCreate', params: { projectId } },
         formValues: form.getValues(),
@@ -61,7 +68,12 @@ export function SiteCreateScreen({ projectId, storeId, outboxRef }: SiteCreatePa
       form={form}
       title="Add site"
       subtitle={project?.name}
-      submitButton={{ label: 'Save site', onPress: form.handleSubmit(saveSite) }}
+      breadcrumbs={[breadcrumb]}
+      submitButton={{
+        label: 'Save site',
+        disabledReason: project && getClosedReason(project),
+        onPress: form.handleSubmit(saveSite),
+      }}
     >
       <SiteFields form={form} />
       {hasRight(member, 'site.assign') && <AssignmentFields form={form} projectId={projectId} />}

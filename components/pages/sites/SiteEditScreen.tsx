@@ -1,3 +1,5 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
+import { useSiteBreadcrumbs } from './useSiteBreadcrumbs';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -25,11 +27,13 @@ function SiteEditForm({ site, outboxRef }: { site: SiteDetail; outboxRef?: strin
   const navigation = useAppNavigation();
   // Changes are measured from the site as it was opened, so that another user's later edit is not reverted.
   const [openedSite] = useState(site);
+  const breadcrumbs = useSiteBreadcrumbs(site);
   const { submit } = useOutboxWrite('updateSite', outboxRef);
   const form = useForm({
     resolver: zodResolver(siteFormSchema),
-    defaultValues: useReopenedFormValues<SiteFormValues>(outboxRef) ?? toSiteFormValues(openedSite),
+    defaultValues: { ...toSiteFormValues(openedSite), ...useReopenedFormValues<Partial<SiteFormValues>>(outboxRef) },
   });
+  useReopenedRefusal(form, outboxRef);
 
   async function saveChanges(values: SiteFormOutput) {
     const body = getChangedFields<SiteFormOutput>(openedSite, values);
@@ -38,11 +42,11 @@ function SiteEditForm({ site, outboxRef }: { site: SiteDetail; outboxRef?: strin
     const result = await submit(
       { id: site.id, body },
       {
-        title: joinDetails('Site edit', site.storeId),
+        title: joinDetails('Edit site', site.storeId),
         subtitle: site.name,
         siteId: site.id,
         formRoute: { name: 'SiteEdit', params: { siteId: site.id } },
-        formValues: form.getValues(),
+        formValues: getChangedFields(toSiteFormValues(openedSite), form.getValues()),
       },
     );
     if (result.status === 'refused') return applyFieldErrors(form, result.error);
@@ -54,7 +58,8 @@ function SiteEditForm({ site, outboxRef }: { site: SiteDetail; outboxRef?: strin
     <FormScreen
       form={form}
       title="Edit site"
-      subtitle={joinDetails(site.storeId, site.project.name)}
+      subtitle={joinDetails(site.storeId, site.name)}
+      breadcrumbs={breadcrumbs}
       submitButton={{
         label: 'Save changes',
         disabledReason: getClosedReason(site.project),

@@ -1,3 +1,4 @@
+import { joinDetails } from '@/utils/formatText';
 import { View } from 'react-native';
 
 import { QueryView } from '@/components/common/QueryView';
@@ -32,15 +33,16 @@ type LayoutProps = Omit<SiteParams, 'siteId'> & {
 function WideLayout({ site, refresh, isOnServer, outboxRef }: LayoutProps) {
   const visitAction = useVisitAction(site);
   const addCostAction = useAddCostAction(site);
-  const { assignAction, menuActions, sheets } = useManagementActions(site);
+  const { assignAction, editAction, menuActions, sheets } = useManagementActions(site);
   const projectBreadcrumb = useProjectBreadcrumb({ id: site.projectId, name: site.project.name });
+  const isOpen = site.project.status !== 'closed';
 
   return (
     <Screen
       title={site.name}
       breadcrumbs={[projectBreadcrumb, { label: site.storeId }]}
-      primaryAction={visitAction}
-      actions={[addCostAction]}
+      primaryAction={isOpen && visitAction}
+      actions={isOpen ? [editAction, addCostAction] : []}
       menuActions={menuActions}
       refresh={refresh}
     >
@@ -68,11 +70,19 @@ function WideLayout({ site, refresh, isOnServer, outboxRef }: LayoutProps) {
 function PhoneOverview({ site, refresh, isOnServer }: LayoutProps) {
   const visitAction = useVisitAction(site);
   const addCostAction = useAddCostAction(site);
-  const { assignAction, menuActions, sheets } = useManagementActions(site);
+  const { assignAction, editAction, menuActions, sheets } = useManagementActions(site);
   const footer = (visitAction || addCostAction) && <FooterButtons primary={visitAction} secondary={addCostAction} />;
 
   return (
-    <Screen title={site.name} subtitle={site.storeId} menuActions={menuActions} refresh={refresh} footer={footer}>
+    <Screen
+      isNarrow
+      title={site.name}
+      subtitle={joinDetails(site.storeId, site.project.name)}
+      actions={[editAction]}
+      menuActions={menuActions}
+      refresh={refresh}
+      footer={footer}
+    >
       <SiteNotices site={site} />
       <SummaryCard site={site} assignAction={assignAction} />
       <ElementsCard site={site} />
@@ -89,7 +99,7 @@ function PhoneSection({ site, refresh, section, outboxRef }: LayoutProps) {
   const footer = section === 'costs' && addCostAction && <FooterButtons primary={addCostAction} />;
 
   return (
-    <Screen title={site.name} subtitle={site.storeId} refresh={refresh} footer={footer}>
+    <Screen isNarrow title={site.name} subtitle={site.storeId} refresh={refresh} footer={footer}>
       {section === 'photos' && <PhotosCard site={site} />}
       {section === 'costs' && <SiteCostsCard site={site} />}
       {section === 'comments' && <CommentsCard site={site} outboxRef={outboxRef} />}

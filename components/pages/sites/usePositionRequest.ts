@@ -7,6 +7,7 @@ import { getFreshPosition, type PositionFailure } from '@/services/device/freshP
 
 const FAILURE_MESSAGES: Record<PositionFailure, string> = {
   permission_denied: 'Allow Frontage to use your location in your settings, then try again.',
+  approximate_only: 'Allow Frontage to use your precise location in your settings, then try again.',
   services_off: 'Turn on location services, then try again.',
   timeout: 'Your position could not be found. Try again outdoors.',
 };

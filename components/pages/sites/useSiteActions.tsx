@@ -11,7 +11,7 @@ import { getReopenRefusal } from '@/domain/approvals';
 import { hasRight, VISIT_RIGHTS } from '@/domain/rights';
 import { getCurrentVisitKind } from '@/domain/sites';
 import { TARGET_TYPE_LABELS } from '@/domain/statuses';
-import { getVisitRefusal } from '@/domain/visits';
+import { getVisitRefusal, VISIT_STATUS_FIELDS } from '@/domain/visits';
 import { useMember } from '@/services/session/hooks';
 import { useUnsentSubmissions } from '@/services/sites/localSites';
 import { useQueuedCheckIn } from '@/services/visits/queuedVisits';
@@ -30,9 +30,10 @@ export function useVisitAction(site: SiteDetail): Action | false {
   const kind = hasRight(member, VISIT_RIGHTS.recce) ? getCurrentVisitKind(site) : 'deploy';
   if (!hasRight(member, VISIT_RIGHTS[kind]) || site.deployStatus === 'completed') return false;
 
-  const disabledReason = hasUnsentSubmission
-    ? `Your ${TARGET_TYPE_LABELS[kind].toLowerCase()} is in the outbox.`
-    : getVisitRefusal(member, site, kind);
+  const noun = TARGET_TYPE_LABELS[kind].toLowerCase();
+  const isSubmitted = site[VISIT_STATUS_FIELDS[kind]] === 'submitted';
+  const refusal = isSubmitted ? 'Waiting for approval.' : getVisitRefusal(member, site, kind);
+  const disabledReason = hasUnsentSubmission ? `Your ${noun} is in the outbox.` : refusal;
   if (kind === 'deploy') {
     return {
       label: 'Submit deployment',
@@ -40,7 +41,8 @@ export function useVisitAction(site: SiteDetail): Action | false {
       onPress: () => navigation.navigate('Deployment', { siteId: site.id }),
     };
   }
-  const label = site.recceStatus === 'draft' || queuedRecceCheckIn ? 'Continue recce' : 'Start recce';
+  const isStarted = site.recceStatus !== 'not_started' || queuedRecceCheckIn || hasUnsentSubmission;
+  const label = isStarted ? 'Continue recce' : 'Start recce';
   return { label, disabledReason, onPress: () => navigation.navigate('Recce', { siteId: site.id }) };
 }
 
@@ -71,13 +73,13 @@ export function useManagementActions(site: SiteDetail) {
     disabledReason,
     onPress: () => setOpenSheet('assign'),
   };
+  const editAction: Action | false = canEdit && {
+    label: 'Edit site',
+    icon: 'edit',
+    disabledReason,
+    onPress: () => navigation.navigate('SiteEdit', { siteId: site.id }),
+  };
   const menuActions: ActionList = [
-    canEdit && {
-      label: 'Edit site',
-      icon: 'edit',
-      disabledReason,
-      onPress: () => navigation.navigate('SiteEdit', { siteId: site.id }),
-    },
     {
       label: 'Open project',
       icon: 'folder',
@@ -138,5 +140,5 @@ export function useManagementActions(site: SiteDetail) {
       <ReopenRecceSheet site={site} isOpen={openSheet === 'reopen'} onClose={closeSheet} />
     </>
   );
-  return { assignAction, menuActions, sheets };
+  return { assignAction, editAction, menuActions, sheets };
 }

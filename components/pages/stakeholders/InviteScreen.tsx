@@ -1,3 +1,4 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
@@ -44,6 +45,7 @@ function InviteForm({ options, outboxRef }: { options: AccessOptions; outboxRef?
     resolver: zodResolver(inviteFormSchema),
     defaultValues: useReopenedFormValues<InviteFormValues>(outboxRef) ?? EMPTY_INVITE_VALUES,
   });
+  useReopenedRefusal(form, outboxRef);
   const emailCount = splitEmailList(useWatch({ control: form.control, name: 'emails' })).length;
   const note = useWatch({ control: form.control, compute: (values) => describeVisibleSites(values, options) });
 

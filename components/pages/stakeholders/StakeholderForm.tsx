@@ -1,3 +1,4 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
@@ -41,6 +42,7 @@ export function StakeholderForm({ membership, options, outboxRef }: StakeholderF
     values: useReopenedFormValues<AccessFormValues>(outboxRef) ?? savedValues,
     resetOptions: { keepDirtyValues: true },
   });
+  useReopenedRefusal(form, outboxRef);
   const note = useWatch({ control: form.control, compute: (values) => describeVisibleSites(values, options) });
   const name = getStakeholderName(membership);
   const writeDetails = { subtitle: name, targetIds: [membership.id] };

@@ -1,3 +1,4 @@
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
@@ -29,8 +30,9 @@ export function VendorSheet({ vendor, outboxRef, onClose, onSaved, onDelete }: V
     resolver: zodResolver(vendorInputSchema),
     defaultValues: useReopenedFormValues<VendorInput>(outboxRef) ?? savedValues,
   });
+  useReopenedRefusal(form, outboxRef);
   const { errors, isSubmitting } = form.formState;
-  const title = vendor ? 'Edit vendor' : 'New vendor';
+  const title = vendor ? 'Edit vendor' : 'Add vendor';
 
   const saveVendor = form.handleSubmit(async (values) => {
     const formRoute = { name: 'Vendors', params: vendor && { vendorId: vendor.id } };

@@ -71,7 +71,7 @@ export function VendorsScreen({ vendorId, outboxRef }: VendorsScreenProps) {
   ];
 
   return (
-    <Screen isFixed title="Vendors" subtitle={member.orgName} primaryAction={addAction}>
+    <Screen isFixed title="Vendors" subtitle={member.orgName} primaryAction={vendors.data?.length !== 0 && addAction}>
       <QueuedWritesNotice endpointName="createVendor" />
       <AdaptiveList
         accessibilityLabel="Vendors"
@@ -85,7 +85,7 @@ export function VendorsScreen({ vendorId, outboxRef }: VendorsScreenProps) {
         empty={{
           icon: 'vendor',
           title: 'No vendors yet',
-          message: 'Add the printers and installers that you give sites to.',
+          message: 'Add your printers and installers, then invite their people and give them sites.',
           action: addAction,
         }}
       />

@@ -12,7 +12,7 @@ type CountCardProps = { icon: IconName; tone: Tone; count: number; label: string
 
 function CountCard({ icon, tone, count, label, detail }: CountCardProps) {
   return (
-    <Card className="min-w-64 flex-1 justify-center">
+    <Card className="min-w-56 flex-1 justify-center">
       <View role="group" aria-label={`${formatCount(count)} ${label}`} className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={count > 0 ? tone : 'grey'} />
         <Text variant="headline">{formatCount(count)}</Text>

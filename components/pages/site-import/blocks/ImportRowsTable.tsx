@@ -8,7 +8,6 @@ import { Text } from '@/components/common/Text';
 import { downloadErrorReport } from '@/components/pages/site-import/workbooks';
 import type { ImportResult, ImportRow } from '@/domain/api/siteImport';
 import { formatCount } from '@/utils/formatNumber';
-import { joinDetails } from '@/utils/formatText';
 
 import { countAcceptedRows } from './ImportCounts';
 
@@ -45,7 +44,8 @@ const ACCEPTED_COLUMNS: Column[] = [
     title: 'Coordinates',
     flex: 1.5,
     minTableWidth: 600,
-    renderCell: ({ values }) => values.coordinates || joinDetails(values.latitude, values.longitude) || EMPTY_CELL,
+    renderCell: ({ values }) =>
+      values.coordinates || [values.latitude, values.longitude].filter(Boolean).join(', ') || EMPTY_CELL,
   },
 ];
 
@@ -85,7 +85,7 @@ export function ImportRowsTable({ result, fileName, isSaved }: ImportRowsTablePr
 
   // The absolute layer bounds the table's height inside the scrolling page, which keeps its rows virtualised.
   return (
-    <View className="min-h-80 grow">
+    <View className={isSaved ? 'min-h-[440px] grow' : 'min-h-80 grow'}>
       <View className="absolute inset-0">
         <DataTable
           key={tab}

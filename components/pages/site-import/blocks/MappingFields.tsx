@@ -4,8 +4,6 @@ import { SelectField } from '@/components/common/SelectField';
 import type { ImportLayout, ImportOptions } from '@/domain/api/siteImport';
 import { IMPORT_FIELD_LABELS, IMPORT_FIELDS, type ImportField } from '@/domain/importFields';
 
-const FIELD_CLASS_NAME = 'w-1/2 p-1 wide:w-auto wide:min-w-36 wide:max-w-64';
-
 export type ImportSettingsProps = {
   layout: ImportLayout;
   options: ImportOptions;
@@ -14,7 +12,6 @@ export type ImportSettingsProps = {
 };
 
 export function MappingFields({ layout, options, isDisabled, onChange }: ImportSettingsProps) {
-  const sharedProps = { isDisabled, className: FIELD_CLASS_NAME };
   const columnOptions = [
     { value: '', label: 'No column' },
     ...layout.headings.map((value) => ({ value, label: value })),
@@ -26,10 +23,10 @@ export function MappingFields({ layout, options, isDisabled, onChange }: ImportS
   }
 
   return (
-    <View className="-m-1 flex-row flex-wrap">
+    <View className="gap-2 web:grid web:grid-cols-[repeat(auto-fill,minmax(144px,1fr))]">
       {layout.sheetNames.length > 1 && (
         <SelectField
-          {...sharedProps}
+          isDisabled={isDisabled}
           label="Sheet"
           options={layout.sheetNames.map((value) => ({ value, label: value }))}
           value={options.sheetName ?? layout.sheetName}
@@ -37,7 +34,7 @@ export function MappingFields({ layout, options, isDisabled, onChange }: ImportS
         />
       )}
       <SelectField
-        {...sharedProps}
+        isDisabled={isDisabled}
         label="Heading row"
         options={layout.topRows.map(({ rowNumber, text }) => ({
           value: String(rowNumber),
@@ -49,7 +46,7 @@ export function MappingFields({ layout, options, isDisabled, onChange }: ImportS
       />
       {IMPORT_FIELDS.map((field) => (
         <SelectField
-          {...sharedProps}
+          isDisabled={isDisabled}
           key={field}
           label={IMPORT_FIELD_LABELS[field]}
           placeholder="No column"

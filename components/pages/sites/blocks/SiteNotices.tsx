@@ -22,7 +22,7 @@ function UnsentWorkNotice({ siteId }: { siteId: string }) {
     );
   }
   if (items.length === 0) return null;
-  return <Notice icon="clock" title="Waiting to be sent" message={items.map((item) => item.title).join('\n')} />;
+  return <Notice icon="clock" title="Queued" message={items.map((item) => item.title).join('\n')} />;
 }
 
 function PendingSubmissionNotice({ site }: { site: SiteDetail }) {
@@ -51,6 +51,14 @@ export function SiteNotices({ site }: { site: SiteDetail }) {
   return (
     <>
       <UnsentWorkNotice siteId={site.id} />
+      {site.project.status === 'closed' && (
+        <Notice
+          tone="grey"
+          icon="lock"
+          title="This project is closed"
+          message="Its sites are read-only until it is reopened."
+        />
+      )}
       {site.isCancelled && (
         <Notice
           tone="grey"
@@ -63,7 +71,7 @@ export function SiteNotices({ site }: { site: SiteDetail }) {
         <Notice
           tone="red"
           icon="comment"
-          title={`${TARGET_TYPE_LABELS[rejection.kind]} needs changes`}
+          title={`${TARGET_TYPE_LABELS[rejection.kind]} returned for changes`}
           message={rejection.comment}
         />
       )}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import type { Action } from '@/components/common/Button';
@@ -9,19 +9,24 @@ import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { AssigneeLabel } from '@/components/pages/sites/AssigneeLabel';
 import { ContactButtons, formatAddress } from '@/components/pages/sites/ContactButtons';
-import { SiteConditionBadges } from '@/components/pages/sites/SiteConditionBadges';
+
 import type { SiteDetail } from '@/domain/api/sites';
 import { formatCoordinates } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
+// Estimates for the phone's header, which truncates a long name.
+const HEADER_BUTTONS_WIDTH = 110;
+const TITLE_CHARACTER_WIDTH = 9;
+
 export function SummaryCard({ site, assignAction }: { site: SiteDetail; assignAction: Action | false }) {
+  const isNameTruncated = useWindowDimensions().width < HEADER_BUTTONS_WIDTH + site.name.length * TITLE_CHARACTER_WIDTH;
   const contact = joinDetails(site.contactRole, site.contactPhone);
   return (
-    <Card>
+    <Card title={isNameTruncated ? site.name : undefined}>
       <View className="flex-row flex-wrap gap-2">
         <SiteStatusBadge site={site} kind="recce" />
         <SiteStatusBadge site={site} kind="deploy" />
-        <SiteConditionBadges site={site} />
+
         {site.recceStatus !== 'approved' && !site.isCancelled && (
           <Text variant="caption" className="w-full">
             Deployment is waiting for an approved {site.project.requiresDesignApproval ? 'recce and design' : 'recce'}.

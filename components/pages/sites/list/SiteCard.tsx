@@ -21,6 +21,7 @@ export function SiteCard({ site, isSelecting, isSelected, onPress, onLongPress }
   const selectionLabel = `${isSelected ? 'Deselect' : 'Select'} ${site.name}, ${site.storeId}`;
   return (
     <Card
+      className="grow"
       isSelected={isSelected}
       onPress={onPress}
       onLongPress={onLongPress}

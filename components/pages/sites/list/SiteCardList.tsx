@@ -1,3 +1,4 @@
+import { QueuedWritesNotice } from '@/components/common/QueuedWritesNotice';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
@@ -31,7 +32,7 @@ function useAndroidBack(onBack: (() => void) | null): void {
 
 export function SiteCardList(props: SitesTabProps) {
   const { project, filter } = props;
-  const { source, selection, canSelect, countLabel, addAction, changeFilter, openSite, openScanner } =
+  const { source, selection, canSelect, countLabel, addAction, clearAction, changeFilter, openSite, openScanner } =
     useSitesTab(props);
   const device = useDevice();
   const isSelecting = selection.selectedCount > 0;
@@ -49,7 +50,10 @@ export function SiteCardList(props: SitesTabProps) {
         <SiteFilterChips projectId={project.id} filter={filter} onChange={changeFilter} />
       </ChipRow>
       <View className="min-h-5 flex-row items-center justify-between">
-        <Text color="muted">{countLabel}</Text>
+        <View className="flex-row items-center gap-3">
+          <Text color="muted">{countLabel}</Text>
+          {clearAction && <TextLink {...clearAction} />}
+        </View>
         {addAction &&
           (addAction.disabledReason ? (
             <Text color="muted">{addAction.disabledReason}</Text>
@@ -57,6 +61,7 @@ export function SiteCardList(props: SitesTabProps) {
             <TextLink {...addAction} />
           ))}
       </View>
+      <QueuedWritesNotice endpointName="createSite" />
       <ItemList
         {...source}
         renderItem={(site) => (

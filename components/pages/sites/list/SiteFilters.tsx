@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { useIsWide } from '@/components/common/useIsWide';
 import { Dot } from '@/components/common/Dot';
 import { FilterChip } from '@/components/common/FilterChip';
 import type { SelectOption } from '@/components/common/OptionSheet';
@@ -67,34 +69,46 @@ export function SiteSearchField({ filter, onChange }: Omit<SiteFiltersProps, 'pr
 }
 
 export function SiteFilterChips({ projectId, filter, onChange }: SiteFiltersProps) {
+  const isWide = useIsWide();
   const { data: progress } = useProjectProgress({ id: projectId });
 
   function bindField<Field extends keyof SiteFilter>(field: Field) {
     return { value: filter[field], onChange: (value: SiteFilter[Field]) => onChange({ [field]: value }) };
   }
 
-  return (
-    <>
-      <FilterChip label="Recce" options={RECCE_OPTIONS} {...bindField('recceStatus')} />
-      <FilterChip label="Deployment" options={DEPLOY_OPTIONS} {...bindField('deployStatus')} />
-      <FilterChip
-        label="Assignee"
-        options={buildGroupOptions('Unassigned', progress?.assignees)}
-        {...bindField('assigneeId')}
-      />
-      <FilterChip label="Region" options={buildGroupOptions('No region', progress?.regions)} {...bindField('region')} />
-      <FilterChip
-        label="Vendor"
-        options={buildGroupOptions('No vendor', progress?.vendors)}
-        {...bindField('vendorId')}
-      />
-      <FilterChip label="Outcome" options={OUTCOME_OPTIONS} {...bindField('outcome')} />
-      <FilterChip
-        label="Show"
-        options={CONDITION_OPTIONS}
-        value={CONDITION_OPTIONS.find(({ value, fieldValue }) => filter[value] === fieldValue)?.value}
-        onChange={(field) => onChange(buildConditionFilter(field))}
-      />
-    </>
-  );
+  const chips = [
+    <FilterChip key="recce" label="Recce" options={RECCE_OPTIONS} {...bindField('recceStatus')} />,
+    <FilterChip key="deployment" label="Deployment" options={DEPLOY_OPTIONS} {...bindField('deployStatus')} />,
+    <FilterChip
+      key="assignee"
+      label="Assignee"
+      options={buildGroupOptions('Unassigned', progress?.assignees)}
+      {...bindField('assigneeId')}
+    />,
+    <FilterChip
+      key="region"
+      label="Region"
+      options={buildGroupOptions('No region', progress?.regions)}
+      {...bindField('region')}
+    />,
+    <FilterChip
+      key="vendor"
+      label="Vendor"
+      options={buildGroupOptions('No vendor', progress?.vendors)}
+      {...bindField('vendorId')}
+    />,
+    <FilterChip key="outcome" label="Outcome" options={OUTCOME_OPTIONS} {...bindField('outcome')} />,
+    <FilterChip
+      key="condition"
+      label="Show"
+      options={CONDITION_OPTIONS}
+      value={CONDITION_OPTIONS.find(({ value, fieldValue }) => filter[value] === fieldValue)?.value}
+      onChange={(field) => onChange(buildConditionFilter(field))}
+    />,
+  ];
+
+  // A phone shows about three chips, so the filters that the screen was opened with come first.
+  const [leadingKeys] = useState(() => chips.filter((chip) => chip.props.value).map((chip) => chip.key));
+  const leadingChips = isWide ? [] : chips.filter((chip) => leadingKeys.includes(chip.key));
+  return [...leadingChips, ...chips.filter((chip) => !leadingChips.includes(chip))];
 }

@@ -1,3 +1,5 @@
+import { TextLink } from '@/components/common/TextLink';
+import { QueuedWritesNotice } from '@/components/common/QueuedWritesNotice';
 import { View } from 'react-native';
 
 import { DataTable } from '@/components/common/DataTable';
@@ -12,7 +14,8 @@ import { useSitesTab, type SitesTabProps } from './useSitesTab';
 
 export function SiteTable(props: SitesTabProps) {
   const { project, filter } = props;
-  const { source, selection, canSelect, countLabel, changeFilter, openSite, openScanner } = useSitesTab(props);
+  const { source, selection, canSelect, countLabel, clearAction, changeFilter, openSite, openScanner } =
+    useSitesTab(props);
   const isSelecting = selection.selectedCount > 0;
   const areLoadedSitesSelected = selection.selectedSites.length === source.result.data?.length;
 
@@ -27,6 +30,7 @@ export function SiteTable(props: SitesTabProps) {
     <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <SiteSearchField filter={filter} onChange={changeFilter} />
       <SiteFilterChips projectId={project.id} filter={filter} onChange={changeFilter} />
+      {clearAction && <TextLink {...clearAction} />}
       <View className="grow flex-row items-center justify-end gap-1">
         <Text color="muted">{countLabel}</Text>
         <IconButton icon="scan" variant="tile" label="Scan store ID" onPress={openScanner} />
@@ -36,6 +40,7 @@ export function SiteTable(props: SitesTabProps) {
 
   return (
     <View className="flex-1 gap-3">
+      <QueuedWritesNotice endpointName="createSite" />
       <DataTable
         {...source}
         accessibilityLabel="Sites"

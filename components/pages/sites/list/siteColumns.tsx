@@ -11,7 +11,7 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
   {
     title: 'Store ID',
     sortKey: 'storeId',
-    width: 116,
+    width: 108,
     renderCell: (site) => (
       <Text variant="label" color="accent" numberOfLines={2}>
         {site.storeId}
@@ -21,9 +21,9 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
   {
     title: 'Name',
     sortKey: 'name',
-    flex: 2,
+    flex: 2.4,
     renderCell: (site) => (
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5 py-0.5">
         <Text variant="label" numberOfLines={2} className="shrink">
           {site.name}
         </Text>
@@ -31,8 +31,8 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
       </View>
     ),
   },
-  { title: 'City', sortKey: 'city', minTableWidth: 860, renderCell: (site) => site.city },
-  { title: 'Region', sortKey: 'region', flex: 0.75, minTableWidth: 960, renderCell: (site) => site.region },
+  { title: 'City', sortKey: 'city', minTableWidth: 860, renderCell: (site) => site.city || '—' },
+  { title: 'Region', sortKey: 'region', flex: 0.75, minTableWidth: 960, renderCell: (site) => site.region || '—' },
   {
     title: 'Recce',
     sortKey: 'recceStatus',
@@ -57,6 +57,6 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
     sortKey: 'vendorName',
     flex: 1.55,
     minTableWidth: 1080,
-    renderCell: (site) => site.vendorName ?? '',
+    renderCell: (site) => site.vendorName ?? '—',
   },
 ];

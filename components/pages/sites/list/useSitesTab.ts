@@ -49,12 +49,17 @@ export function useSitesTab({ project, filter: listFilter, onFilterChange }: Sit
     },
   };
 
+  // An empty list has its own button for this.
+  const clearAction = source.onClearFilters &&
+    totalCount !== 0 && { label: 'Clear filters', onPress: source.onClearFilters };
+
   return {
     source,
     selection,
     canSelect: canChangeSites && !closedReason,
     countLabel: totalCount === undefined ? '' : formatQuantity(totalCount, 'site'),
     addAction,
+    clearAction,
     changeFilter: (changes: SiteListFilter) => onFilterChange({ ...listFilter, ...changes }),
     openSite: (site: Site) => navigation.navigate('Site', { siteId: site.id }),
     openScanner: () => navigation.navigate('Scan', { projectId: project.id }),

@@ -14,7 +14,7 @@ export function StakeholderIdentity({ membership, trailing }: { membership: Memb
     <View className="flex-row items-center gap-3 wide:py-1.5">
       <Avatar name={name} size={36} />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {name}
           {isOwn && <Text color="muted"> (you)</Text>}
         </Text>

@@ -38,7 +38,7 @@ export function VendorQuestion({ vendors }: Pick<ScopeOptions, 'vendors'>) {
         />
       )}
       {answer === 'yes' && getOwnVendorIds(member) === null && (
-        <TextLink label="Add a vendor" icon="add" onPress={creationSheet.open} className="self-start" />
+        <TextLink label="Add vendor" icon="add" onPress={creationSheet.open} className="self-start" />
       )}
       {creationSheet.isOpen && (
         <VendorSheet
