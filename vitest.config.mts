@@ -5,11 +5,20 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    include: ['test/{device,domain,outbox,server}/**/*.test.ts'],
-    // The server's worker threads inherit this, and load their TypeScript sources through it.
-    execArgv: ['--require', 'tsx/cjs'],
-    // Each worker imports the server once. Test files stay independent, because each builds its own server and database.
-    isolate: false,
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['test/{device,domain,outbox}/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['test/server/**/*.test.ts'],
+          // Each worker imports the server once, so vi.mock is unsafe here. Each file still has its own database.
+          isolate: false,
+          // The server's worker threads inherit this, and load their TypeScript sources through it.
+          execArgv: ['--require', 'tsx/cjs'],
+        },
+      },
+    ],
     // More workers could exceed PostgreSQL's default limit of 100 connections.
     maxWorkers: Math.min(availableParallelism(), 6),
     testTimeout: 60_000,
