@@ -4,10 +4,14 @@ import axios from 'axios';
 import { stubAsyncStorage } from './stubAsyncStorage';
 import { runTeardowns } from './teardown';
 
+const QUERY_TIMEOUT_MS = 20_000;
+// Libraries load during a file's first test, and with a cold cache they are also compiled then.
+const FIRST_TEST_QUERY_TIMEOUT_MS = 120_000;
+
 axios.defaults.adapter = 'http';
 axios.defaults.proxy = false;
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: FIRST_TEST_QUERY_TIMEOUT_MS });
 
 const consoleError = jest.spyOn(console, 'error');
 
@@ -21,6 +25,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
+  configure({ asyncUtilTimeout: QUERY_TIMEOUT_MS });
   await runTeardowns();
   await stubAsyncStorage.clear();
   expect(consoleError).not.toHaveBeenCalled();
