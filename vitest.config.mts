@@ -21,6 +21,7 @@ export default defineConfig({
     ],
     // More workers could exceed PostgreSQL's default limit of 100 connections.
     maxWorkers: Math.min(availableParallelism(), 6),
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 30_000 } },
