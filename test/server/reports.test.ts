@@ -8,7 +8,7 @@ import { createProject, createSite, submitRecce } from '@/test/support/builders'
 import { createReportRunner, getFirstFile } from '@/test/support/reports';
 import { setUpServer } from '@/test/support/setUpServer';
 
-const server = await setUpServer();
+const server = await setUpServer({ environment: { LOG_LEVEL: 'error' } });
 const { runReport } = createReportRunner(server);
 const administrator = await createOrganisation(server);
 const project = await createProject(administrator);

@@ -16,8 +16,10 @@ const TOP_ROW_COUNT = 30;
 const MAX_COLUMN_COUNT = 500;
 // Control characters other than tab and line breaks, and the zero-width space.
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n\r]|\u200b/gu;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 
 function cleanCell(cell: string): string {
+  if (PRINTABLE_ASCII.test(cell)) return cell.trim();
   return cell.replace(INVISIBLE_CHARACTERS, '').replaceAll('\u00a0', ' ').trim();
 }
 
