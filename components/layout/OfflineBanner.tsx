@@ -1,3 +1,4 @@
+import { useIsWide } from '@/components/common/useIsWide';
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -15,6 +16,7 @@ import { useAppNavigation } from './navigation';
 export function OfflineBanner() {
   const navigation = useAppNavigation();
   const route = useRoute();
+  const isWide = useIsWide();
   const isOnline = useIsOnline();
   const cachedAt = useCachedAt();
   const outboxItems = useOutboxItems();
@@ -30,7 +32,7 @@ export function OfflineBanner() {
     <View role="status" className="flex-row items-center gap-2 bg-banner px-4 py-2 wide:px-8">
       <Icon name="offline" size={16} color="white" />
       <Text variant="caption" color="white" className="flex-1">
-        {queueText && ageText ? `${statusText}\n${ageText}` : joinDetails(statusText, ageText)}
+        {queueText && ageText && !isWide ? `${statusText}\n${ageText}` : joinDetails(statusText, ageText)}
       </Text>
       {outboxItems.length > 0 && route.name !== 'Outbox' && (
         <TextLink label="Outbox" color="white" onPress={() => navigation.navigate('Outbox')} />

@@ -89,6 +89,18 @@ test('says that a surveyed site is waiting for its design', async () => {
   expect(await screen.findByText('Waiting for an approved design.')).toBeVisible();
 });
 
+test.each([
+  ['Call ST-101', 'openDialer', '98200 11111'],
+  ['Directions to ST-101', 'openDirections', SITE_LOCATION],
+] as const)('"%s" calls %s with the details of the site', async (label, linkName, expectedArgument) => {
+  await createSite(admin, project, { storeId: 'ST-101', contactPhone: '98200 11111', assigneeId: executive.userId });
+  const app = await openMySites();
+
+  await pressButton(app, label);
+
+  expect(app.device.links[linkName]).toHaveBeenCalledWith(expectedArgument);
+});
+
 test('does not download unchanged sites again', async () => {
   await createOwnSite('Kept shop');
   const removedSite = await createOwnSite('Removed shop');

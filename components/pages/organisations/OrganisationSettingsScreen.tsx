@@ -25,6 +25,7 @@ export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }
     defaultValues: useReopenedFormValues<OrganisationInput>(outboxRef) ?? savedValues,
   });
   useReopenedRefusal(form, outboxRef);
+  const { isDirty, isSubmitting } = form.formState;
   const isEditable = isUnrestricted(member);
 
   const saveOrganisation = form.handleSubmit(async (values) => {
@@ -49,11 +50,9 @@ export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }
       title="Organisation"
       subtitle={member.orgName}
       submitButton={isEditable && { label: 'Save changes', onPress: saveOrganisation }}
-      secondaryButton={
-        isEditable && { label: 'Reset', isDisabled: !form.formState.isDirty, onPress: () => form.reset() }
-      }
+      secondaryButton={isEditable && { label: 'Reset', isDisabled: !isDirty, onPress: () => form.reset() }}
     >
-      <QueuedWritesNotice endpointName="updateOrganisation" />
+      {!isSubmitting && <QueuedWritesNotice endpointName="updateOrganisation" />}
       {!isEditable && <Notice message="Only someone with access to every project and site can change these." />}
       <FormTextField
         form={form}

@@ -39,7 +39,7 @@ export function SiteCreateScreen({ projectId, storeId, outboxRef }: SiteCreatePa
   const navigation = useAppNavigation();
   const member = useMember();
   const downloadedProject = useOfflineProjects().find(({ id }) => id === projectId);
-  const project = useProject(downloadedProject ? null : { id: projectId }).data ?? downloadedProject;
+  const project = useProject({ id: projectId }).data ?? downloadedProject;
   const breadcrumb = useProjectBreadcrumb({ id: projectId, name: project?.name ?? 'Project' });
   const { submit } = useOutboxWrite('createSite', outboxRef);
   const form = useForm({

@@ -1,3 +1,4 @@
+import { useIsOnline } from '@/services/connection/hooks';
 import { Notice } from '@/components/common/Notice';
 import { useAppNavigation } from '@/components/layout/navigation';
 import type { SiteDetail } from '@/domain/api/sites';
@@ -12,6 +13,7 @@ import { joinDetails } from '@/utils/formatText';
 
 function UnsentWorkNotice({ siteId }: { siteId: string }) {
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const items = useOutboxItemsFor(siteId);
   const failedItem = items.find((item) => item.error);
   const action = { label: 'Open outbox', onPress: () => navigation.navigate('Outbox') };
@@ -21,7 +23,8 @@ function UnsentWorkNotice({ siteId }: { siteId: string }) {
       <Notice tone="red" title={`Not sent: ${failedItem.title}`} message={failedItem.error?.message} action={action} />
     );
   }
-  if (items.length === 0) return null;
+  // Online, a write is usually queued only for a moment, so the summary's badge is enough.
+  if (items.length === 0 || isOnline) return null;
   return <Notice icon="clock" title="Queued" message={items.map((item) => item.title).join('\n')} />;
 }
 

@@ -1,3 +1,5 @@
+import { useIsOnline } from '@/services/connection/hooks';
+import { QueuedBadge } from '@/components/common/QueuedBadge';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -19,6 +21,7 @@ const HEADER_BUTTONS_WIDTH = 110;
 const TITLE_CHARACTER_WIDTH = 9;
 
 export function SummaryCard({ site, assignAction }: { site: SiteDetail; assignAction: Action | false }) {
+  const isOnline = useIsOnline();
   const isNameTruncated = useWindowDimensions().width < HEADER_BUTTONS_WIDTH + site.name.length * TITLE_CHARACTER_WIDTH;
   const contact = joinDetails(site.contactRole, site.contactPhone);
   return (
@@ -26,6 +29,7 @@ export function SummaryCard({ site, assignAction }: { site: SiteDetail; assignAc
       <View className="flex-row flex-wrap gap-2">
         <SiteStatusBadge site={site} kind="recce" />
         <SiteStatusBadge site={site} kind="deploy" />
+        {isOnline && <QueuedBadge targetId={site.id} />}
 
         {site.recceStatus !== 'approved' && !site.isCancelled && (
           <Text variant="caption" className="w-full">
