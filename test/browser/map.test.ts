@@ -9,7 +9,11 @@ test.use({ viewport: PHONE_VIEWPORT, hasTouch: true });
 
 const getPin = (page: Page) => page.getByRole('button', { name: /^Connaught Place/ });
 const getScaleBar = (page: Page) => page.getByRole('img', { name: /^Scale/ });
-const getPinLeft = (page: Page) => getPin(page).evaluate((pin) => pin.getBoundingClientRect().left);
+
+async function getPinPosition(page: Page) {
+  const { left, bottom } = await getPin(page).evaluate((pin): DOMRect => pin.getBoundingClientRect().toJSON());
+  return { x: left, y: bottom };
+}
 
 test.beforeEach(async ({ page, administrator }) => {
   const project = await createProject(administrator);
@@ -26,7 +30,7 @@ test('drags the map by a pin without opening its site', async ({ page }) => {
   await page.mouse.move(250, 300, { steps: 20 });
   await page.mouse.up();
 
-  await expect.poll(() => getPinLeft(page)).toBeGreaterThan(200);
+  await expect.poll(async () => (await getPinPosition(page)).x).toBeGreaterThan(200);
   await expect(page).toHaveURL(/tab=map/);
 });
 
@@ -38,22 +42,24 @@ test('zooms with the wheel', async ({ page }) => {
   await expect(getScaleBar(page)).toHaveText('100 km');
 });
 
-test('zooms with a pinch', async ({ page, context }) => {
+test('zooms about the centre of a pinch', async ({ page, context }) => {
   const session = await context.newCDPSession(page);
-  const getTouchPoints = (spread: number) => [-spread, spread].map((offset) => ({ x: 180, y: 480 + offset }));
+  const { y } = await getPinPosition(page);
+  const getTouchPoints = (spread: number) => [-spread, spread].map((offset) => ({ x: 195 + offset, y }));
 
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(50) });
-  for (let spread = 60; spread <= 200; spread += 10) {
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(40) });
+  for (let spread = 50; spread <= 160; spread += 10) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(spread) });
   }
 
   await expect(getScaleBar(page)).toHaveText('100 km');
+  expect(Math.abs((await getPinPosition(page)).y - y)).toBeLessThan(30);
 });
 
 test('pans with the arrow keys', async ({ page }) => {
-  const initialLeft = await getPinLeft(page);
+  const { x: initialX } = await getPinPosition(page);
 
   await page.getByRole('application').press('ArrowLeft');
 
-  await expect.poll(() => getPinLeft(page)).toBeGreaterThan(initialLeft + 100);
+  await expect.poll(async () => (await getPinPosition(page)).x).toBeGreaterThan(initialX + 100);
 });

@@ -6,8 +6,8 @@ import type { MapCamera } from '@/services/device/map/types';
 const TILE_SIZE = 256;
 /** Web Mercator ends at the latitude that makes the world square. */
 const MAX_LATITUDE = 85.0511;
-/** Keeps fitted markers, with their labels, clear of the legend and the controls. */
-const FIT_PADDING = { left: 48, right: 88, vertical: 88 };
+/** Keeps fitted markers, with their labels, clear of the controls and of a legend that has two rows. */
+const FIT_PADDING = { left: 48, right: 88, top: 124, bottom: 88 };
 const MIN_FIT_SIDE = 64;
 
 export type Size = { width: number; height: number };
@@ -66,11 +66,12 @@ export function fitBounds({ west, south, east, north }: Bounds, size: Size): Map
   const end = projectPoint({ latitude: south, longitude: east });
   const resolution = Math.max(
     (end.x - start.x) / Math.max(size.width - FIT_PADDING.left - FIT_PADDING.right, MIN_FIT_SIDE),
-    (end.y - start.y) / Math.max(size.height - 2 * FIT_PADDING.vertical, MIN_FIT_SIDE),
+    (end.y - start.y) / Math.max(size.height - FIT_PADDING.top - FIT_PADDING.bottom, MIN_FIT_SIDE),
   );
   const zoom = clampZoom(getZoom(resolution));
   const shiftX = (FIT_PADDING.right - FIT_PADDING.left) * getResolution(zoom);
-  return { center: unprojectPoint({ x: (start.x + end.x + shiftX) / 2, y: (start.y + end.y) / 2 }), zoom };
+  const shiftY = (FIT_PADDING.bottom - FIT_PADDING.top) * getResolution(zoom);
+  return { center: unprojectPoint({ x: (start.x + end.x + shiftX) / 2, y: (start.y + end.y + shiftY) / 2 }), zoom };
 }
 
 /** Returns the view's bounds plus half a tile, extended to whole tiles so that a short pan gives the same result. */

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { Size } from '@/components/pages/map/projection';
+import type { Size, Vector } from '@/components/pages/map/projection';
 
 import { animateViewport } from './useViewport';
 import { panViewport, type Viewport, zoomViewport } from './viewport';
@@ -38,9 +39,21 @@ function createPanGesture(viewport: SharedValue<Viewport>, drag: SharedValue<Dra
     });
 }
 
-function createPinchGesture(viewport: SharedValue<Viewport>, { width, height }: Size) {
-  return Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX - width / 2, y: focalY - height / 2 }));
+/** `focalOffset` holds the view's position in the coordinates of the focal point, which on the web are the page's. */
+function createPinchGesture(
+  viewport: SharedValue<Viewport>,
+  focalOffset: SharedValue<Vector>,
+  { width, height }: Size,
+) {
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    const { x, y } = focalOffset.get();
+    viewport.set(zoomViewport(viewport.get(), scaleChange, { x: focalX - x - width / 2, y: focalY - y - height / 2 }));
+  });
+  if (Platform.OS !== 'web') return pinch;
+
+  return pinch.onTouchesDown(({ allTouches: [touch] }) => {
+    'worklet';
+    if (touch) focalOffset.set({ x: touch.absoluteX - touch.x, y: touch.absoluteY - touch.y });
   });
 }
 
@@ -55,8 +68,12 @@ function createDoubleTapGesture(viewport: SharedValue<Viewport>, { width, height
 /** Dragging with inertia, pinching, and double-tapping to zoom in. The callbacks run on the UI thread. */
 export function useGridGestures(viewport: SharedValue<Viewport>, size: Size) {
   const drag = useSharedValue(NEW_DRAG);
+  const focalOffset = useSharedValue({ x: 0, y: 0 });
   return useMemo(() => {
-    const panAndPinch = Gesture.Simultaneous(createPanGesture(viewport, drag), createPinchGesture(viewport, size));
+    const panAndPinch = Gesture.Simultaneous(
+      createPanGesture(viewport, drag),
+      createPinchGesture(viewport, focalOffset, size),
+    );
     return Gesture.Race(panAndPinch, createDoubleTapGesture(viewport, size));
-  }, [viewport, drag, size]);
+  }, [viewport, drag, focalOffset, size]);
 }
