@@ -24,18 +24,22 @@ type ReadOutcome = { data: DatedResponse<unknown> } | { error: ApiError };
 /** Each pan of a large map reads another area, and storing those would evict every other screen's copy. */
 const UNCACHED_READS: ReadEndpointName[] = ['getMapArea'];
 
-function warnOfCacheFailure(error: unknown): null {
+/** Every screen's header reads these, so their age is not the age of the screen's content. */
+const UNDATED_READS: ReadEndpointName[] = ['getBadges'];
+
+function logCacheFailure(error: unknown): null {
   console.warn('Failed to access the read cache', error);
   return null;
 }
 
 async function readCachedCopy(owner: StorageOwner | null, read: Read): Promise<DatedResponse<unknown> | null> {
-  const entry = owner && (await readCachedResponse(owner, JSON.stringify(read)).catch(warnOfCacheFailure));
+  const entry = owner && (await readCachedResponse(owner, JSON.stringify(read)).catch(logCacheFailure));
   if (!entry) return null;
   const endpoint: Endpoint = endpoints[read.name];
   // An earlier version of the app may have stored another shape.
   const result = endpoint.response?.safeParse(entry.response);
-  return result?.success ? { response: result.data, cachedAt: entry.savedAt } : null;
+  if (!result?.success) return null;
+  return { response: result.data, cachedAt: UNDATED_READS.includes(read.name) ? null : entry.savedAt };
 }
 
 function readFromServer(owner: StorageOwner | null, read: Read): AppThunk<Promise<ReadOutcome>> {
@@ -44,12 +48,12 @@ function readFromServer(owner: StorageOwner | null, read: Read): AppThunk<Promis
       const response = await dispatch(callApiUnchecked(read.name, read.request));
       // Sign-out clears the cache, and a response that arrives afterwards must not refill it.
       if (owner && owner === selectStorageOwner(getState()) && !UNCACHED_READS.includes(read.name)) {
-        saveCachedResponse(owner, JSON.stringify(read), response).catch(warnOfCacheFailure);
+        saveCachedResponse(owner, JSON.stringify(read), response).catch(logCacheFailure);
       }
       return { data: { response, cachedAt: null } };
     } catch (thrown) {
       const error = toApiError(thrown);
-      if (owner && isAccessError(error)) deleteCachedResponse(owner, JSON.stringify(read)).catch(warnOfCacheFailure);
+      if (owner && isAccessError(error)) deleteCachedResponse(owner, JSON.stringify(read)).catch(logCacheFailure);
       return { error };
     }
   };

@@ -1,6 +1,12 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { endpoints, type EndpointName, type EndpointRequest, type EndpointResponse } from '@/domain/api';
+import {
+  endpoints,
+  type EndpointName,
+  type EndpointRequest,
+  type EndpointResponse,
+  type WriteEndpointName,
+} from '@/domain/api';
 import type { Endpoint } from '@/domain/api/endpoint';
 import { connectionLost, responseReceived } from '@/services/connection/slice';
 import type { AppThunk } from '@/services/redux/types';
@@ -12,7 +18,7 @@ import { buildClientError, isConnectionError, RequestError, type ApiError } from
 import { sendRequest, type ApiRequest, type Upload } from './client';
 
 /** Server data has changed, so every read is stale. */
-export const writeSucceeded = createAction('api/writeSucceeded');
+export const writeSucceeded = createAction<WriteEndpointName>('api/writeSucceeded');
 
 /** The member's rights may have changed. */
 export const requestForbidden = createAction('api/requestForbidden');

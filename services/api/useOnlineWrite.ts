@@ -25,7 +25,7 @@ export function useOnlineWrite<Name extends WriteEndpointName>(name: Name) {
       try {
         const response = await dispatch(callApiUnchecked(name, addClientRef(request, clientRef), upload));
         unusedClientRef.current = null;
-        dispatch(writeSucceeded());
+        dispatch(writeSucceeded(name));
         return { status: 'sent', clientRef, response };
       } catch (error) {
         return { status: 'refused', error: toApiError(error) };

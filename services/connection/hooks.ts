@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useId } from 'react';
+import { use, useEffect, useId } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/services/redux/hooks';
 
@@ -12,7 +12,7 @@ export function useIsOnline(): boolean {
 
 /** Returns when the oldest cached copy on the enclosing screen was stored, or null if the screen shows none. */
 export function useCachedAt(): string | null {
-  const routeKey = useContext(NavigationRouteContext)?.key;
+  const routeKey = use(NavigationRouteContext)?.key;
   return useAppSelector((state) => {
     const copies = state.connection.cachedCopies.filter((copy) => copy.routeKey === routeKey);
     return copies.map((copy) => copy.cachedAt).sort()[0] ?? null;
@@ -23,7 +23,7 @@ export function useCachedAt(): string | null {
 export function useCachedCopyReport(cachedAt: string | null): void {
   const dispatch = useAppDispatch();
   const readId = useId();
-  const routeKey = useContext(NavigationRouteContext)?.key;
+  const routeKey = use(NavigationRouteContext)?.key;
 
   useEffect(() => {
     if (cachedAt === null) return undefined;

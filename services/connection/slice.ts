@@ -4,7 +4,7 @@ type CachedCopy = { readId: string; routeKey: string | undefined; cachedAt: stri
 
 export type ConnectionState = {
   isOnline: boolean;
-  /** Set from a lost connection until `connectionRestored` has refreshed the reads and woken the sender. */
+  /** Set from a lost connection until `connectionRestored` has refetched the reads and retried the outbox. */
   needsResync: boolean;
   /** The mounted reads that show a copy from the read cache. */
   cachedCopies: CachedCopy[];

@@ -24,7 +24,7 @@ function getDecoderUrl(): string {
 export const camera: CameraService = {
   async requestPermission() {
     const { granted } = await Camera.requestCameraPermissionsAsync();
-    if (!granted) return 'blocked';
+    if (!granted) return 'denied';
     await loadDecoder();
     return 'granted';
   },

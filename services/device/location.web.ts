@@ -18,7 +18,7 @@ function requestCachedFix(): Promise<GeolocationPosition | GeolocationPositionEr
 export const location: LocationService = {
   async requestPermission() {
     const result = await requestCachedFix();
-    return 'code' in result && result.code === result.PERMISSION_DENIED ? 'blocked' : 'granted';
+    return 'code' in result && result.code === result.PERMISSION_DENIED ? 'denied' : 'granted';
   },
 
   hasServicesEnabled: () => Promise.resolve(true),

@@ -60,8 +60,7 @@ export type LocalFileStore = {
   appendFilePart(formData: FormData, file: TemporaryFile): Promise<void>;
 };
 
-/** After `denied` the system can prompt again; after `blocked` only the settings app can grant the permission. */
-export type PermissionStatus = 'granted' | 'denied' | 'blocked';
+export type PermissionStatus = 'granted' | 'denied';
 
 export type Position = { point: Point; accuracyM: number | null; isMocked: boolean; timestampMs: number };
 

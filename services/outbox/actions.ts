@@ -1,11 +1,12 @@
-import { getPartialRefusal } from './partialRefusal';
 import { buildClientError, RequestError } from '@/services/api/apiError';
 import { callApi, callApiUnchecked, writeSucceeded } from '@/services/api/callApi';
+import type { LocalFile } from '@/services/device/types';
 import type { AppThunk } from '@/services/redux/types';
 import type { StorageOwner } from '@/services/storage/records';
 import { deleteDraft } from '@/services/visits/draftStorage';
 
-import { INITIAL_ATTEMPT_STATE, type OutboxItem, type OutboxUpload } from './item';
+import { INITIAL_ATTEMPT_STATE, listItemFiles, type OutboxItem, type OutboxUpload } from './item';
+import { getPartialRefusal } from './partialRefusal';
 import { itemDiscarded } from './slice';
 
 function getOwner({ userId, orgId }: OutboxItem): StorageOwner {
@@ -29,8 +30,17 @@ export function sendItemRequest(item: OutboxItem): AppThunk<Promise<unknown>> {
     if (!refusal || outbox.sender.hasListener(item.clientRef)) return response;
 
     // No screen awaits the response, so only a failed item can report what the server refused.
-    dispatch(writeSucceeded());
+    dispatch(writeSucceeded(item.endpointName));
     throw new RequestError(refusal);
+  };
+}
+
+/** Deletes those of `files` that no item of `userId` will upload. */
+export function deleteUnqueuedFiles(userId: string, files: LocalFile[]): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { device, outbox }) => {
+    if (files.length === 0) return;
+    const queuedRefs = (await outbox.queue.listItems(userId)).flatMap(listItemFiles).map((file) => file.fileRef);
+    await Promise.allSettled(files.filter((file) => !queuedRefs.includes(file.fileRef)).map(device.files.deleteFile));
   };
 }
 
@@ -40,13 +50,13 @@ function deleteItemData(item: OutboxItem): AppThunk<Promise<void>> {
     // The draft of a reopened item can have photos that the item lacks.
     const draftFiles = item.draftKey ? await deleteDraft(getOwner(item), item.draftKey) : [];
     await outbox.queue.removeItem(item);
-    await Promise.allSettled([...item.uploads.map(({ file }) => file), ...draftFiles].map(device.files.deleteFile));
+    await Promise.allSettled([...listItemFiles(item), ...draftFiles].map(device.files.deleteFile));
   };
 }
 
 export function completeItem(item: OutboxItem): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    dispatch(writeSucceeded());
+    dispatch(writeSucceeded(item.endpointName));
     await dispatch(deleteItemData(item));
   };
 }
@@ -56,7 +66,7 @@ export function discardItem(item: OutboxItem): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { outbox }) => {
     dispatch(itemDiscarded(item.clientRef));
     await dispatch(deleteItemData(item));
-    outbox.sender.wake();
+    outbox.sender.schedulePass();
   };
 }
 
@@ -65,7 +75,7 @@ export function retryItems(items: OutboxItem[]): AppThunk<Promise<{ isOnline: bo
   return async (_dispatch, getState, { outbox }) => {
     const failedItems = items.filter((item) => item.error);
     await Promise.all(failedItems.map((item) => outbox.queue.updateItem(item, INITIAL_ATTEMPT_STATE)));
-    await outbox.sender.wake();
+    await outbox.sender.schedulePass();
     return { isOnline: getState().connection.isOnline };
   };
 }

@@ -5,9 +5,11 @@ import { buildClientError, toApiError } from '@/services/api/apiError';
 import { addClientRef, type RefusedResult, type SentResult, type WriteRequest } from '@/services/api/writeRequest';
 import type { LocalFile } from '@/services/device/types';
 import type { AppThunk } from '@/services/redux/types';
+import { selectStorageOwner } from '@/services/session/slice';
 
+import { deleteUnqueuedFiles } from './actions';
 import type { DeliveryResult } from './delivery';
-import type { NewOutboxItem, OutboxItem, OutboxUpload } from './item';
+import { listItemFiles, type NewOutboxItem, type OutboxItem, type OutboxUpload } from './item';
 import { selectOutboxItems } from './slice';
 
 /** How long a form waits for the server's answer before it reports the write as queued. */
@@ -49,7 +51,7 @@ function persistAndSend(item: NewOutboxItem, supersededRef?: string): AppThunk<P
     try {
       await queue.putItem(item);
       if (supersededRef) await queue.removeItem({ userId: item.userId, clientRef: supersededRef });
-      const passEnd = sender.wake().then(() => undefined);
+      const passEnd = sender.schedulePass().then(() => undefined);
       if (!getState().connection.isOnline) return undefined;
 
       const timeout = new Promise<undefined>((resolve) => {
@@ -63,7 +65,7 @@ function persistAndSend(item: NewOutboxItem, supersededRef?: string): AppThunk<P
   };
 }
 
-/** Persists a write and wakes the sender, online or not. Never rejects. */
+/** Persists a write and schedules a pass of the sender, online or not. Never rejects. */
 export function enqueueWrite<Name extends WriteEndpointName>(
   endpointName: Name,
   request: WriteRequest<Name>,
@@ -71,30 +73,30 @@ export function enqueueWrite<Name extends WriteEndpointName>(
   { outboxRef, isFormOpen }: FormContext,
 ): AppThunk<Promise<WriteResult<Name>>> {
   return async (dispatch, getState, { outbox }) => {
-    const { user, orgId } = getState().session;
-    if (!user) return { status: 'refused', error: buildClientError('unauthenticated', 401) };
+    const owner = selectStorageOwner(getState());
+    if (!owner) return { status: 'refused', error: buildClientError('unauthenticated', 401) };
 
     const reopenedItem = selectOutboxItems(getState()).find((item) => item.clientRef === outboxRef && item.error);
     const clientRef = reopenedItem?.clientRef ?? uuid.v4();
     const item: NewOutboxItem = {
       ...buildItemFields(details),
+      ...owner,
       clientRef,
-      userId: user.id,
-      // A user can set their name before they belong to an organisation.
-      orgId: orgId ?? '',
       endpointName,
       request: addClientRef(request, clientRef),
     };
 
     try {
       const result = await dispatch(persistAndSend(item, supersededRef));
-      if (result?.status === 'sent')
+      if (reopenedItem) await dispatch(deleteUnqueuedFiles(owner.userId, listItemFiles(reopenedItem)));
+      if (result?.status === 'sent') {
         return { status: 'sent', clientRef, response: result.response as EndpointResponse<Name> };
+      }
       if (result?.status !== 'failed' || !isFormOpen()) return { status: 'queued', clientRef };
 
       // A reopened item stays, because later items may wait for it and the user may leave the form.
       if (!reopenedItem) await outbox.queue.removeItem(item);
-      outbox.sender.wake();
+      outbox.sender.schedulePass();
       return { status: 'refused', error: result.error };
     } catch (error) {
       return { status: 'refused', error: toApiError(error) };

@@ -46,6 +46,10 @@ export const INITIAL_ATTEMPT_STATE = { error: null, serverErrorCount: 0, hasRepe
 
 export type NewOutboxItem = Omit<OutboxItem, 'sequence' | 'queuedAt' | keyof typeof INITIAL_ATTEMPT_STATE>;
 
+export function listItemFiles(item: OutboxItem): LocalFile[] {
+  return item.uploads.map((upload) => upload.file);
+}
+
 /** A new project's or site's ID is the `clientRef` that creates it. */
 export function concernsRecord(item: OutboxItem, recordId: string): boolean {
   return item.clientRef === recordId || item.subjectIds.includes(recordId);

@@ -67,12 +67,12 @@ export function createSender({
     });
     onSendingChange?.(null);
 
-    if (needsRetry && isRunning) retryTimer = setTimeout(wake, retryDelayMs);
+    if (needsRetry && isRunning) retryTimer = setTimeout(schedulePass, retryDelayMs);
     retryDelayMs = needsRetry ? Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS) : FIRST_RETRY_DELAY_MS;
   }
 
   /** Resolves at the end of a pass over the queue that starts after this call. Passes never overlap. */
-  function wake(): Promise<void> {
+  function schedulePass(): Promise<void> {
     if (!isPassScheduled) {
       isPassScheduled = true;
       lastPass = lastPass.then(runPass);
@@ -81,7 +81,7 @@ export function createSender({
   }
 
   return {
-    wake,
+    schedulePass,
     start(): void {
       isRunning = true;
     },

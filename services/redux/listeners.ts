@@ -1,5 +1,6 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
+import type { WriteEndpointName } from '@/domain/api';
 import { baseApi, SERVER_DATA_TAG } from '@/services/api/baseApi';
 import { requestForbidden, writeSucceeded } from '@/services/api/callApi';
 import { connectionRestored } from '@/services/connection/slice';
@@ -9,6 +10,20 @@ import { selectMember, selectStorageOwner, sessionExpired, signedIn, signedOut }
 
 import type { AppDispatch, RootState, StoreServices } from './types';
 
+/** The writes that can change the user's own profile or memberships. */
+const ACCOUNT_WRITES: WriteEndpointName[] = [
+  'updateProfile',
+  'updateOrganisation',
+  'updateMembership',
+  'updateRole',
+  'updateVendor',
+  // Adds the project to its creator's projectIds.
+  'createProject',
+  // These two set lastLocation.
+  'createCheckIn',
+  'submitVisit',
+];
+
 /** Creates the middleware through which the session, the connection, the reads and the outbox react to each other. */
 export function createListeners({ device, outbox }: StoreServices) {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
@@ -16,11 +31,11 @@ export function createListeners({ device, outbox }: StoreServices) {
 
   startListening({
     matcher: isAnyOf(signedIn, connectionRestored, appForegrounded),
-    effect: () => outbox.sender.wake(),
+    effect: () => outbox.sender.schedulePass(),
   });
 
   startListening({
-    matcher: isAnyOf(writeSucceeded, requestForbidden, connectionRestored, appForegrounded),
+    matcher: isAnyOf(requestForbidden, connectionRestored, appForegrounded),
     effect: (_action, { dispatch }) => void dispatch(refreshSessionInBackground()),
   });
 
@@ -31,7 +46,10 @@ export function createListeners({ device, outbox }: StoreServices) {
 
   startListening({
     actionCreator: writeSucceeded,
-    effect: (_action, { dispatch }) => void dispatch(baseApi.util.invalidateTags([SERVER_DATA_TAG])),
+    effect: ({ payload: endpointName }, { dispatch }) => {
+      dispatch(baseApi.util.invalidateTags([SERVER_DATA_TAG]));
+      if (ACCOUNT_WRITES.includes(endpointName)) dispatch(refreshSessionInBackground());
+    },
   });
 
   // Changed rights or scope make the loaded reads stale. Another user or organisation must not see them at all.
@@ -55,8 +73,8 @@ export function createListeners({ device, outbox }: StoreServices) {
     matcher: isAnyOf(signedOut, sessionExpired),
     effect: async (_action, { getOriginalState }) => {
       const { user } = getOriginalState().session;
-      if (user)
-        await Promise.all([device.tokenStore.deleteToken(), deleteStoredSession(user.id), device.images.clearCache()]);
+      if (!user) return;
+      await Promise.all([device.tokenStore.deleteToken(), deleteStoredSession(user.id), device.images.clearCache()]);
     },
   });
 

@@ -1,10 +1,11 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { OfflineProject, OfflineSite } from '@/domain/api/mySites';
 import type { ApiError } from '@/services/api/apiError';
+import { writeSucceeded } from '@/services/api/callApi';
 import { accountRefreshed } from '@/services/session/slice';
 
-export type SiteDownload = { projects: OfflineProject[]; sites: OfflineSite[] };
+type SiteDownload = { projects: OfflineProject[]; sites: OfflineSite[] };
 
 export type MySitesState = {
   /** Null until a complete download has been made or restored. */
@@ -51,8 +52,8 @@ export const mySitesSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    // The account is refreshed after each write, on reconnection, on returning to the foreground and on a timer.
-    builder.addCase(accountRefreshed, (state) => {
+    // The account is refreshed on reconnection, on returning to the foreground and on a timer.
+    builder.addMatcher(isAnyOf(writeSucceeded, accountRefreshed), (state) => {
       state.needsSync = true;
     });
   },

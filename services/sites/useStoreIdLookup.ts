@@ -12,7 +12,7 @@ import { useLocalSites } from './localSites';
 /** How long a site that is on the device waits for the server to report the same store ID in other projects. */
 const OTHER_MATCHES_TIMEOUT_MS = 2500;
 
-export type SiteMatch = Site & { projectName: string };
+type SiteMatch = Site & { projectName: string };
 
 /** `isComplete` is false when only the device's sites were searched. `error` is the server's failure, if it had one. */
 export type StoreIdLookup = { matches: SiteMatch[]; isComplete: boolean; error?: ApiError };
@@ -29,7 +29,7 @@ function findMatches(sites: SiteMatch[], storeIds: string[], projectId?: string)
   return [];
 }
 
-function limitWait(lookup: Promise<StoreIdLookup>): Promise<StoreIdLookup> {
+function applyTimeout(lookup: Promise<StoreIdLookup>): Promise<StoreIdLookup> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(NO_SERVER_RESULT), OTHER_MATCHES_TIMEOUT_MS);
     lookup.then(resolve).finally(() => clearTimeout(timer));
@@ -60,7 +60,7 @@ export function useStoreIdLookup(projectId?: string) {
     const localMatches = findMatches(namedSites, storeIds, projectId);
 
     const serverLookup = searchServer(storeIds);
-    const serverResult = await (localMatches.length > 0 ? limitWait(serverLookup) : serverLookup);
+    const serverResult = await (localMatches.length > 0 ? applyTimeout(serverLookup) : serverLookup);
     return { ...serverResult, matches: findMatches([...localMatches, ...serverResult.matches], storeIds, projectId) };
   };
 }

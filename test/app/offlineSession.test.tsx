@@ -126,6 +126,19 @@ describe('read cache', () => {
     expect(await screen.findByText('Offline · Updated just now')).toBeOnTheScreen();
   });
 
+  test('a screen that shows no cached copy gives no age', async () => {
+    const { surveyor } = await createAssignment();
+    const app = await renderApp(surveyor, '/profile');
+    await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+
+    app.setOnline(false);
+    await app.restart('/notifications');
+
+    await screen.findByText('1 unread');
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+    expect(screen.queryByText(/Updated/)).toBeNull();
+  });
+
   test('reconnecting replaces the cached copy', async () => {
     const { administrator, surveyor, project } = await createAssignment();
     const app = await renderApp(surveyor);
@@ -161,7 +174,7 @@ describe('read cache', () => {
     expect(await screen.findByText('1 not sent yet')).toBeOnTheScreen();
   });
 
-  test('when storage is full, the cache gives way to unsent work', async () => {
+  test('when storage is full, the cache is cleared to store unsent work', async () => {
     const { surveyor, site } = await createAssignment();
     const app = await openRecceOffline(surveyor, site);
     await saveCachedResponse(surveyor, 'page', { items: Array(50).fill(site) });

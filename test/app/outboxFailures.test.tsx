@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '@/test/support/app/interactions';
 import {
@@ -10,7 +10,7 @@ import {
 } from '@/test/support/app/offlineRecce';
 import { renderApp, type TestApp } from '@/test/support/app/renderApp';
 import { getStoredBytes, limitStorage } from '@/test/support/app/stubAsyncStorage';
-import { createSite } from '@/test/support/builders';
+import { approveSubmission, createSite, submitRecce } from '@/test/support/builders';
 
 async function startWithRecceOfClosedProject() {
   const { administrator, surveyor, project, site } = await createAssignment();
@@ -110,6 +110,22 @@ test('a refusal appears on the open form and leaves no item', async () => {
 
   expect(await screen.findByText(/already/)).toBeOnTheScreen();
   expect(getStoredBytes('frontage/outbox/')).toBe(0);
+});
+
+test("a refused design's file is deleted when its form is abandoned", async () => {
+  const { administrator, surveyor, project, site } = await createAssignment();
+  await approveSubmission(administrator, await submitRecce(surveyor, site));
+  const app = await renderApp(administrator, `/sites/${site.id}/designs/new`);
+  await pressButton(app, 'Choose artwork');
+  await administrator.call('updateProject', { id: project.id, body: { status: 'closed' } });
+  await pressButton(app, 'Submit for approval');
+  await screen.findByText(/^This project is closed, so/);
+  expect(app.device.countSavedFiles()).toBe(1);
+
+  await pressButton(app, 'Back');
+  await pressButton(app, 'Discard');
+
+  await waitFor(() => expect(app.device.countSavedFiles()).toBe(0));
 });
 
 test('a failed site is opened, corrected and sent in place of its item', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { POSITION_TIMEOUT_MS } from '@/services/device/freshPosition';
 import { enterText, pressButton } from '@/test/support/app/interactions';
@@ -35,7 +35,7 @@ describe('check-in', () => {
   test('with location denied, it links to the settings', async () => {
     const { openForm } = await createVisitScenario();
     const app = await openForm('recce');
-    app.device.location.requestPermission.mockResolvedValue('blocked');
+    app.device.location.requestPermission.mockResolvedValue('denied');
 
     await pressButton(app, 'Check in');
     await screen.findByText('Location is required to check in');
@@ -134,7 +134,7 @@ describe('elements', () => {
     await pressButton(app, 'Remove');
     await pressButton(app, 'Remove element');
 
-    expect(app.device.countSavedFiles()).toBe(0);
+    await waitFor(() => expect(app.device.countSavedFiles()).toBe(0));
   });
 });
 
@@ -151,25 +151,25 @@ describe('photos', () => {
     expect(screen.getByText('1 of 10')).toBeVisible();
   });
 
-  test('a portrait photo is reduced to 1600 px high, and a small one is not enlarged', async () => {
+  test.each([
+    {
+      name: 'a portrait photo with EXIF rotation is reduced to 1600 px high',
+      image: { width: 3000, height: 4000, exif: { Orientation: 6, PixelXDimension: 4000, PixelYDimension: 3000 } },
+      expectedSize: { width: 1200, height: 1600 },
+    },
+    {
+      name: 'a small photo is not enlarged',
+      image: { width: 640, height: 480 },
+      expectedSize: { width: 640, height: 480 },
+    },
+  ])('$name', async ({ image, expectedSize }) => {
     const { openForm } = await createVisitScenario();
     const app = await openForm('recce');
-    const { createImage, images } = app.device;
-    images.launchGallery.mockResolvedValue([
-      createImage({
-        width: 3000,
-        height: 4000,
-        exif: { Orientation: 6, PixelXDimension: 4000, PixelYDimension: 3000 },
-      }),
-      createImage({ width: 640, height: 480 }),
-    ]);
+    app.device.images.launchGallery.mockResolvedValue([app.device.createImage(image)]);
 
     await addPhotos(app, 'Gallery');
 
-    expect(app.device.encodedSizes).toEqual([
-      { width: 1200, height: 1600 },
-      { width: 640, height: 480 },
-    ]);
+    expect(app.device.encodedSizes).toEqual([expectedSize]);
   });
 
   test('a photo is sent with its EXIF position, and one without EXIF with a null point', async () => {

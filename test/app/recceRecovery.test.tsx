@@ -48,7 +48,7 @@ describe('draft', () => {
     expect(await screen.findByText(/storage on this device is full/)).toBeVisible();
   });
 
-  test('a discarded draft does not come back', async () => {
+  test('a discarded draft is not restored after a restart', async () => {
     const { site, openForm } = await createVisitScenario();
     const app = await openForm('recce');
     await enterText(app, 'Notes', 'Needs a ladder');

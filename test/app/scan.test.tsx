@@ -11,15 +11,15 @@ import { createProject, createSite } from '@/test/support/builders';
 const STORE_ID = '884912129741';
 const SITE_NAME = 'Ridge Road Stores';
 
-let admin: Actor;
+let administrator: Actor;
 let executive: Actor;
 let project: { id: string };
 
 beforeEach(async () => {
-  admin = await createOrganisation(backend);
-  executive = await createMember(admin, 'Field executive');
-  project = await createProject(admin);
-  await createSite(admin, project, { storeId: STORE_ID, name: SITE_NAME, assigneeId: executive.userId });
+  administrator = await createOrganisation(backend);
+  executive = await createMember(administrator, 'Field executive');
+  project = await createProject(administrator);
+  await createSite(administrator, project, { storeId: STORE_ID, name: SITE_NAME, assigneeId: executive.userId });
 });
 
 async function scanBarcode(app: TestApp, value: string) {
@@ -28,7 +28,7 @@ async function scanBarcode(app: TestApp, value: string) {
 }
 
 test('scanning an existing store ID opens its site', async () => {
-  const app = await renderApp(admin, `/projects/${project.id}?tab=sites`);
+  const app = await renderApp(administrator, `/projects/${project.id}?tab=sites`);
   await pressButton(app, 'Scan store ID');
 
   await scanBarcode(app, STORE_ID);
@@ -58,7 +58,10 @@ test('a downloaded site is found after a cold start in airplane mode', async () 
 });
 
 test('a store ID in several projects offers the choice', async () => {
-  await createSite(admin, await createProject(admin, { name: 'Window vinyls' }), { storeId: STORE_ID, name: 'Annexe' });
+  await createSite(administrator, await createProject(administrator, { name: 'Window vinyls' }), {
+    storeId: STORE_ID,
+    name: 'Annexe',
+  });
   const app = await renderApp(executive, '/scan');
   await scanBarcode(app, STORE_ID);
 
@@ -69,7 +72,7 @@ test('a store ID in several projects offers the choice', async () => {
 
 test('the store ID can be typed when the camera is denied', async () => {
   const app = await renderApp(executive, '/scan', {
-    configureDevice: (device) => device.camera.requestPermission.mockResolvedValue('blocked'),
+    configureDevice: (device) => device.camera.requestPermission.mockResolvedValue('denied'),
   });
   await screen.findByRole('button', { name: 'Open settings' });
 
@@ -89,7 +92,7 @@ test('an unknown store ID offers no "Add site" without that right', async () => 
 });
 
 test('a store that is scanned, added and surveyed offline arrives with its recce', async () => {
-  const app = await renderApp(await createMember(admin, ['site.create', 'recce.submit']), '/my-sites');
+  const app = await renderApp(await createMember(administrator, ['site.create', 'recce.submit']), '/my-sites');
   await waitUntilSitesAreStored();
   app.setOnline(false);
   await pressButton(app, 'Scan store ID');
@@ -106,7 +109,7 @@ test('a store that is scanned, added and surveyed offline arrives with its recce
   app.setOnline(true);
 
   await waitFor(async () => {
-    const { items } = await admin.call('listSites', { id: project.id, query: { storeId: 'ST-999' } });
+    const { items } = await administrator.call('listSites', { id: project.id, query: { storeId: 'ST-999' } });
     expect(items).toMatchObject([{ name: 'Canal Side Mart', recceStatus: 'submitted' }]);
   });
 });

@@ -76,7 +76,7 @@ function startSimulation(requestFaults: RequestFault[], restartFlags: boolean[])
         deleteItem: (item) => writeStorage(() => storage.deleteItem(item)),
       },
     );
-    launch.sender.wake();
+    launch.sender.schedulePass();
     return launch;
   }
 
@@ -85,7 +85,7 @@ function startSimulation(requestFaults: RequestFault[], restartFlags: boolean[])
   return {
     appliedItems: server.appliedItems,
     listStoredItems: () => storage.listItems(USER_ID),
-    enqueueItem: (item: NewOutboxItem) => void outbox.queue.putItem(item).then(outbox.sender.wake),
+    enqueueItem: (item: NewOutboxItem) => void outbox.queue.putItem(item).then(outbox.sender.schedulePass),
   };
 }
 

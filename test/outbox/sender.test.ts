@@ -27,15 +27,15 @@ async function startOutboxWith(...items: NewOutboxItem[]) {
 test('sends items oldest first', async () => {
   const outbox = await startOutboxWith(buildItem('c'), buildItem('a'), buildItem('b'));
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
 
   expect(outbox.listAttemptedRefs()).toEqual(['c', 'a', 'b']);
 });
 
-test('sends an item once when woken several times', async () => {
+test('sends an item once when several passes are scheduled', async () => {
   const outbox = await startOutboxWith(buildItem('recce'));
 
-  await Promise.all([outbox.sender.wake(), outbox.sender.wake(), outbox.sender.wake()]);
+  await Promise.all([outbox.sender.schedulePass(), outbox.sender.schedulePass(), outbox.sender.schedulePass()]);
 
   expect(outbox.listAttemptedRefs()).toEqual(['recce']);
 });
@@ -47,7 +47,7 @@ test.each([
   const outbox = await startOutboxWith(buildItem('recce'));
   outbox.sendRequest.mockRejectedValue(error);
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
   await vi.advanceTimersByTimeAsync(ONE_HOUR_MS);
 
   expect(await outbox.listItems()).toMatchObject([{ clientRef: 'recce', error: null }]);
@@ -62,7 +62,7 @@ test('doubles the retry delay up to one minute', async () => {
     throw buildConnectionError();
   });
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
   await vi.advanceTimersByTimeAsync(200_000);
 
   expect(attemptSeconds).toEqual([0, 1, 3, 7, 15, 31, 63, 123, 183]);
@@ -72,7 +72,7 @@ test('fails an item after five 500s in a row', async () => {
   const outbox = await startOutboxWith(buildItem('recce'));
   outbox.sendRequest.mockRejectedValue(buildHttpError(500));
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
   await vi.advanceTimersByTimeAsync(ONE_HOUR_MS);
 
   expect(outbox.sendRequest).toHaveBeenCalledTimes(5);
@@ -83,7 +83,7 @@ test('counts 500s again from zero after another response', async () => {
   const outbox = await startOutboxWith(buildItem('recce'));
   for (const status of [500, 500, 500, 500, 503, 500]) outbox.sendRequest.mockRejectedValueOnce(buildHttpError(status));
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
   await vi.advanceTimersByTimeAsync(ONE_HOUR_MS);
 
   expect(await outbox.listItems()).toEqual([]);
@@ -97,7 +97,7 @@ test('holds back only the later items of the site whose item failed', async () =
   );
   outbox.sendRequest.mockRejectedValueOnce(buildHttpError(409));
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
 
   expect(outbox.listAttemptedRefs()).toEqual(['recce', 'other recce']);
 });
@@ -106,7 +106,7 @@ test('holds back a new site while the creation of its project has failed', async
   const outbox = await startOutboxWith(buildItem('project'), { ...buildItem('site'), request: { id: 'project' } });
   outbox.sendRequest.mockRejectedValueOnce(buildHttpError(400));
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
 
   expect(outbox.listAttemptedRefs()).toEqual(['project']);
 });
@@ -114,10 +114,10 @@ test('holds back a new site while the creation of its project has failed', async
 test('sends a corrected item before the items that waited for it', async () => {
   const outbox = await startOutboxWith(buildItem('site'), buildItem('recce', { siteId: 'site' }));
   outbox.sendRequest.mockRejectedValueOnce(buildHttpError(409));
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
 
   await outbox.queue.putItem(buildItem('site'));
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
 
   expect(outbox.listAttemptedRefs()).toEqual(['site', 'site', 'recce']);
 });
@@ -126,7 +126,7 @@ test('uploads the files a second time, and no more, on photo_missing', async () 
   const outbox = await startOutboxWith(buildItem('recce', { photoCount: 2 }));
   outbox.sendRequest.mockRejectedValue(buildHttpError(409, 'photo_missing'));
 
-  await outbox.sender.wake();
+  await outbox.sender.schedulePass();
 
   expect(outbox.uploadFile).toHaveBeenCalledTimes(4);
   expect(await outbox.listItems()).toMatchObject([{ error: { code: 'photo_missing' } }]);

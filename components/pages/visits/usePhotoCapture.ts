@@ -5,7 +5,8 @@ import { LIMITS } from '@/domain/limits';
 import { useDevice } from '@/services/device/context';
 import { storePhoto } from '@/services/device/photoCapture';
 import type { PickedImage } from '@/services/device/types';
-import { useOutboxItemsFor } from '@/services/outbox/hooks';
+import { deleteUnqueuedFiles } from '@/services/outbox/actions';
+import { useAppDispatch } from '@/services/redux/hooks';
 import { useStorageOwner } from '@/services/session/hooks';
 import {
   deletePhotoRequest,
@@ -29,7 +30,7 @@ export type PhotoCapture = ReturnType<typeof usePhotoCapture>;
 export function usePhotoCapture(formId: VisitFormId, form: DraftForm, { saveValues, expandElement }: FormActions) {
   const device = useDevice();
   const owner = useStorageOwner();
-  const outboxItems = useOutboxItemsFor(formId.siteId);
+  const dispatch = useAppDispatch();
   const [activeTarget, setActiveTarget] = useState<PhotoTarget | null>(null);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
@@ -47,8 +48,9 @@ export function usePhotoCapture(formId: VisitFormId, form: DraftForm, { saveValu
       const images = await getImages();
       await deletePhotoRequest(owner);
       const remainingCount = getRemainingCount(target);
-      if (images.length > remainingCount)
+      if (images.length > remainingCount) {
         showToast(`Only the first ${LIMITS.photosPerElement} photos are kept.`, 'info');
+      }
       // One at a time, because several decoded photos can exhaust a phone's memory.
       for (const image of images.slice(0, remainingCount)) {
         await appendImage(target, image).catch(() => showToast(PHOTO_ERROR_MESSAGE, 'error'));
@@ -86,9 +88,7 @@ export function usePhotoCapture(formId: VisitFormId, form: DraftForm, { saveValu
 
   /** Keeps the files of a failed outbox item, which the user may still retry unchanged. */
   function deletePhotoFiles(photos: readonly DraftPhoto[]) {
-    const queuedRefs = outboxItems.flatMap((item) => item.uploads).map((upload) => upload.file.fileRef);
-    const unusedFiles = listLocalFiles(photos).filter((file) => !queuedRefs.includes(file.fileRef));
-    void Promise.allSettled(unusedFiles.map(device.files.deleteFile));
+    void dispatch(deleteUnqueuedFiles(owner.userId, listLocalFiles(photos)));
   }
 
   return {

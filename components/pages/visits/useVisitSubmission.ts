@@ -37,14 +37,13 @@ export function useVisitSubmission(formId: VisitFormId, site: SiteDetail, form: 
   }
 
   return async function submitVisit(body: VisitBody) {
-    const photos = listDraftFiles(form.getValues());
     const result = await submit(
       { body },
       {
         title: joinDetails(getFormTitle(formId), site.storeId),
         subtitle: site.name,
         siteId: site.id,
-        photos,
+        photos: listDraftFiles(form.getValues()),
         draftKey: getDraftKey(formId),
         supersededRef: queuedCheckIn?.clientRef,
         formRoute: getFormRoute(formId),
@@ -60,13 +59,8 @@ export function useVisitSubmission(formId: VisitFormId, site: SiteDetail, form: 
       return applyFieldErrors(form, { ...result.error, fieldErrors: distanceReason ? { distanceReason } : {} });
     }
 
-    const removedUploads = failedVisit?.uploads.filter(
-      ({ file }) => !photos.some((photo) => photo.fileRef === file.fileRef),
-    );
-    await Promise.allSettled([
-      ...(removedUploads ?? []).map(({ file }) => device.files.deleteFile(file)),
-      formId.isOutcome && clearDraftCheckIn(owner, site.id, formId.kind),
-    ]);
+    // The outcome is already in the outbox, so a storage failure here must not withhold its confirmation.
+    if (formId.isOutcome) await Promise.allSettled([clearDraftCheckIn(owner, site.id, formId.kind)]);
     if (navigation.isFocused()) replaceFormsWithConfirmation(result.clientRef);
   };
 }
