@@ -69,7 +69,6 @@ export const layout = {
   sidebarWidth: 240,
   formMaxWidth: 640,
   pagePadding: 16,
-  widePagePadding: 32,
   cardGap: 12,
   floatingButtonClearance: 72,
 } as const;

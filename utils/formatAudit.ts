@@ -101,7 +101,7 @@ function formatScalarDetails(field: ScalarField, { oldValues, newValues, currenc
   return buildDetails(field, FIELD_FORMATS[field].label, oldText, newText);
 }
 
-function formatRights(rights: Right[] = [], excludedRights: Right[] = []): string {
+function formatRightLabels(rights: Right[] = [], excludedRights: Right[] = []): string {
   const labels = rights.filter((right) => !excludedRights.includes(right)).map((right) => RIGHT_LABELS[right]);
   return labels.join(', ') || NO_VALUE_TEXT;
 }
@@ -109,10 +109,10 @@ function formatRights(rights: Right[] = [], excludedRights: Right[] = []): strin
 function formatRightDetails({ oldValues, newValues }: EntryValues): AuditDetail[] {
   const oldRights = oldValues?.rights;
   const newRights = newValues?.rights;
-  if (!oldRights || !newRights) return buildDetails('rights', 'Rights', formatRights(newRights ?? oldRights));
+  if (!oldRights || !newRights) return buildDetails('rights', 'Rights', formatRightLabels(newRights ?? oldRights));
   return [
-    ...buildDetails('addedRights', 'Rights added', formatRights(newRights, oldRights)),
-    ...buildDetails('removedRights', 'Rights removed', formatRights(oldRights, newRights)),
+    ...buildDetails('addedRights', 'Rights added', formatRightLabels(newRights, oldRights)),
+    ...buildDetails('removedRights', 'Rights removed', formatRightLabels(oldRights, newRights)),
   ];
 }
 

@@ -35,7 +35,7 @@ export function AdaptiveList<Item>(props: AdaptiveListProps<Item>) {
       <ItemList
         {...itemSource}
         renderItem={(item) => (
-          <Card className="grow justify-between" onPress={onItemPress && (() => onItemPress(item))}>
+          <Card className="grow" onPress={onItemPress && (() => onItemPress(item))}>
             {renderCardContent(item)}
           </Card>
         )}

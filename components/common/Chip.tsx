@@ -17,13 +17,12 @@ type ChipProps = {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   dotTone?: Tone;
-  icon?: IconName;
   trailingIcon?: IconName;
   accessibilityLabel?: string;
 };
 
 export function Chip(props: ChipProps) {
-  const { label, onPress, role = 'button', isSelected = false, dotTone, icon, trailingIcon } = props;
+  const { label, onPress, role = 'button', isSelected = false, dotTone, trailingIcon } = props;
   const color = isSelected ? 'white' : 'ink';
   const choiceProps = role === 'button' ? {} : { 'aria-checked': isSelected, ...getSpaceKeyProps(onPress) };
 
@@ -46,7 +45,6 @@ export function Chip(props: ChipProps) {
             <Dot tone={dotTone} />
           </View>
         )}
-        {icon && <Icon name={icon} size={16} color={color} />}
         <Text color={color} numberOfLines={1} className="shrink">
           {label}
         </Text>

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import type { ZodType } from 'zod';
 
 import { Button } from './Button';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { TextField } from './TextField';
-import type { ZodType } from 'zod';
 
 type ConfirmSheetProps = {
   isOpen: boolean;

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Checkbox } from './ChoiceRows';
@@ -6,8 +6,9 @@ import { joinClassNames } from './classNames';
 import { Icon } from './Icon';
 import { ItemList, type ItemSource } from './ItemList';
 import { Text } from './Text';
+import { useLayoutWidth } from './useLayoutWidth';
 
-export type TableSort<SortKey extends string = string> = { key: SortKey; isDescending: boolean };
+type TableSort<SortKey extends string = string> = { key: SortKey; isDescending: boolean };
 
 export type TableColumn<Item, SortKey extends string = string> = {
   title: string;
@@ -46,11 +47,7 @@ type DataTableProps<Item, SortKey extends string> = ItemSource<Item> &
     onRowPress?: (item: Item) => void;
   };
 
-function getCellStyle({
-  width,
-  flex = 1,
-  isRightAligned,
-}: Pick<TableColumn<never>, 'width' | 'flex' | 'isRightAligned'>) {
+function getCellStyle({ width, flex = 1, isRightAligned }: Omit<TableColumn<unknown>, 'renderCell'>) {
   const size = width ? { width } : { flex };
   return { ...size, paddingHorizontal: 8, alignItems: isRightAligned ? 'flex-end' : 'stretch' } as const;
 }
@@ -131,7 +128,7 @@ function TableRow<Item>({ item, isLast, columns, selection, onRowPress }: TableR
 /** A virtualised table in a card, for the wide layout. It fills its parent's height. */
 export function DataTable<Item, SortKey extends string = string>(props: DataTableProps<Item, SortKey>) {
   const { accessibilityLabel, columns, toolbar, selection, onRowPress, sort, onSortChange, ...itemSource } = props;
-  const [tableWidth, setTableWidth] = useState(Infinity);
+  const { width: tableWidth, onLayout } = useLayoutWidth(Infinity);
   const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
   const rowCount = itemSource.result.data?.length ?? 0;
   const hasRows = rowCount > 0;
@@ -142,13 +139,7 @@ export function DataTable<Item, SortKey extends string = string>(props: DataTabl
       {toolbar ? (
         <View className="flex-row flex-wrap items-center gap-2 border-b border-divider bg-card p-3">{toolbar}</View>
       ) : null}
-      <View
-        role={hasRows ? 'table' : 'group'}
-        aria-label={accessibilityLabel}
-        className="flex-1"
-        // A screen that is covered by another one reports a width of zero.
-        onLayout={({ nativeEvent }) => setTableWidth(nativeEvent.layout.width || tableWidth)}
-      >
+      <View role={hasRows ? 'table' : 'group'} aria-label={accessibilityLabel} className="flex-1" onLayout={onLayout}>
         {hasRows && (
           <View
             role="row"

@@ -4,7 +4,7 @@ import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import { formatCalendarDate, formatDate } from '@/utils/formatDate';
 
-import { PickerField, type PickerFieldProps } from './FieldFrame';
+import { PickerField, type PickerFieldProps } from './PickerField';
 import { Sheet } from './Sheet';
 import { useDisclosure } from './useDisclosure';
 

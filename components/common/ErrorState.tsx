@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { type ApiError, isAccessError, isConnectionError } from '@/services/api/apiError';
 
 import { Button } from './Button';

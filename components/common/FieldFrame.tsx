@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinClassNames } from './classNames';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Provided by the enclosing form's scroll view. Scrolls `view` into the viewport. */
@@ -12,7 +12,7 @@ export const ScrollToViewContext = createContext<((view: View) => void) | null>(
 export const ReportTypingContext = createContext<(() => void) | null>(null);
 
 /** react-hook-form calls `focus` on the first invalid field. */
-export type FieldHandle = { focus: () => void };
+type FieldHandle = { focus: () => void };
 
 export type FieldFrameProps = {
   error?: string;
@@ -59,52 +59,5 @@ export function getFieldBoxClassName(state: { isInvalid: boolean; isFocused?: bo
     isInvalid || isFocused ? 'border-2 px-[13px] py-1.5' : 'border border-input px-3.5 py-[7px]',
     isInvalid && 'border-red-solid',
     isFocused && !isInvalid && 'border-accent',
-  );
-}
-
-export type PickerFieldProps = FieldFrameProps & {
-  label: string;
-  placeholder?: string;
-  isDisabled?: boolean;
-};
-
-/** A field that displays `valueText` and opens a picker when pressed. */
-export function PickerField(props: PickerFieldProps & { valueText?: string; icon?: IconName; onPress: () => void }) {
-  const { label, valueText, placeholder = 'Choose', icon = 'chevronDown', isDisabled, onPress, ...frameProps } = props;
-
-  function openPicker() {
-    Keyboard.dismiss();
-    onPress();
-  }
-
-  return (
-    <FieldFrame {...frameProps}>
-      <Pressable
-        role="button"
-        aria-label={valueText ? `${label}: ${valueText}` : label}
-        disabled={isDisabled}
-        onPress={openPicker}
-        className={joinClassNames(
-          getFieldBoxClassName({ isInvalid: Boolean(props.error), isDisabled }),
-          'active:bg-tint',
-        )}
-      >
-        <View className="flex-1">
-          <Text variant="caption" numberOfLines={1}>
-            {label}
-          </Text>
-          <Text
-            variant="title"
-            weight="regular"
-            color={valueText && !isDisabled ? 'ink' : 'muted'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-          >
-            {valueText || placeholder}
-          </Text>
-        </View>
-        <Icon name={icon} size={18} color="muted" />
-      </Pressable>
-    </FieldFrame>
   );
 }

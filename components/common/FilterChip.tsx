@@ -7,13 +7,12 @@ const UNFILTERED_VALUE = '';
 type FilterChipProps<Value extends string> = OptionSource<Value> & {
   label: string;
   value: Value | undefined;
-  /** Called with undefined when the user chooses `unfilteredLabel`. */
+  /** Called with undefined when the user chooses All. */
   onChange: (value: Value | undefined) => void;
-  unfilteredLabel?: string;
 };
 
 export function FilterChip<Value extends string>(props: FilterChipProps<Value>) {
-  const { label, value, onChange, options, unfilteredLabel = 'All', ...optionSource } = props;
+  const { label, value, onChange, options, ...optionSource } = props;
   const sheet = useDisclosure();
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
@@ -31,7 +30,7 @@ export function FilterChip<Value extends string>(props: FilterChipProps<Value>) 
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={label}
-        options={[{ value: UNFILTERED_VALUE, label: unfilteredLabel }, ...options]}
+        options={[{ value: UNFILTERED_VALUE, label: 'All' }, ...options]}
         selectedValues={[value ?? UNFILTERED_VALUE]}
         onSelect={(nextValue) => onChange(nextValue === UNFILTERED_VALUE ? undefined : nextValue)}
       />

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 
 import { layout } from '@/constants/theme';
@@ -12,6 +12,7 @@ import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 import { CardsSkeleton, RowsSkeleton } from './Skeleton';
 import { Spinner } from './Spinner';
+import { useLayoutWidth } from './useLayoutWidth';
 
 // Each card is padded by half the gap, so that columns get the same gap as rows.
 const CARD_INSET = layout.cardGap / 2;
@@ -75,18 +76,16 @@ function NextPageStatus<Item>({ result }: Pick<ItemSource<Item>, 'result'>) {
 export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
   const { result, getKey, renderItem, variant = 'cards', header, footer } = props;
   const hasCards = variant === 'cards';
-  const [listWidth, setListWidth] = useState(0);
-  const columnCount = props.columnCount ?? (hasCards && listWidth >= MIN_TWO_COLUMN_WIDTH ? 2 : 1);
+  const { width, onLayout } = useLayoutWidth(0);
+  const columnCount = props.columnCount ?? (hasCards && width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1);
   const cellStyle = hasCards ? CARD_CELL_STYLE : undefined;
 
   return (
-    <View
-      className={hasCards ? '-mx-4 flex-1' : 'flex-1'}
-      onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width || listWidth)}
-    >
+    <View className={hasCards ? '-mx-4 flex-1' : 'flex-1'} onLayout={onLayout}>
       <CoveredScreenPause>
         <FlashList
-          key={props.resetKey}
+          // FlashList keeps the row heights of two columns after a change to one.
+          key={`${columnCount}:${props.resetKey}`}
           ref={ref}
           {...RECYCLING_PROPS}
           data={result.data ?? []}

@@ -18,20 +18,18 @@ type ListRowProps = {
   hasChevron?: boolean;
   /** Removes the horizontal padding, for a row inside a padded card. */
   isFlush?: boolean;
-  isSelected?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
 };
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, leading, trailing, onPress, isSelected, isDestructive, isDisabled } = props;
+  const { title, subtitle, icon, leading, trailing, onPress, isDestructive, isDisabled } = props;
   const enabledTone = isDestructive ? 'red' : 'blue';
   const enabledColor = isDestructive ? 'danger' : 'ink';
   const className = joinClassNames(
     'flex-row items-center gap-3',
     props.isFlush ? 'min-h-11 rounded-photo' : 'min-h-14 px-4 py-2.5',
-    isSelected && 'bg-tint',
   );
   const content = (
     <>
@@ -54,7 +52,7 @@ export function ListRow(props: ListRowProps) {
       aria-label={props.accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={joinClassNames(className, 'active:bg-tint web:-outline-offset-2', !isSelected && 'hover:bg-subtle')}
+      className={joinClassNames(className, 'hover:bg-subtle active:bg-tint web:-outline-offset-2')}
     >
       {content}
     </Pressable>

@@ -1,10 +1,10 @@
-import { joinClassNames } from './classNames';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type Tone, tones } from '@/constants/theme';
 
 import { type Action, Button } from './Button';
+import { joinClassNames } from './classNames';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -15,12 +15,10 @@ type PhotoImageProps = {
   /** Loads the original instead of the thumbnail. */
   isFullSize?: boolean;
   contentFit?: 'cover' | 'contain';
-  /** Omit it when the enclosing control or the adjacent text names the photo. */
-  accessibilityLabel?: string;
 };
 
-export function PhotoImage(props: PhotoImageProps) {
-  const { photo, className, isFullSize, contentFit = 'cover', accessibilityLabel = '' } = props;
+/** Decorative: the enclosing control or the adjacent text names the photo. */
+export function PhotoImage({ photo, className, isFullSize, contentFit = 'cover' }: PhotoImageProps) {
   const { full, thumbnail, isMissing } = usePhotoSource(photo);
   const isOnline = useIsOnline();
   // A failed load is repeated when the connection changes, or when a recycled list row gets another photo.
@@ -36,8 +34,8 @@ export function PhotoImage(props: PhotoImageProps) {
           key={getPhotoKey(photo)}
           source={isFullSize ? full : thumbnail}
           contentFit={contentFit}
-          accessible={accessibilityLabel !== ''}
-          accessibilityLabel={accessibilityLabel}
+          accessible={false}
+          accessibilityLabel=""
           onLoad={() => setFailedAttemptKey(undefined)}
           onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { ReadResult } from '@/services/api/readHooks';
+import type { ApiError } from '@/services/api/apiError';
 
 import { ErrorState } from './ErrorState';
 import { CardsSkeleton } from './Skeleton';
 
+export type QuerySource<Data> = { data?: Data; error?: ApiError; refetch: () => void };
+
 type QueryViewProps<Data> = {
-  result: Pick<ReadResult<Data>, 'data' | 'error' | 'refetch'>;
+  result: QuerySource<Data>;
   skeleton?: ReactNode;
   /** Shows the smaller error state, for a card or a sheet. */
   isCompact?: boolean;

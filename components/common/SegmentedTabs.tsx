@@ -15,17 +15,16 @@ type SegmentedTabsProps<Value extends string> = {
   accessibilityLabel?: string;
   /** Defaults to false on a phone, where the tabs share their parent's width, and to true in the wide layout. */
   isContentWidth?: boolean;
-  className?: string;
 };
 
 export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>) {
   const isWide = useIsWide();
-  const { tabs, value, onChange, accessibilityLabel, isContentWidth = isWide, className } = props;
+  const { tabs, value, onChange, accessibilityLabel, isContentWidth = isWide } = props;
   return (
     <View
       role="tablist"
       aria-label={accessibilityLabel}
-      className={joinClassNames('flex-row rounded-[10px] bg-track px-[3px]', isContentWidth && 'self-start', className)}
+      className={joinClassNames('flex-row rounded-[10px] bg-track px-[3px]', isContentWidth && 'self-start')}
     >
       {tabs.map((tab) => {
         const isSelected = tab.value === value;

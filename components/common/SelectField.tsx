@@ -1,5 +1,5 @@
-import { PickerField, type PickerFieldProps } from './FieldFrame';
 import { OptionSheet, type OptionSource } from './OptionSheet';
+import { PickerField, type PickerFieldProps } from './PickerField';
 import { useDisclosure } from './useDisclosure';
 
 const MAX_LISTED_LABEL_COUNT = 3;

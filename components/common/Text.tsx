@@ -15,7 +15,7 @@ const VARIANTS = {
   display: { size: 'display', weight: 'bold', color: 'ink' },
 } satisfies Record<string, VariantStyle>;
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: keyof typeof VARIANTS;
   weight?: FontWeight;
   color?: ColorName;

@@ -1,4 +1,4 @@
-import { type ReactNode, use, useImperativeHandle, useRef, useState } from 'react';
+import { use, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -13,13 +13,10 @@ export type TextFieldProps = FieldFrameProps &
     isDisabled?: boolean;
     /** Marks the field invalid without the message, for narrow fields whose row displays it. */
     isErrorTextHidden?: boolean;
-    /** A unit or an icon button at the end of the box. */
-    trailing?: ReactNode;
   };
 
 export function TextField({ ref, ...props }: TextFieldProps) {
-  const { label, accessibilityLabel, error, hint, isDisabled, isErrorTextHidden, trailing, className, ...inputProps } =
-    props;
+  const { label, accessibilityLabel, error, hint, isDisabled, isErrorTextHidden, className, ...inputProps } = props;
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const reportTyping = use(ReportTypingContext);
@@ -69,7 +66,6 @@ export function TextField({ ref, ...props }: TextFieldProps) {
             )}
           />
         </View>
-        {typeof trailing === 'string' ? <Text color="muted">{trailing}</Text> : trailing}
       </Pressable>
     </FieldFrame>
   );

@@ -1,13 +1,12 @@
-import { MountLimit } from './MountLimit';
-import { DecoderPrefetch } from '@/components/pages/scan/DecoderPrefetch';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentProps, type ComponentType, type ReactNode, useMemo, useState } from 'react';
+import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useIsWide } from '@/components/common/useIsWide';
+import { DecoderPrefetch } from '@/components/pages/scan/DecoderPrefetch';
 import { InterruptedVisitRedirect } from '@/components/pages/visits/InterruptedVisitRedirect';
 import { VisitThumbnailPrefetch } from '@/components/pages/visits/VisitThumbnailPrefetch';
 import { navigationTheme } from '@/constants/libraryThemes';
@@ -16,6 +15,7 @@ import { useMember } from '@/services/session/hooks';
 import { joinDetails } from '@/utils/formatText';
 
 import { createLinking, type DrawerParamList } from './linking';
+import { MountLimit } from './MountLimit';
 import { RouteGuard } from './RouteGuard';
 import {
   canOpenRoute,
@@ -37,11 +37,13 @@ const Tabs = createBottomTabNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false };
 
-function renderGuardedPage({ route, children }: ComponentProps<typeof RouteGuard>) {
-  return <RouteGuard route={route}>{children}</RouteGuard>;
+type PageLayoutProps = { route: { key: string; name: string }; children: ReactNode };
+
+function renderGuardedPage({ route, children }: PageLayoutProps) {
+  return <RouteGuard routeName={route.name}>{children}</RouteGuard>;
 }
 
-function renderStackPage(props: ComponentProps<typeof RouteGuard> & { route: { key: string } }) {
+function renderStackPage(props: PageLayoutProps) {
   return <MountLimit routeKey={props.route.key}>{renderGuardedPage(props)}</MountLimit>;
 }
 

@@ -1,10 +1,10 @@
-import { useIsWide } from '@/components/common/useIsWide';
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
+import { useIsWide } from '@/components/common/useIsWide';
 import { useCachedAt, useIsOnline } from '@/services/connection/hooks';
 import { useOutboxItems } from '@/services/outbox/hooks';
 import { formatRelativeTime } from '@/utils/formatDate';

@@ -1,4 +1,3 @@
-import { useNavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useMember } from '@/services/session/hooks';
@@ -8,21 +7,14 @@ import { useAppNavigation } from './navigation';
 import { canOpenRoute } from './routes';
 import { UnavailableScreen } from './UnavailableScreen';
 
-// The stack mirrors the browser's history and so has no bound. Deeper screens remount from their params on Back.
-const MAX_MOUNTED_DEPTH = 5;
+type RouteGuardProps = { routeName: string; children: ReactNode };
 
-type RouteGuardProps = { route: { key: string; name: string }; children: ReactNode };
-
-/** Wraps every page: checks the route's rights, catches render errors and unmounts deeply covered screens. */
-export function RouteGuard({ route, children }: RouteGuardProps) {
+/** Wraps every page: checks the route's rights and catches render errors. */
+export function RouteGuard({ routeName, children }: RouteGuardProps) {
   const navigation = useAppNavigation();
   const member = useMember();
-  const isMounted = useNavigationState(
-    ({ index, routes }) => index - routes.findIndex(({ key }) => key === route.key) <= MAX_MOUNTED_DEPTH,
-  );
 
-  if (!isMounted) return null;
-  if (!canOpenRoute(member, route.name)) {
+  if (!canOpenRoute(member, routeName)) {
     return (
       <UnavailableScreen
         icon="lock"

@@ -1,4 +1,3 @@
-import { useBadgeCounts } from '@/services/api/notifications';
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { type Action, Button } from '@/components/common/Button';
 import { joinClassNames } from '@/components/common/classNames';
 import { FloatingButton } from '@/components/common/FloatingButton';
 import { useIsWide } from '@/components/common/useIsWide';
+import { useBadgeCounts } from '@/services/api/notifications';
 
 import { AppHeader } from './AppHeader';
 import { useAppNavigation } from './navigation';
@@ -50,7 +50,7 @@ function PhoneScreenHeader({ title, subtitle, actions = [], menuActions = [] }: 
 }
 
 function WideScreenHeader(props: ScreenProps) {
-  const { title, subtitle, badge, headerAccessory, primaryAction, actions, menuActions = [] } = props;
+  const { title, subtitle, badge, headerAccessory, primaryAction, actions, menuActions = [], isNarrow } = props;
   // The sidebar is outside every screen. This read refreshes its badges when the screen gains focus.
   useBadgeCounts();
   const breadcrumbs = props.breadcrumbs ?? (subtitle ? [{ label: subtitle }] : []);
@@ -69,7 +69,7 @@ function WideScreenHeader(props: ScreenProps) {
       <OverflowMenu title={title} actions={menuActions} />
     </>
   );
-  return <WideHeader title={title} breadcrumbs={breadcrumbs} badge={badge} trailing={trailing} />;
+  return <WideHeader title={title} breadcrumbs={breadcrumbs} badge={badge} trailing={trailing} isNarrow={isNarrow} />;
 }
 
 /** The frame of every signed-in page: header, offline banner, content and footer. */

@@ -1,4 +1,4 @@
-import { CommonActions, type NavigationAction } from '@react-navigation/native';
+import { type NavigationAction, usePreventRemoveContext } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,17 +13,22 @@ import { useDisclosure } from '@/components/common/useDisclosure';
 import { OrganisationSheet } from '@/components/pages/organisations/OrganisationSheet';
 import { useMember, useUser } from '@/services/session/hooks';
 
-import { buildRouteAction } from './navigation';
+import { buildPopToAction, buildRouteAction } from './navigation';
 import { NotificationBell } from './NotificationBell';
-import { ADMINISTRATION_SECTIONS, canOpenRoute, type SectionName, SECTIONS } from './routes';
+import { ADMINISTRATION_SECTIONS, canOpenRoute, type RouteName, type SectionName, SECTIONS } from './routes';
 import { useSectionBadges } from './useSectionBadges';
 
 const SIDEBAR_SECTIONS = ['Projects', 'MySites', 'Approvals', ...ADMINISTRATION_SECTIONS] as const;
 
-type SidebarProps = { activeSection?: SectionName; onNavigate: (action: NavigationAction) => void };
+type SidebarItemProps = {
+  section: SectionName;
+  activeSection?: SectionName;
+  text?: string;
+  leading?: ReactNode;
+  onOpen: (section: SectionName) => void;
+};
 
-function SidebarItem(props: SidebarProps & { section: SectionName; text?: string; leading?: ReactNode }) {
-  const { section, activeSection, onNavigate, text, leading } = props;
+function SidebarItem({ section, activeSection, text, leading, onOpen }: SidebarItemProps) {
   const { label, icon, selectedIcon } = SECTIONS[section];
   const badgeCount = useSectionBadges()[section] ?? 0;
   const isActive = section === activeSection;
@@ -33,7 +38,7 @@ function SidebarItem(props: SidebarProps & { section: SectionName; text?: string
       role="button"
       aria-label={[label, text, badgeCount].filter(Boolean).join(', ')}
       aria-current={isActive ? 'page' : undefined}
-      onPress={() => onNavigate(buildRouteAction(section))}
+      onPress={() => onOpen(section)}
       className={joinClassNames(
         'min-h-11 flex-row items-center gap-3 rounded-photo px-3 active:opacity-70 web:-outline-offset-2',
         isActive ? 'bg-tint' : 'hover:bg-page',
@@ -74,11 +79,20 @@ function OrganisationSwitcher() {
   );
 }
 
-export function Sidebar(props: SidebarProps) {
+type SidebarProps = { activeSection?: SectionName; onNavigate: (action: NavigationAction) => void };
+
+export function Sidebar({ activeSection, onNavigate }: SidebarProps) {
   const insets = useSafeAreaInsets();
   const member = useMember();
   const user = useUser();
   const userName = user.displayName ?? user.email;
+  const hasUnsavedInput = Object.values(usePreventRemoveContext().preventedRoutes).some((route) => route.preventRemove);
+
+  function openRoute(routeName: RouteName) {
+    onNavigate(hasUnsavedInput ? buildPopToAction(routeName) : buildRouteAction(routeName));
+  }
+
+  const itemProps = { activeSection, onOpen: openRoute };
 
   return (
     <View
@@ -92,14 +106,14 @@ export function Sidebar(props: SidebarProps) {
       <OrganisationSwitcher />
       <ScrollView contentContainerClassName="gap-0.5">
         {SIDEBAR_SECTIONS.filter((section) => canOpenRoute(member, section)).map((section) => (
-          <SidebarItem key={section} {...props} section={section} />
+          <SidebarItem key={section} {...itemProps} section={section} />
         ))}
       </ScrollView>
       <View className="flex-row items-center gap-1">
         <View className="flex-1">
-          <SidebarItem {...props} section="Profile" text={userName} leading={<Avatar name={userName} />} />
+          <SidebarItem {...itemProps} section="Profile" text={userName} leading={<Avatar name={userName} />} />
         </View>
-        <NotificationBell onPress={() => props.onNavigate(CommonActions.navigate('Notifications'))} />
+        <NotificationBell onPress={() => openRoute('Notifications')} />
       </View>
     </View>
   );

@@ -2,14 +2,22 @@ import { useRoute } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { joinClassNames } from '@/components/common/classNames';
 import { Text } from '@/components/common/Text';
 
-import { buildRouteAction, useAppNavigation } from './navigation';
+import { buildPopToAction, useAppNavigation } from './navigation';
 import { getRouteSection, SECTIONS } from './routes';
 
 export type Breadcrumb = { label: string; onPress?: () => void };
 
-type WideHeaderProps = { title: string; breadcrumbs: Breadcrumb[]; badge?: ReactNode; trailing?: ReactNode };
+type WideHeaderProps = {
+  title: string;
+  breadcrumbs: Breadcrumb[];
+  badge?: ReactNode;
+  trailing?: ReactNode;
+  /** Limits the header to the width of a form, so that `trailing` stays above the content. */
+  isNarrow?: boolean;
+};
 
 function BreadcrumbItem({ label, onPress }: Breadcrumb) {
   if (!onPress) {
@@ -34,20 +42,25 @@ function BreadcrumbItem({ label, onPress }: Breadcrumb) {
 }
 
 /** The wide layout's header. The route's section is prepended to `breadcrumbs`. */
-export function WideHeader({ title, breadcrumbs, badge, trailing }: WideHeaderProps) {
+export function WideHeader({ title, breadcrumbs, badge, trailing, isNarrow }: WideHeaderProps) {
   const navigation = useAppNavigation();
   const route = useRoute();
   const section = getRouteSection(route.name);
-  const trail = [...breadcrumbs];
+  const allBreadcrumbs = [...breadcrumbs];
   if (section && section !== route.name) {
-    trail.unshift({ label: SECTIONS[section].label, onPress: () => navigation.dispatch(buildRouteAction(section)) });
+    allBreadcrumbs.unshift({
+      label: SECTIONS[section].label,
+      onPress: () => navigation.dispatch(buildPopToAction(section)),
+    });
   }
 
   return (
-    <View className="min-h-[86px] flex-row items-center gap-4 px-8 pb-4 pt-6">
+    <View
+      className={joinClassNames('mx-8 min-h-[86px] flex-row items-center gap-4 pb-4 pt-6', isNarrow && 'max-w-form')}
+    >
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          {trail.map((breadcrumb, index) => (
+          {allBreadcrumbs.map((breadcrumb, index) => (
             <Fragment key={index}>
               {index > 0 && <Text variant="caption">/</Text>}
               <BreadcrumbItem {...breadcrumb} />

@@ -1,4 +1,4 @@
-import { CommonActions, type NavigationAction, useNavigation } from '@react-navigation/native';
+import { CommonActions, type NavigationAction, StackActions, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import { isTabName } from './routes';
@@ -16,4 +16,10 @@ export function useAppNavigation(): NativeStackNavigationProp<RootParamList> {
 export function buildRouteAction(routeName: string, params?: object): NavigationAction {
   if (isTabName(routeName)) return CommonActions.navigate('Tabs', { screen: routeName, params });
   return CommonActions.navigate(routeName, params);
+}
+
+/** Like `buildRouteAction`, but closes the current screen, so a form with unsaved input asks first. */
+export function buildPopToAction(routeName: string): NavigationAction {
+  if (isTabName(routeName)) return StackActions.popTo('Tabs', { screen: routeName });
+  return StackActions.popTo(routeName, undefined, { merge: true });
 }

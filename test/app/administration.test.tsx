@@ -1,11 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { RIGHT_LABELS } from '@/domain/rights';
 import { createMember, createOrganisation, createRole, findRoleId } from '@/test/support/actors';
 import { backend } from '@/test/support/app/backend';
 import { chooseOption, toggleCheckbox } from '@/test/support/app/choices';
 import { enterText, pressButton } from '@/test/support/app/interactions';
-import { renderApp } from '@/test/support/app/renderApp';
+import { renderApp, type TestApp } from '@/test/support/app/renderApp';
+import { getStoredBytes } from '@/test/support/app/stubAsyncStorage';
 import { createVendor } from '@/test/support/builders';
 
 describe('roles', () => {
@@ -70,14 +71,38 @@ describe('vendors', () => {
   });
 });
 
-test("the organisation's new name appears in the header", async () => {
-  const app = await renderApp(await createOrganisation(backend), '/organisation');
+describe('the organisation', () => {
+  async function renameOrganisation(app: TestApp, name: string): Promise<void> {
+    await enterText(app, 'Organisation name', name);
+    await pressButton(app, 'Save changes');
+  }
 
-  await enterText(app, 'Organisation name', 'Northline Branding');
-  await pressButton(app, 'Save changes');
+  test('shows its new name in the header', async () => {
+    const app = await renderApp(await createOrganisation(backend), '/organisation');
 
-  expect(await screen.findByText('Organisation saved')).toBeOnTheScreen();
-  expect(await screen.findByText('Northline Branding')).toBeOnTheScreen();
+    await renameOrganisation(app, 'Southgate Signs');
+
+    await screen.findByText('Organisation saved');
+    expect(await screen.findByText('Southgate Signs')).toBeOnTheScreen();
+  });
+
+  test('keeps its name when a queued change is reverted offline', async () => {
+    const administrator = await createOrganisation(backend, { name: 'Northline Branding' });
+    const app = await renderApp(administrator, '/organisation');
+    await screen.findByLabelText('Organisation name');
+    app.setOnline(false);
+    await renameOrganisation(app, 'Southgate Signs');
+    await screen.findByText('Queued');
+
+    await renameOrganisation(app, 'Northline Branding');
+    await screen.findByText(/2 items will send/);
+    app.setOnline(true);
+
+    await waitFor(() => expect(getStoredBytes('frontage/outbox/')).toBe(0));
+    expect((await administrator.call('listOwnMemberships', {})).items).toMatchObject([
+      { orgName: 'Northline Branding' },
+    ]);
+  });
 });
 
 describe('the audit log', () => {

@@ -67,7 +67,7 @@ describe('the invite form', () => {
     const email = createUniqueEmail();
     const app = await renderApp(await createOrganisation(backend), '/stakeholders/invite');
     await fillInvitation(app, email);
-    await app.setOnline(false);
+    app.setOnline(false);
 
     await pressButton(app, 'Send invitation');
 

@@ -65,6 +65,15 @@ test('asks before a form with typed text is closed', async ({ page, administrato
   await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
 });
 
+test('asks before the sidebar leaves a form with typed text', async ({ page, administrator }) => {
+  await openAs(page, administrator, '/projects/new');
+  await page.getByLabel('Project name').fill('Dealer Boards');
+
+  await page.getByRole('button', { name: 'Vendors' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+});
+
 test('returns the focus to a field when Escape closes its dialog', async ({ page, administrator }) => {
   await openAs(page, administrator, '/projects/new');
   const currencyField = page.getByRole('button', { name: /^Currency/ });

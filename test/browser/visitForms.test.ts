@@ -86,15 +86,21 @@ test('a small PNG without EXIF is stored as a JPEG of the same size, with no poi
   });
 });
 
-test("the viewer shows a draft's photos after a reload, and pages with the arrow keys", async ({
-  page,
-  administrator,
-}) => {
+test("a draft's photo is shown after a reload", async ({ page, administrator }) => {
+  await fillRecce(page, administrator);
+  await choosePhotos(page, [await createImage(300, 200).jpeg().toBuffer()]);
+
+  await page.reload();
+  await page.getByRole('button', { name: 'View photo 1 of 1' }).click();
+
+  await expect(page.getByAltText('Photo 1 of 1')).toHaveJSProperty('naturalWidth', 300);
+});
+
+test('an arrow key shows the next photo in the viewer', async ({ page, administrator }) => {
   await fillRecce(page, administrator);
   await choosePhotos(page, await Promise.all([300, 500].map((width) => createImage(width, 200).jpeg().toBuffer())));
-  await page.reload();
-
   await page.getByRole('button', { name: 'View photo 1 of 2' }).click();
+
   await page.keyboard.press('ArrowRight');
 
   await expect(page.getByAltText('Photo 2 of 2')).toHaveJSProperty('naturalWidth', 500);

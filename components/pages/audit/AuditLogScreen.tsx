@@ -55,9 +55,11 @@ function AuditCardContent({ entry }: { entry: AuditEntry }) {
     <>
       <AuditSubject entry={entry} />
       <AuditDetails entry={entry} />
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="grow flex-row items-end justify-between gap-3">
         <Author name={entry.userName} />
-        <Text variant="caption">{formatDateTime(entry.at)}</Text>
+        <Text variant="caption" className="pb-1">
+          {formatDateTime(entry.at)}
+        </Text>
       </View>
     </>
   );

@@ -1,4 +1,3 @@
-import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
@@ -11,15 +10,21 @@ import { FormScreen } from '@/components/layout/FormScreen';
 import { type OrganisationInput, organisationInputSchema } from '@/domain/api/organisations';
 import { isUnrestricted } from '@/domain/grants';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
-import { useReopenedFormValues } from '@/services/outbox/hooks';
+import { useQueuedWrites, useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { useMember } from '@/services/session/hooks';
 import { getChangedFields } from '@/utils/changedFields';
 
 export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }) {
   const member = useMember();
   const { submit } = useOutboxWrite('updateOrganisation', outboxRef);
-  const savedValues: OrganisationInput = { name: member.orgName, currency: member.orgCurrency };
+  const queuedChanges = useQueuedWrites('updateOrganisation').flatMap((item) => (item.error ? [] : item.request.body));
+  // Includes queuedChanges, so that reverting a queued change counts as a change.
+  const savedValues: OrganisationInput = Object.assign(
+    { name: member.orgName, currency: member.orgCurrency },
+    ...queuedChanges,
+  );
   const form = useForm({
     resolver: zodResolver(organisationInputSchema),
     defaultValues: useReopenedFormValues<OrganisationInput>(outboxRef) ?? savedValues,

@@ -15,9 +15,9 @@ export function FailedItemActions({ item, onDiscard }: { item: OutboxItem; onDis
   const { formRoute } = item;
 
   function openForm({ name, params }: NonNullable<OutboxItem['formRoute']>) {
-    if (item.orgId === member.orgId)
+    if (item.orgId === member.orgId) {
       navigation.dispatch(buildRouteAction(name, { ...params, outboxRef: item.clientRef }));
-    else showToast('This belongs to another organisation. Switch to it in Profile first.', 'info');
+    } else showToast('This belongs to another organisation. Switch to it in Profile first.', 'info');
   }
 
   return (

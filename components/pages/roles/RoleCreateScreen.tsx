@@ -1,5 +1,4 @@
-import { QueryView } from '@/components/common/QueryView';
-import { Screen } from '@/components/layout/Screen';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { hasRight } from '@/domain/rights';
 import { useRoles } from '@/services/api/roles';
 import { useMember } from '@/services/session/hooks';
@@ -12,13 +11,7 @@ export type RoleCreateScreenProps = { sourceRoleId?: string; outboxRef?: string 
 export function RoleCreateScreen({ sourceRoleId, outboxRef }: RoleCreateScreenProps) {
   const member = useMember();
   const roles = useRoles();
-  if (sourceRoleId && !roles.data) {
-    return (
-      <Screen isNarrow title="New role">
-        <QueryView result={roles} />
-      </Screen>
-    );
-  }
+  if (sourceRoleId && !roles.data) return <LoadingScreen isForm title="New role" result={roles} />;
 
   const sourceRole = roles.data?.find((role) => role.id === sourceRoleId);
   const initialValues = {

@@ -1,8 +1,8 @@
 import type { ActionList } from '@/components/common/ActionSheet';
 import { DeleteRecordSheet } from '@/components/common/DeleteRecordSheet';
 import { EmptyState } from '@/components/common/EmptyState';
-import { QueryView } from '@/components/common/QueryView';
 import { useDisclosure } from '@/components/common/useDisclosure';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { holdsAllRights } from '@/domain/grants';
@@ -26,19 +26,12 @@ export function RoleEditScreen({ roleId, outboxRef }: RoleEditScreenProps) {
     navigation.popTo('Roles');
   }
 
+  if (!roles.data) return <LoadingScreen isForm title="Role" result={roles} />;
   if (!role) {
+    const action = { label: 'See all roles', onPress: returnToRoles };
     return (
-      <Screen isNarrow title="Role">
-        <QueryView result={roles}>
-          {() => (
-            <EmptyState
-              icon="lock"
-              title="Role not found"
-              message="It may have been deleted."
-              action={{ label: 'See all roles', onPress: returnToRoles }}
-            />
-          )}
-        </QueryView>
+      <Screen title="Role">
+        <EmptyState icon="lock" title="Role not found" message="It may have been deleted." action={action} />
       </Screen>
     );
   }

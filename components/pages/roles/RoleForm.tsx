@@ -1,4 +1,3 @@
-import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 
@@ -14,6 +13,7 @@ import { RIGHTS } from '@/domain/rights';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { useMember } from '@/services/session/hooks';
 import { getChangedFields } from '@/utils/changedFields';
 import { formatQuantity } from '@/utils/formatNumber';

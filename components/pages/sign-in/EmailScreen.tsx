@@ -29,7 +29,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
       onBack={navigation.goBack}
       footer={<Button label="Send code" size="large" isLoading={isSubmitting} onPress={submitEmail} />}
     >
-      <StepHeading title="What’s your e-mail?">Use the address that your invitation was sent to.</StepHeading>
+      <StepHeading title="What’s your e-mail?">Use the address on your invitation.</StepHeading>
       <FormTextField
         form={form}
         name="email"

@@ -1,20 +1,19 @@
-import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { FormTextField } from '@/components/common/FormFields';
-import { QueryView } from '@/components/common/QueryView';
 import { showWriteToast } from '@/components/common/toasts';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { useAppNavigation } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
 import { inviteBatchInputSchema } from '@/domain/api/memberships';
 import { emailListSchema, splitEmailList } from '@/domain/emailList';
 import { formatNameList } from '@/domain/scopeDescriptions';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { formatQuantity } from '@/utils/formatNumber';
 
 import { accessFormSchema, describeVisibleSites, EMPTY_ACCESS_VALUES, toAccessInput } from './accessForm';
@@ -105,10 +104,6 @@ function InviteForm({ options, outboxRef }: { options: AccessOptions; outboxRef?
 
 export function InviteScreen({ outboxRef }: { outboxRef?: string }) {
   const options = useAccessOptions();
-  if (options.data) return <InviteForm options={options.data} outboxRef={outboxRef} />;
-  return (
-    <Screen isNarrow title={TITLE}>
-      <QueryView result={options} />
-    </Screen>
-  );
+  if (!options.data) return <LoadingScreen isForm title={TITLE} result={options} />;
+  return <InviteForm options={options.data} outboxRef={outboxRef} />;
 }

@@ -1,4 +1,3 @@
-import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
@@ -12,6 +11,7 @@ import type { MembershipDetail } from '@/domain/api/memberships';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { useMember } from '@/services/session/hooks';
 import { getChangedFields } from '@/utils/changedFields';
 

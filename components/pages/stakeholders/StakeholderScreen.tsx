@@ -1,7 +1,7 @@
 import { Card } from '@/components/common/Card';
 import { LabelledValue } from '@/components/common/LabelledValue';
 import { Notice } from '@/components/common/Notice';
-import { QueryView } from '@/components/common/QueryView';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { Screen } from '@/components/layout/Screen';
 import type { Membership } from '@/domain/api/memberships';
 import { holdsAllRights } from '@/domain/grants';
@@ -35,13 +35,8 @@ export function StakeholderScreen({ membershipId, outboxRef }: StakeholderScreen
   const membership = useMembership({ id: membershipId });
   const options = useAccessOptions();
 
-  if (!membership.data || !options.data) {
-    return (
-      <Screen isNarrow title="Stakeholder">
-        <QueryView<unknown> result={membership.data ? options : membership} />
-      </Screen>
-    );
-  }
+  if (!membership.data) return <LoadingScreen isForm title="Stakeholder" result={membership} />;
+  if (!options.data) return <LoadingScreen isForm title="Stakeholder" result={options} />;
   if (!holdsAllRights(member, membership.data.rights)) return <ReadOnlyStakeholder membership={membership.data} />;
   return <StakeholderForm membership={membership.data} options={options.data} outboxRef={outboxRef} />;
 }

@@ -1,4 +1,3 @@
-import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
@@ -11,6 +10,7 @@ import { type Vendor, type VendorInput, vendorInputSchema } from '@/domain/api/v
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { getChangedFields } from '@/utils/changedFields';
 
 type VendorSheetProps = {

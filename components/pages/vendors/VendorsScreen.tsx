@@ -42,7 +42,7 @@ export function VendorsScreen({ vendorId, outboxRef }: VendorsScreenProps) {
   const siteGroups = useScopeOptions({}).data?.siteGroups;
   const creationSheet = useDisclosure();
   const [vendorToDelete, setVendorToDelete] = useState<Vendor | null>(null);
-  const openVendor = vendors.data?.find((vendor) => vendor.id === vendorId);
+  const editedVendor = vendors.data?.find((vendor) => vendor.id === vendorId);
   const isCreating = creationSheet.isOpen || (outboxRef !== undefined && vendorId === undefined);
   const addAction: Action | false = getOwnVendorIds(member) === null && {
     label: 'Add vendor',
@@ -72,7 +72,7 @@ export function VendorsScreen({ vendorId, outboxRef }: VendorsScreenProps) {
 
   return (
     <Screen isFixed title="Vendors" subtitle={member.orgName} primaryAction={vendors.data?.length !== 0 && addAction}>
-      <QueuedWritesNotice endpointName="createVendor" />
+      {!isCreating && <QueuedWritesNotice endpointName="createVendor" />}
       <AdaptiveList
         accessibilityLabel="Vendors"
         result={vendors}
@@ -90,12 +90,12 @@ export function VendorsScreen({ vendorId, outboxRef }: VendorsScreenProps) {
         }}
       />
       {isCreating && <VendorSheet outboxRef={outboxRef} onClose={closeSheet} />}
-      {openVendor && (
+      {editedVendor && (
         <VendorSheet
-          vendor={openVendor}
+          vendor={editedVendor}
           outboxRef={outboxRef}
           onClose={closeSheet}
-          onDelete={() => confirmDeletion(openVendor)}
+          onDelete={() => confirmDeletion(editedVendor)}
         />
       )}
       {vendorToDelete && (

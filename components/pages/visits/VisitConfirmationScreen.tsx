@@ -62,7 +62,7 @@ export function VisitConfirmationScreen({ clientRef, ...formId }: VisitFormId & 
       <View className="grow rounded-card wide:bg-card">
         <EmptyState {...(isDiscarded ? DISCARDED_STATE : describeDelivery(formId, item, isOnline))}>
           {site && (
-            <Card className="mt-5 w-full max-w-96">
+            <Card className="mt-5 w-full max-w-96 wide:border wide:border-divider">
               <View className="flex-row items-center gap-3">
                 <IconTile icon="store" />
                 <View className="flex-1">

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
-import { CardsSkeleton } from '@/components/common/Skeleton';
+import { EmptyState, type EmptyStateProps } from '@/components/common/EmptyState';
+import { LoadingScreen } from '@/components/layout/LoadingScreen';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import type { SiteDetail } from '@/domain/api/sites';
@@ -48,33 +47,32 @@ function VisitLoader({ formId }: { formId: VisitFormId }) {
     );
   }
 
-  const viewSiteAction = { label: 'View site', onPress: () => navigation.popTo('Site', { siteId: formId.siteId }) };
+  const title = getFormTitle(formId);
+  if (!isAlreadySubmitted && !(refusal && draftResult.data)) {
+    return <LoadingScreen isForm title={title} result={site ? draftResult : siteResult} />;
+  }
 
-  function renderContent() {
-    if (isAlreadySubmitted) {
-      const action = { label: 'Open outbox', onPress: () => navigation.replace('Outbox') };
-      if (!queuedVisit)
-        return <EmptyState icon="clipboard" tone="grey" title="No longer in the outbox" action={viewSiteAction} />;
-      return (
-        <EmptyState
-          icon="cloudUpload"
-          title="Already in the outbox"
-          message="It will send by itself when you have a connection."
-          action={action}
-        />
-      );
+  function describeUnavailableForm(): EmptyStateProps {
+    if (isAlreadySubmitted && queuedVisit) {
+      return {
+        icon: 'cloudUpload',
+        title: 'Already in the outbox',
+        message: 'It will send by itself when you have a connection.',
+        action: { label: 'Open outbox', onPress: () => navigation.replace('Outbox') },
+      };
     }
-    if (draftResult.error) return <ErrorState error={draftResult.error} onRetry={draftResult.refetch} />;
-    if (siteResult.error && !site) return <ErrorState error={siteResult.error} onRetry={siteResult.refetch} />;
-    if (!refusal || draftResult.data === undefined) return <CardsSkeleton count={3} />;
-    return (
-      <EmptyState icon="clipboard" tone="grey" title="Nothing to fill in" message={refusal} action={viewSiteAction} />
-    );
+    return {
+      icon: 'clipboard',
+      tone: 'grey',
+      title: isAlreadySubmitted ? 'No longer in the outbox' : 'Nothing to fill in',
+      message: refusal ?? undefined,
+      action: { label: 'View site', onPress: () => navigation.popTo('Site', { siteId: formId.siteId }) },
+    };
   }
 
   return (
-    <Screen isNarrow title={getFormTitle(formId)} subtitle={site?.storeId}>
-      {renderContent()}
+    <Screen title={title} subtitle={site?.storeId}>
+      <EmptyState {...describeUnavailableForm()} />
     </Screen>
   );
 }

@@ -55,8 +55,12 @@ export function IdentityCard() {
       <View className="flex-row items-center gap-3">
         <Avatar name={user.displayName ?? user.email} size={56} />
         <View className="flex-1">
-          <Text variant="section">{user.displayName}</Text>
-          <Text color="muted">{user.email}</Text>
+          <Text variant="section" numberOfLines={2}>
+            {user.displayName}
+          </Text>
+          <Text color="muted" numberOfLines={1} ellipsizeMode="middle">
+            {user.email}
+          </Text>
           <QueuedBadge targetId={user.id} />
         </View>
         <IconButton icon="edit" variant="tile" label="Change name" onPress={nameSheet.open} className="-mr-1" />

@@ -16,7 +16,7 @@ export function StakeholderCardContent({ membership }: { membership: Membership 
   return (
     <>
       <StakeholderIdentity membership={membership} trailing={<MembershipStatusBadge membership={membership} />} />
-      <View>
+      <View className="grow">
         <Text variant="label">{membership.roleName}</Text>
         <Text color="muted">
           {joinDetails(
