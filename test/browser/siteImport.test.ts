@@ -40,3 +40,20 @@ test('imports its own error report once the cause is removed', async ({ page, ad
 
   await expect(page.getByRole('table', { name: 'Accepted rows' })).toContainText('0071=Corner Mart');
 });
+
+test('reports the first result when an import is retried after a lost response', async ({ page, administrator }) => {
+  await dropStoreList(page, administrator, 'Store ID,Name\n0071,Corner Mart');
+  // page.route cannot forward the file of a multipart request, so the response is dropped through CDP.
+  const session = await page.context().newCDPSession(page);
+  session.on('Fetch.requestPaused', ({ requestId }) =>
+    session.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' }),
+  );
+  await session.send('Fetch.enable', { patterns: [{ urlPattern: '*/sites/import', requestStage: 'Response' }] });
+  await page.getByRole('button', { name: 'Import 1 site' }).click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await session.detach();
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('group', { name: '1 imported' })).toBeVisible();
+});

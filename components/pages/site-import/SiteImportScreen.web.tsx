@@ -1,12 +1,12 @@
-import { EmptyState } from '@/components/common/EmptyState';
 import { Card } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
 import { CardsSkeleton } from '@/components/common/Skeleton';
 import { FooterButtons } from '@/components/layout/FooterButtons';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { useProjectBreadcrumb } from '@/components/pages/projects/useProjectBreadcrumb';
-import { useProject } from '@/services/api/projects';
+import type { Project } from '@/domain/api/projects';
 import { useDevice } from '@/services/device/context';
 import { formatQuantity } from '@/utils/formatNumber';
 
@@ -25,7 +25,7 @@ type ImportFooterProps = { state: ImportState; onImport: () => void; onOpenSites
 
 function ImportFooter({ state, onImport, onOpenSites }: ImportFooterProps) {
   if (state.savedResult) return <FooterButtons primary={{ label: 'View sites', onPress: onOpenSites }} />;
-  const readyCount = state.preview?.result && !state.errorMessage ? countAcceptedRows(state.preview.result) : 0;
+  const readyCount = state.preview?.result && !state.failure ? countAcceptedRows(state.preview.result) : 0;
   return (
     <FooterButtons
       note={state.activity === 'importing' ? undefined : 'This is a preview. No site has been saved.'}
@@ -40,12 +40,11 @@ function ImportFooter({ state, onImport, onOpenSites }: ImportFooterProps) {
   );
 }
 
-export function SiteImportScreen({ projectId }: { projectId: string }) {
+export function SiteImportScreen({ project }: { project: Project }) {
   const navigation = useAppNavigation();
   const { documents } = useDevice();
-  const project = useProject({ id: projectId }).data;
-  const breadcrumb = useProjectBreadcrumb({ id: projectId, name: project?.name ?? 'Project' });
-  const { state, uploadProgress, chooseFile, changeOptions, importSites } = useSiteImport(projectId);
+  const breadcrumb = useProjectBreadcrumb(project);
+  const { state, uploadProgress, chooseFile, changeOptions, importSites, retryActivity } = useSiteImport(project.id);
   const isDragging = useFileDrop(chooseFile);
 
   async function pickFile(): Promise<void> {
@@ -55,8 +54,8 @@ export function SiteImportScreen({ projectId }: { projectId: string }) {
 
   if (!state) {
     return (
-      <Screen title="Import sites" breadcrumbs={[breadcrumb]}>
-        {project?.status === 'closed' ? (
+      <Screen title="Import sites" subtitle={project.name} breadcrumbs={[breadcrumb]}>
+        {project.status === 'closed' ? (
           <EmptyState icon="lock" tone="grey" title="This project is closed" message="Reopen it to import sites." />
         ) : (
           <DropZone isDragging={isDragging} onPickFile={pickFile} />
@@ -65,16 +64,17 @@ export function SiteImportScreen({ projectId }: { projectId: string }) {
     );
   }
 
-  const { file, options, preview, activity, errorMessage, savedResult } = state;
+  const { file, options, preview, activity, failure, savedResult } = state;
   const isSaved = savedResult !== undefined;
-  const result = errorMessage ? null : (savedResult ?? preview?.result);
+  const result = failure ? null : (savedResult ?? preview?.result);
   const settings = preview &&
     !isSaved && { layout: preview.layout, options, isDisabled: activity === 'importing', onChange: changeOptions };
-  const openSites = () => navigation.popTo('Project', { projectId, tab: 'sites' });
+  const openSites = () => navigation.popTo('Project', { projectId: project.id, tab: 'sites' });
 
   return (
     <Screen
       title="Import sites"
+      subtitle={project.name}
       breadcrumbs={[breadcrumb]}
       footer={<ImportFooter state={state} onImport={importSites} onOpenSites={openSites} />}
     >
@@ -84,10 +84,8 @@ export function SiteImportScreen({ projectId }: { projectId: string }) {
         {settings && <ImportChoices {...settings} />}
       </Card>
       {!preview && activity && <CardsSkeleton />}
-      {errorMessage && (
-        <Notice tone="red" message={errorMessage} action={{ label: 'Retry', onPress: () => changeOptions({}) }} />
-      )}
-      {!errorMessage && preview?.mappingProblem && (
+      {failure && <Notice tone="red" message={failure.message} action={{ label: 'Retry', onPress: retryActivity }} />}
+      {!failure && preview?.mappingProblem && (
         <Notice tone="amber" title="Check the columns" message={preview.mappingProblem} />
       )}
       {isSaved && (

@@ -1,75 +1,79 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import uuid from 'react-native-uuid';
 
 import type { ImportOptions, ImportPreview, ImportResult } from '@/domain/api/siteImport';
-import { BYTES_PER_MEGABYTE, LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/limits';
 import { toApiError } from '@/services/api/apiError';
-import { callApi } from '@/services/api/callApi';
-import { useOnlineWrite } from '@/services/api/useOnlineWrite';
+import { callApi, writeSucceeded } from '@/services/api/callApi';
 import type { PickedDocument } from '@/services/device/types';
 import { useAppDispatch } from '@/services/redux/hooks';
+import { formatFileSize } from '@/utils/formatNumber';
+
+type Activity = 'previewing' | 'importing';
 
 export type ImportState = {
   file: PickedDocument;
   options: ImportOptions;
+  /** Changes with `file` and `options`, so that only the retry of an import counts as the same request. */
+  clientRef: string;
   /** The previous preview stays on screen while the next one loads. */
   preview?: ImportPreview;
-  activity?: 'previewing' | 'importing';
-  errorMessage?: string;
+  activity?: Activity;
+  failure?: { activity: Activity; message: string };
   savedResult?: ImportResult;
 };
 
+const TOO_LARGE_MESSAGE = `This file is larger than the limit of ${formatFileSize(LIMITS.importBytes)}.`;
+
 export function useSiteImport(projectId: string) {
   const dispatch = useAppDispatch();
-  const importWrite = useOnlineWrite('importSites');
   const [state, setState] = useState<ImportState | null>(null);
   const [uploadProgress, setUploadProgress] = useState(0);
-  const latestRequestNumber = useRef(0);
 
-  async function loadPreview(request: Pick<ImportState, 'file' | 'options' | 'preview'>): Promise<void> {
-    const { file, options } = request;
-    const requestNumber = ++latestRequestNumber.current;
+  async function runActivity(activity: Activity, base: ImportState, sendRequest: () => Promise<Partial<ImportState>>) {
+    setUploadProgress(0);
+    setState({ ...base, activity });
+    const outcome = await sendRequest().catch((error: unknown) => ({
+      failure: { activity, message: toApiError(error).message },
+    }));
+    // The response is ignored when the user has since chosen another file or other options.
+    setState((current) => (current?.clientRef === base.clientRef ? { ...base, ...outcome } : current));
+  }
+
+  async function loadPreview({ file, options, preview }: Pick<ImportState, 'file' | 'options' | 'preview'>) {
+    const base = { file, options, preview, clientRef: uuid.v4() };
     if ((file.sizeBytes ?? 0) > LIMITS.importBytes) {
-      setState({
-        ...request,
-        errorMessage: `This file is larger than the limit of ${LIMITS.importBytes / BYTES_PER_MEGABYTE} MB.`,
-      });
-      return;
+      return setState({ ...base, failure: { activity: 'previewing', message: TOO_LARGE_MESSAGE } });
     }
-
-    setUploadProgress(0);
-    setState({ ...request, activity: 'previewing' });
-    const outcome = await dispatch(
-      callApi('previewImport', { id: projectId, body: { options } }, { file, onUploadProgress: setUploadProgress }),
-    ).then(
-      (preview) => ({ preview }),
-      (error: unknown) => ({ errorMessage: toApiError(error).message }),
-    );
-    if (requestNumber === latestRequestNumber.current) setState({ ...request, ...outcome });
+    const upload = { file, onUploadProgress: setUploadProgress };
+    await runActivity('previewing', base, async () => ({
+      preview: await dispatch(callApi('previewImport', { id: projectId, body: { options } }, upload)),
+    }));
   }
 
-  async function chooseFile(file: PickedDocument): Promise<void> {
-    if (state?.activity !== 'importing') await loadPreview({ file, options: {} });
-  }
-
-  async function changeOptions(changes: ImportOptions): Promise<void> {
-    if (state)
-      await loadPreview({ file: state.file, preview: state.preview, options: { ...state.options, ...changes } });
-  }
-
-  async function importSites(): Promise<void> {
+  async function importSites() {
     if (!state) return;
-    const { file, options } = state;
-    setUploadProgress(0);
-    setState({ ...state, activity: 'importing' });
-    const result = await importWrite.submit(
-      { id: projectId, body: { options } },
-      { file, onUploadProgress: setUploadProgress },
-    );
-    setState({
-      ...state,
-      ...(result.status === 'sent' ? { savedResult: result.response } : { errorMessage: result.error.message }),
+    const { file, options, clientRef } = state;
+    const upload = { file, onUploadProgress: setUploadProgress };
+    const request = { id: projectId, body: { options, clientRef } };
+    await runActivity('importing', { ...state, failure: undefined }, async () => {
+      const savedResult = await dispatch(callApi('importSites', request, upload));
+      dispatch(writeSucceeded('importSites'));
+      return { savedResult };
     });
   }
 
-  return { state, uploadProgress, chooseFile, changeOptions, importSites };
+  async function chooseFile(file: PickedDocument) {
+    if (state?.activity !== 'importing') await loadPreview({ file, options: {} });
+  }
+
+  async function changeOptions(changes: ImportOptions) {
+    if (state) await loadPreview({ ...state, options: { ...state.options, ...changes } });
+  }
+
+  async function retryActivity() {
+    await (state?.failure?.activity === 'importing' ? importSites() : changeOptions({}));
+  }
+
+  return { state, uploadProgress, chooseFile, changeOptions, importSites, retryActivity };
 }

@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { downloadTemplate } from '@/components/pages/site-import/workbooks';
-import { BYTES_PER_MEGABYTE, LIMITS } from '@/domain/limits';
-import { formatQuantity } from '@/utils/formatNumber';
+import { LIMITS } from '@/domain/limits';
+import { formatFileSize, formatQuantity } from '@/utils/formatNumber';
 
 export function DropZone({ isDragging, onPickFile }: { isDragging: boolean; onPickFile: () => void }) {
   return (
@@ -25,7 +25,7 @@ export function DropZone({ isDragging, onPickFile }: { isDragging: boolean; onPi
         <View className="items-center gap-4 pt-4">
           <TextLink icon="download" label="Download a template" onPress={downloadTemplate} />
           <Text variant="caption">
-            Up to {formatQuantity(LIMITS.importRowCount, 'row')} and {LIMITS.importBytes / BYTES_PER_MEGABYTE} MB
+            Up to {formatQuantity(LIMITS.importRowCount, 'row')} and {formatFileSize(LIMITS.importBytes)}
           </Text>
         </View>
       </EmptyState>
