@@ -6,7 +6,7 @@ type Params = { projectId: string; siteId?: string };
 
 export function CostCreatePage({ route }: PageProps<Params>) {
   return (
-    <ProjectLoader projectId={route.params.projectId} title="Add cost">
+    <ProjectLoader isForm projectId={route.params.projectId} title="Add cost">
       {(project) => <CostCreateScreen project={project} siteId={route.params.siteId} />}
     </ProjectLoader>
   );

@@ -6,7 +6,7 @@ type Params = { projectId: string; outboxRef?: string };
 
 export function ProjectEditPage({ route }: PageProps<Params>) {
   return (
-    <ProjectLoader projectId={route.params.projectId} title="Edit project">
+    <ProjectLoader isForm projectId={route.params.projectId} title="Edit project">
       {(project) => <ProjectEditScreen project={project} outboxRef={route.params.outboxRef} />}
     </ProjectLoader>
   );

@@ -6,7 +6,7 @@ type Params = { projectId: string; outboxRef?: string };
 
 export function RateCardPage({ route }: PageProps<Params>) {
   return (
-    <ProjectLoader projectId={route.params.projectId} title="Rate card">
+    <ProjectLoader isForm projectId={route.params.projectId} title="Rate card">
       {(project) => <RateCardScreen project={project} outboxRef={route.params.outboxRef} />}
     </ProjectLoader>
   );

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, createOrganisation, type Actor } from '@/test/support/actors';
 import { backend } from '@/test/support/app/backend';
+import { toggleCheckbox } from '@/test/support/app/choices';
 import { enterText, pressButton } from '@/test/support/app/interactions';
 import { renderApp } from '@/test/support/app/renderApp';
 import {
@@ -93,7 +94,7 @@ describe('a check-in 350 m from the site', () => {
     const recce = await surveyStore('ST-101', DISTANT_CHECK_IN);
     const app = await openApproval(recce);
 
-    await app.user.press(await screen.findByRole('checkbox', { name: 'Move the pin here' }));
+    await toggleCheckbox(app, 'Move the pin here');
     await pressButton(app, 'Approve');
 
     await screen.findByText('Recce approved · ST-101');
@@ -112,21 +113,33 @@ describe('rejecting a recce', () => {
     expect(app.network.countRequests('decideApproval')).toBe(0);
   });
 
-  test('with a common reason returns it to Draft and notifies the submitter', async () => {
+  async function rejectAsBlurry() {
     const recce = await surveyStore('ST-101');
     const app = await openApproval(recce);
-
     await pressButton(app, 'Reject');
-    await app.user.press(screen.getByRole('checkbox', { name: 'Blurry' }));
+    await toggleCheckbox(app, 'Blurry');
     await pressButton(app, 'Reject and notify');
-
     await screen.findByText('Recce rejected · ST-101');
-    const notifications = await surveyor.call('listNotifications', {});
+    return recce;
+  }
+
+  test('with a common reason returns it to Draft', async () => {
+    const recce = await rejectAsBlurry();
+
     expect(await getSite(recce)).toMatchObject({
       recceStatus: 'draft',
       rejection: { comment: 'The photos are blurry.' },
     });
-    expect(notifications.items[0]?.body).toContain('The photos are blurry.');
+  });
+
+  test('notifies the submitter', async () => {
+    const recce = await rejectAsBlurry();
+
+    const { items } = await surveyor.call('listNotifications', {});
+    expect(items[0]).toMatchObject({
+      body: expect.stringContaining('The photos are blurry.'),
+      subjectPath: expect.stringContaining(recce.siteId),
+    });
   });
 });
 
@@ -163,7 +176,7 @@ test('a decision that comes second is told who decided', async () => {
   expect(await screen.findByText('ST-101: Already rejected by Anil Kapadia.')).toBeOnTheScreen();
 });
 
-test('an offline decision is queued, and sent on reconnecting', async () => {
+test('an offline decision is sent on reconnecting', async () => {
   const recce = await surveyStore('ST-101');
   const app = await openInbox();
   await pressButton(app, /Store ST-101/);

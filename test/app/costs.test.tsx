@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createMember, createOrganisation } from '@/test/support/actors';
 import { backend } from '@/test/support/app/backend';
+import { chooseOption } from '@/test/support/app/choices';
 import { enterText, pressButton } from '@/test/support/app/interactions';
 import { renderApp, type TestApp } from '@/test/support/app/renderApp';
 import {
@@ -21,7 +22,7 @@ async function createCappedProject() {
 }
 
 async function fillCostForm(app: TestApp, amount: string) {
-  await app.user.press(await screen.findByRole('radio', { name: 'Printing' }));
+  await chooseOption(app, 'Printing');
   await enterText(app, 'Amount (INR)', amount);
   await enterText(app, 'Description', 'Backlit flex');
 }

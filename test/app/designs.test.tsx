@@ -65,6 +65,27 @@ test('a design needs artwork', async () => {
   expect(await screen.findByText('Choose the artwork to upload')).toBeVisible();
 });
 
+test('a design that failed in the outbox reopens with its artwork', async () => {
+  const app = await renderApp(designer, `/sites/${site.id}/designs/new`);
+  await pressButton(app, 'Choose artwork');
+  app.setOnline(false);
+  await pressButton(app, 'Submit for approval');
+  await screen.findByText(/^Queued\./);
+  await pressButton(app, 'Outbox');
+  // A site takes no second design while one is pending.
+  const pendingDesign = await submitDesign();
+  app.setOnline(true);
+  await screen.findByText('Failed');
+  await rejectSubmission(approver, pendingDesign);
+
+  await pressButton(app, 'Open');
+  await pressButton(app, 'Submit for approval');
+
+  await screen.findByText('Design submitted for approval');
+  const { designs } = await designer.call('getSite', { id: site.id });
+  expect(designs[0]).toMatchObject({ version: 2, fileName: 'quote.pdf' });
+});
+
 test('reopening an approved recce returns it to Draft', async () => {
   const app = await renderApp(approver, `/sites/${site.id}`);
   await screen.findByText('Recce · Approved');

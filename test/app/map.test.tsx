@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { type Actor, createMember, createOrganisation } from '@/test/support/actors';
 import { backend } from '@/test/support/app/backend';
+import { toggleCheckbox } from '@/test/support/app/choices';
 import { pressButton } from '@/test/support/app/interactions';
 import { renderApp } from '@/test/support/app/renderApp';
 import { StubMap, StubMapWithoutTiles } from '@/test/support/app/StubMap';
@@ -74,7 +75,7 @@ test('shows only the statuses selected in the legend', async () => {
   const app = await openMap(administrator, project);
   await screen.findByRole('button', SOUTH_PIN);
 
-  await app.user.press(screen.getByRole('checkbox', { name: 'Pending' }));
+  await toggleCheckbox(app, 'Pending');
 
   await waitFor(() => expect(screen.queryByRole('button', SOUTH_PIN)).toBeNull());
   expect(screen.getByRole('button', NORTH_PIN)).toBeOnTheScreen();

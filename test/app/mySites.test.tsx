@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { offlineSiteSchema, type OfflineSite } from '@/domain/api/mySites';
 import { defineCollection } from '@/services/storage/collections';
@@ -23,18 +22,22 @@ import {
 } from '@/test/support/builders';
 import { createAssignedSites } from '@/test/support/siteLists';
 
-let admin: Actor;
+let administrator: Actor;
 let executive: Actor;
 let project: { id: string };
 
 beforeEach(async () => {
-  admin = await createOrganisation(backend);
-  executive = await createMember(admin, 'Field executive');
-  project = await createProject(admin);
+  administrator = await createOrganisation(backend);
+  executive = await createMember(administrator, 'Field executive');
+  project = await createProject(administrator);
 });
 
 function createOwnSite(name: string, distanceM = 0) {
-  return createSite(admin, project, { name, location: getPointAtDistance(distanceM), assigneeId: executive.userId });
+  return createSite(administrator, project, {
+    name,
+    location: getPointAtDistance(distanceM),
+    assigneeId: executive.userId,
+  });
 }
 
 async function openMySites() {
@@ -58,7 +61,7 @@ async function openMySitesOffline() {
 test('lists rejected work first and then the nearest', async () => {
   await createOwnSite('Distant shop', 5000);
   await createOwnSite('Nearby shop', 100);
-  await rejectSubmission(admin, await submitRecce(executive, await createOwnSite('Rejected shop', 9000)));
+  await rejectSubmission(administrator, await submitRecce(executive, await createOwnSite('Rejected shop', 9000)));
 
   await openMySites();
 
@@ -81,8 +84,8 @@ test('lists a submitted site under Waiting', async () => {
 });
 
 test('says that a surveyed site is waiting for its design', async () => {
-  project = await createProject(admin, { requiresDesignApproval: true });
-  await approveSubmission(admin, await submitRecce(executive, await createOwnSite('Surveyed shop')));
+  project = await createProject(administrator, { requiresDesignApproval: true });
+  await approveSubmission(administrator, await submitRecce(executive, await createOwnSite('Surveyed shop')));
 
   await renderApp(executive, '/my-sites?tab=waiting');
 
@@ -93,7 +96,11 @@ test.each([
   ['Call ST-101', 'openDialer', '98200 11111'],
   ['Directions to ST-101', 'openDirections', SITE_LOCATION],
 ] as const)('"%s" calls %s with the details of the site', async (label, linkName, expectedArgument) => {
-  await createSite(admin, project, { storeId: 'ST-101', contactPhone: '98200 11111', assigneeId: executive.userId });
+  await createSite(administrator, project, {
+    storeId: 'ST-101',
+    contactPhone: '98200 11111',
+    assigneeId: executive.userId,
+  });
   const app = await openMySites();
 
   await pressButton(app, label);
@@ -105,7 +112,7 @@ test('does not download unchanged sites again', async () => {
   await createOwnSite('Kept shop');
   const removedSite = await createOwnSite('Removed shop');
   const app = await openMySites();
-  await admin.call('deleteSite', { id: removedSite.id, body: {} });
+  await administrator.call('deleteSite', { id: removedSite.id, body: {} });
 
   await app.restart('/my-sites');
 
@@ -115,7 +122,7 @@ test('does not download unchanged sites again', async () => {
 
 describe('a cold start in airplane mode', () => {
   test('finds and surveys one of 2,000 sites', async () => {
-    await createAssignedSites(admin, project, executive, 2000);
+    await createAssignedSites(administrator, project, executive, 2000);
     const app = await openMySitesOffline();
     await screen.findByText('2,000 to visit');
 
@@ -130,7 +137,7 @@ describe('a cold start in airplane mode', () => {
   });
 
   test('runs the deployment form on the downloaded elements', async () => {
-    await approveSubmission(admin, await submitRecce(executive, await createOwnSite('Approved shop')));
+    await approveSubmission(administrator, await submitRecce(executive, await createOwnSite('Approved shop')));
     const app = await openMySitesOffline();
 
     await app.user.press(await screen.findByText('Approved shop'));

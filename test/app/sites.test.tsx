@@ -4,38 +4,38 @@ import { RefreshControl } from 'react-native';
 import type { Site } from '@/domain/api/sites';
 import { createMember, createOrganisation, type Actor } from '@/test/support/actors';
 import { backend } from '@/test/support/app/backend';
+import { chooseOption, toggleCheckbox } from '@/test/support/app/choices';
 import { enterText, pressButton } from '@/test/support/app/interactions';
-import { renderApp, type TestApp } from '@/test/support/app/renderApp';
-import { approveSubmission, createProject, createSite, submitRecce } from '@/test/support/builders';
+import { renderApp } from '@/test/support/app/renderApp';
+import { approveSubmission, createProject, createSite, submitRecce, uploadPhoto } from '@/test/support/builders';
 
-let admin: Actor;
+let administrator: Actor;
 let executive: Actor;
 let project: { id: string };
 let northSite: Site;
 
 beforeAll(async () => {
-  admin = await createOrganisation(backend);
-  executive = await createMember(admin, 'Field executive', { displayName: 'Meera Nair' });
+  administrator = await createOrganisation(backend);
+  executive = await createMember(administrator, 'Field executive', { displayName: 'Meera Nair' });
 });
 
 beforeEach(async () => {
-  project = await createProject(admin);
-  northSite = await createSite(admin, project, { storeId: 'ST-101', name: 'Ridge Road Stores', region: 'North' });
-  await createSite(admin, project, { storeId: 'ST-102', name: 'Marina Fresh Mart', region: 'South' });
+  project = await createProject(administrator);
+  northSite = await createSite(administrator, project, {
+    storeId: 'ST-101',
+    name: 'Ridge Road Stores',
+    region: 'North',
+  });
+  await createSite(administrator, project, { storeId: 'ST-102', name: 'Marina Fresh Mart', region: 'South' });
 });
 
 function openList(actor: Actor, width?: number) {
   return renderApp(actor, `/projects/${project.id}?tab=sites`, { width });
 }
 
-async function chooseOption(app: TestApp, fieldName: RegExp, optionName: string) {
-  await pressButton(app, fieldName);
-  await app.user.press(await screen.findByRole('radio', { name: optionName }));
-}
-
 describe('the site list', () => {
   test('shows a vendor scoped to North no South site', async () => {
-    await openList(await createMember(admin, 'Vendor', { scopeType: 'region', scopeIds: ['North'] }));
+    await openList(await createMember(administrator, 'Vendor', { scopeType: 'region', scopeIds: ['North'] }));
 
     await screen.findByText('Ridge Road Stores');
 
@@ -43,21 +43,23 @@ describe('the site list', () => {
   });
 
   test('filters by region', async () => {
-    const app = await openList(admin);
+    const app = await openList(administrator);
 
-    await chooseOption(app, /^Region filter/, 'South');
+    await pressButton(app, /^Region filter/);
+    await chooseOption(app, 'South');
 
     await screen.findByText('1 site');
     expect(screen.queryByText('Ridge Road Stores')).toBeNull();
   });
 
   test('assigns every site after a long press and "Select all"', async () => {
-    const app = await openList(admin);
+    const app = await openList(administrator);
     await app.user.longPress(await screen.findByText('Ridge Road Stores'));
     await pressButton(app, 'Select all 2');
 
     await pressButton(app, 'Assign');
-    await chooseOption(app, /^Assignee:/, 'Meera Nair');
+    await pressButton(app, /^Assignee:/);
+    await chooseOption(app, 'Meera Nair');
     await pressButton(app, 'Save assignment');
 
     await screen.findByText('Assignment saved for 2 sites');
@@ -65,20 +67,20 @@ describe('the site list', () => {
   });
 
   test('cancels the rows that are ticked in the wide table', async () => {
-    const app = await openList(admin, 1440);
-    await app.user.press(await screen.findByRole('checkbox', { name: 'Select ST-101' }));
+    const app = await openList(administrator, 1440);
+    await toggleCheckbox(app, 'Select ST-101');
 
     await pressButton(app, 'Cancel sites');
     await pressButton(app, 'Cancel 1 site');
 
     await screen.findByText('1 site cancelled');
-    expect((await admin.call('getSite', { id: northSite.id })).isCancelled).toBe(true);
+    expect((await administrator.call('getSite', { id: northSite.id })).isCancelled).toBe(true);
   });
 });
 
 describe('the site form', () => {
   test('refuses "st-101" when "ST-101" exists', async () => {
-    const app = await renderApp(admin, `/projects/${project.id}/sites/new`);
+    const app = await renderApp(administrator, `/projects/${project.id}/sites/new`);
     await enterText(app, 'Store ID', 'st-101');
     await enterText(app, 'Name', 'Hill Road Daily Needs');
 
@@ -88,14 +90,14 @@ describe('the site form', () => {
   });
 
   test("keeps another user's change to a field that it did not edit", async () => {
-    const app = await renderApp(admin, `/sites/${northSite.id}/edit`);
+    const app = await renderApp(administrator, `/sites/${northSite.id}/edit`);
     await enterText(app, 'Name', 'Ridge Road Supermart');
-    await admin.call('updateSite', { id: northSite.id, body: { city: 'Noida' } });
+    await administrator.call('updateSite', { id: northSite.id, body: { city: 'Noida' } });
 
     await pressButton(app, 'Save changes');
 
     await screen.findByText('Site saved');
-    expect(await admin.call('getSite', { id: northSite.id })).toMatchObject({
+    expect(await administrator.call('getSite', { id: northSite.id })).toMatchObject({
       name: 'Ridge Road Supermart',
       city: 'Noida',
     });
@@ -104,12 +106,12 @@ describe('the site form', () => {
 
 describe('an edit that failed in the outbox', () => {
   async function reopenDuplicateEdit() {
-    const app = await renderApp(admin, `/sites/${northSite.id}/edit`);
+    const app = await renderApp(administrator, `/sites/${northSite.id}/edit`);
     await enterText(app, 'Store ID', 'ST-102');
     app.setOnline(false);
     await pressButton(app, 'Save changes');
     await screen.findByText('Edit site · ST-101');
-    await admin.call('updateSite', { id: northSite.id, body: { city: 'Noida' } });
+    await administrator.call('updateSite', { id: northSite.id, body: { city: 'Noida' } });
     app.setOnline(true);
     await pressButton(app, 'Open outbox');
     await pressButton(app, 'Open');
@@ -134,7 +136,7 @@ describe('site detail', () => {
     const recce = await submitRecce(executive, northSite);
     await renderApp(executive, `/sites/${northSite.id}`);
     await screen.findByText('Deployment · Blocked');
-    await approveSubmission(admin, recce);
+    await approveSubmission(administrator, recce);
 
     screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh();
 
@@ -150,6 +152,22 @@ describe('site detail', () => {
     expect(await screen.findByText('29.06 sq ft')).toBeVisible();
   });
 
+  test('shows 20 of 22 photos as thumbnails, and counts the rest', async () => {
+    const elements = await Promise.all(
+      [10, 10, 2].map(async (length) => {
+        const photos = await Promise.all(Array.from({ length }, () => uploadPhoto(executive)));
+        return { type: 'Vinyl', widthCm: 100, heightCm: 50, qty: 1, photos };
+      }),
+    );
+    await submitRecce(executive, northSite, { elements });
+
+    await renderApp(executive, `/sites/${northSite.id}?section=photos`);
+
+    const thumbnails = await screen.findAllByLabelText(/^View photo/);
+    expect(thumbnails).toHaveLength(20);
+    expect(thumbnails.at(-1)).toHaveTextContent('+2');
+  });
+
   test('sends a comment that was written offline after reconnecting', async () => {
     const app = await renderApp(executive, `/sites/${northSite.id}`);
     await pressButton(app, /^Comments/);
@@ -161,6 +179,42 @@ describe('site detail', () => {
     app.setOnline(true);
 
     await screen.findByText('Meera Nair');
-    expect((await admin.call('listComments', { id: northSite.id })).items).toMatchObject([{ text: 'Opens at 11' }]);
+    expect((await administrator.call('listComments', { id: northSite.id })).items).toMatchObject([
+      { text: 'Opens at 11' },
+    ]);
+  });
+});
+
+describe('a comment that failed in the outbox', () => {
+  async function reopenFailedComment() {
+    const app = await renderApp(executive, `/sites/${northSite.id}?section=comments`);
+    await enterText(app, 'Add a comment', 'Opens at 11');
+    app.setOnline(false);
+    await pressButton(app, 'Post comment');
+    await pressButton(app, 'Outbox');
+    await administrator.call('updateProject', { id: project.id, body: { status: 'closed' } });
+    app.setOnline(true);
+    await screen.findByText('Failed');
+    await administrator.call('updateProject', { id: project.id, body: { status: 'active' } });
+    await pressButton(app, 'Open');
+    await screen.findByDisplayValue('Opens at 11');
+    return app;
+  }
+
+  test('reopens with the refusal', async () => {
+    await reopenFailedComment();
+
+    await screen.findByRole('button', { name: 'Post comment', disabled: false });
+
+    expect(screen.getByText(/project is closed/)).toBeVisible();
+  });
+
+  test('is sent once when it is posted again', async () => {
+    const app = await reopenFailedComment();
+
+    await pressButton(app, 'Post comment');
+
+    await screen.findByText('Meera Nair');
+    expect(screen.getAllByText('Opens at 11')).toHaveLength(1);
   });
 });

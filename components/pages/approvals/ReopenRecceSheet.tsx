@@ -7,16 +7,9 @@ import { reasonSchema } from '@/domain/primitives';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
 import { joinDetails } from '@/utils/formatText';
 
-type ReopenRecceSheetProps = { site: Site; isOpen: boolean; onClose: () => void };
-
-export function ReopenRecceSheet({ site, isOpen, onClose }: ReopenRecceSheetProps) {
+export function ReopenRecceSheet({ site, onClose }: { site: Site; onClose: () => void }) {
   const { submit } = useOutboxWrite('reopenRecce');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  function closeSheet() {
-    setErrorMessage(null);
-    onClose();
-  }
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function reopenRecce(reason: string) {
     const result = await submit(
@@ -24,14 +17,14 @@ export function ReopenRecceSheet({ site, isOpen, onClose }: ReopenRecceSheetProp
       { title: joinDetails('Reopen recce', site.storeId), subtitle: site.name, siteId: site.id },
     );
     if (result.status === 'refused') return setErrorMessage(result.error.message);
-    closeSheet();
+    onClose();
     showWriteToast(result, 'Recce reopened');
   }
 
   return (
     <ConfirmSheet
-      isOpen={isOpen}
-      onClose={closeSheet}
+      isOpen
+      onClose={onClose}
       title="Reopen this recce?"
       message="The recce returns to Draft under your reason, and deployment is blocked until a new one is approved. Any design has to be uploaded again."
       confirmLabel="Reopen recce"

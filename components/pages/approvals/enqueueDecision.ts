@@ -7,7 +7,7 @@ import { getSubjectName } from './approvalText';
 
 const DECISION_VERBS = { approved: 'Approve', rejected: 'Reject' };
 
-/** Unlike a form's write, it resolves to a refusal after its screen has closed, because a decision leaves at once. */
+/** A decision closes its screen at once, so `isFormOpen` stays true to get a refusal back for the toast. */
 export function enqueueDecision(approval: Approval, decision: DecisionInput) {
   const { id, targetType, storeId, siteId } = approval;
   const details = {

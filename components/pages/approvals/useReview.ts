@@ -78,14 +78,12 @@ export function useReview(
     playHaptic('success');
 
     const writeResult = await dispatch(enqueueDecision(approval, decision));
-    const reference = getSubjectReference(approval);
     if (writeResult.status !== 'sent') queue.unmarkDecided(approval.id);
+
+    const reference = getSubjectReference(approval);
+    const sentMessage = joinDetails(`${TARGET_TYPE_LABELS[approval.targetType]} ${decision.status}`, reference);
     if (writeResult.status === 'refused') showToast(`${reference}: ${writeResult.error.message}`, 'error');
-    else
-      showWriteToast(
-        writeResult,
-        joinDetails(`${TARGET_TYPE_LABELS[approval.targetType]} ${decision.status}`, reference),
-      );
+    else showWriteToast(writeResult, sentMessage);
   }
 
   const previousApproval = approvals[index - 1];

@@ -71,11 +71,10 @@ export function CostCreateScreen({ project, siteId }: { project: Project; siteId
   const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
 
   const budget = getBudget(project);
-  const amount = createTypedAmountSchema(project.currency).safeParse(
-    useWatch({ control: form.control, name: 'amount' }),
-  ).data;
-  const capRefusal =
-    budget && amount && !isOutcomeUnknown && !form.formState.isSubmitting ? getCapRefusal(budget, amount) : null;
+  const amountText = useWatch({ control: form.control, name: 'amount' });
+  const amount = createTypedAmountSchema(project.currency).safeParse(amountText).data;
+  const canCheckCap = !isOutcomeUnknown && !form.formState.isSubmitting;
+  const capRefusal = canCheckCap && budget && amount ? getCapRefusal(budget, amount) : null;
   const siteLabel = site && joinDetails(site.storeId, site.name);
 
   const saveCost = form.handleSubmit(async ({ quote, ...fields }) => {

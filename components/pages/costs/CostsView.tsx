@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { QueryView } from '@/components/common/QueryView';
 import { CardsSkeleton } from '@/components/common/Skeleton';
+import { useIsWide } from '@/components/common/useIsWide';
 import { useHasRoomForColumns } from '@/components/pages/projects/useHasRoomForColumns';
 import type { CostFilter } from '@/domain/api/costs';
 import type { Project } from '@/domain/api/projects';
@@ -24,6 +25,7 @@ export type CostsViewProps = {
 /** Fills its parent, which is the Costs screen or the dashboard's Costs tab. */
 export function CostsView(props: CostsViewProps & { addButton?: ReactNode }) {
   const { project, onFilterChange } = props;
+  const isWide = useIsWide();
   const hasRoomForColumns = useHasRoomForColumns();
   const summaryResult = useCostSummary({ id: project.id });
   const vendorOptions = summaryResult.data?.vendors.map(toVendorOption) ?? [];
@@ -31,26 +33,36 @@ export function CostsView(props: CostsViewProps & { addButton?: ReactNode }) {
   const summaryCards = (
     <QueryView isCompact result={summaryResult} skeleton={<CardsSkeleton count={2} />}>
       {(summary) => (
-        <>
-          <CostTotalsCard project={project} totals={summary} />
-          {project.costCap !== null && <BudgetLinks project={project} />}
+        <View className="flex-row flex-wrap gap-3">
+          <View className="shrink grow basis-80 gap-3">
+            <CostTotalsCard project={project} totals={summary} />
+            {project.costCap !== null && <BudgetLinks project={project} />}
+          </View>
           <CostBreakdownCard
             summary={summary}
             currency={project.currency}
             onSelect={(filter) => onFilterChange({ ...CLEARED_COST_FILTER, ...filter })}
           />
-        </>
+        </View>
       )}
     </QueryView>
   );
 
-  if (!hasRoomForColumns)
-    return <CostLedger {...props} variant="cards" vendorOptions={vendorOptions} header={summaryCards} />;
+  if (!isWide) return <CostLedger {...props} vendorOptions={vendorOptions} header={summaryCards} />;
+
+  const table = <CostLedger {...props} vendorOptions={vendorOptions} />;
+  if (!hasRoomForColumns) {
+    return (
+      <ScrollView contentContainerClassName="gap-4">
+        {summaryCards}
+        {/* The fixed height keeps the rows virtualised inside the scroll view. */}
+        <View className="h-[560px]">{table}</View>
+      </ScrollView>
+    );
+  }
   return (
     <View className="flex-1 flex-row gap-4">
-      <View className="grow-[2] basis-4">
-        <CostLedger {...props} variant="table" vendorOptions={vendorOptions} />
-      </View>
+      <View className="grow-[2] basis-4">{table}</View>
       <View className="flex-1">
         <ScrollView contentContainerClassName="gap-3">{summaryCards}</ScrollView>
       </View>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { NextPageLink } from '@/components/common/NextPageLink';
 import { QueryView } from '@/components/common/QueryView';
 import { RowsSkeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
@@ -43,14 +43,7 @@ function CostListCard({ site }: { site: SiteDetail }) {
           No costs have been added to this site.
         </Text>
       )}
-      {result.hasNextPage && (
-        <Button
-          label="Show more costs"
-          variant="ghost"
-          isLoading={result.isFetchingNextPage}
-          onPress={result.fetchNextPage}
-        />
-      )}
+      <NextPageLink label="Show earlier costs" result={result} className="mx-4 mb-1 mt-0" />
       {openCost && (
         <CostSheet
           cost={openCost}

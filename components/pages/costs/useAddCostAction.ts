@@ -6,15 +6,15 @@ import { hasRight } from '@/domain/rights';
 import { hasSiteRestriction } from '@/domain/scope';
 import { useMember } from '@/services/session/hooks';
 
-/** Adds a cost without a site, which only a member with no site restriction may do. */
-export function useAddCostAction(project: Project): Action | false {
+/** Without `siteId` the cost is the project's own, which only a member with no site restriction may add. */
+export function useAddCostAction(project: Pick<Project, 'id' | 'status'>, siteId?: string): Action | false {
   const navigation = useAppNavigation();
   const member = useMember();
-  if (!hasRight(member, 'cost.add') || hasSiteRestriction(member)) return false;
+  if (!hasRight(member, 'cost.add') || (!siteId && hasSiteRestriction(member))) return false;
   return {
     label: 'Add cost',
     icon: 'add',
     disabledReason: getInactiveReason(project),
-    onPress: () => navigation.navigate('CostCreate', { projectId: project.id }),
+    onPress: () => navigation.navigate('CostCreate', { projectId: project.id, siteId }),
   };
 }

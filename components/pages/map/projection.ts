@@ -78,13 +78,13 @@ export function fitBounds({ west, south, east, north }: Bounds, size: Size): Map
 export function getTileBounds({ center, zoom }: MapCamera, size: Size): Bounds {
   const { x, y } = projectPoint(center);
   const tileUnits = 2 ** -Math.ceil(zoom);
-  const reachX = (size.width * getResolution(zoom) + tileUnits) / 2;
-  const reachY = (size.height * getResolution(zoom) + tileUnits) / 2;
+  const halfWidth = (size.width * getResolution(zoom) + tileUnits) / 2;
+  const halfHeight = (size.height * getResolution(zoom) + tileUnits) / 2;
   const roundDown = (units: number) => Math.max(0, Math.floor(units / tileUnits) * tileUnits);
   const roundUp = (units: number) => Math.min(1, Math.ceil(units / tileUnits) * tileUnits);
 
-  const start = unprojectPoint({ x: roundDown(x - reachX), y: roundDown(y - reachY) });
-  const end = unprojectPoint({ x: roundUp(x + reachX), y: roundUp(y + reachY) });
+  const start = unprojectPoint({ x: roundDown(x - halfWidth), y: roundDown(y - halfHeight) });
+  const end = unprojectPoint({ x: roundUp(x + halfWidth), y: roundUp(y + halfHeight) });
   return {
     west: start.longitude,
     east: end.longitude,

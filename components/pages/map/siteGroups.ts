@@ -62,7 +62,7 @@ type Target = { group: SiteGroup; position: Vector };
  */
 function mergeGroups(groups: SiteGroup[], zoom: number, spacing: number, minTargetSiteCount = 1): SiteGroup[] {
   const mergedGroups: SiteGroup[] = [];
-  // Columns are `spacing` wide, so a target within reach is in the same column or an adjacent one.
+  // Columns are `spacing` wide, so a target in range is in the same column or an adjacent one.
   const targetsByColumn = new Map<number, Target[]>();
 
   function findNearestTarget({ x, y }: Vector, columnIndex: number): SiteGroup | undefined {
@@ -98,7 +98,7 @@ function mergeGroups(groups: SiteGroup[], zoom: number, spacing: number, minTarg
 
 /** Merges `groups` until no two of their markers overlap at `zoom`. */
 export function mergeOverlappingGroups(groups: SiteGroup[], zoom: number): SiteGroup[] {
-  // A first pass at short range finds the densest spots, so that a cluster settles on its main city.
+  // A first pass at short range finds the densest spots, so that a cluster is centred on its main city.
   const denseGroups = mergeGroups(groups, zoom, PIN_SPACING / 8);
   const separateGroups = mergeGroups(denseGroups, zoom, PIN_SPACING);
   return mergeGroups(separateGroups, zoom, CLUSTER_SPACING, 2);

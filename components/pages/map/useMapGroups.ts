@@ -19,7 +19,7 @@ export type MapSource = {
 
 /**
  * Returns the groups to draw. When `overview` lists every site it serves every view. Otherwise the visible area is
- * read in more detail, and `overview` stands in while that is not possible.
+ * read in more detail, and `overview` is the fallback while that is not possible.
  */
 export function useMapGroups(
   { projectId, overview, projectBounds, statuses }: MapSource,

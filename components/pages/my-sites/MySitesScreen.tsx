@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 
 import type { EmptyStateProps } from '@/components/common/EmptyState';
-import { ItemList } from '@/components/common/ItemList';
+import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
-import { IconButton } from '@/components/common/IconButton';
-
+import { Text } from '@/components/common/Text';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { useOwnLocation } from '@/components/pages/sites/useOwnLocation';
@@ -18,7 +17,7 @@ import { useMySites } from '@/services/sites/useMySites';
 import { formatCount } from '@/utils/formatNumber';
 
 import { useWorkList, type WorkItem } from './useWorkList';
-import { WorkCard } from './WorkCard';
+import { WorkList } from './WorkList';
 
 export type MySitesParams = { tab?: WorkState; search?: string };
 
@@ -103,29 +102,24 @@ export function MySitesScreen({ tab, search = '' }: MySitesParams) {
           />
         </View>
       </View>
-      <ItemList
+      {syncError && (
+        <Notice
+          tone="red"
+          title="Your sites could not be updated on this device"
+          message={syncError.message}
+          action={{ label: 'Retry', onPress: result.refetch }}
+        />
+      )}
+      {items && items.length >= LIMITS.offlineSiteCount && <Text variant="caption">{LIMIT_MESSAGE}</Text>}
+      <WorkList
         resetKey={`${activeTab.value}:${searchKey}`}
         result={{
           ...result,
           data: matches && filterByState(matches, activeTab.value),
           error: items ? undefined : result.error,
         }}
-        getKey={(item) => item.site.id}
-        renderItem={(item) => <WorkCard item={item} />}
-
         empty={activeTab.empty}
         onClearFilters={searchKey ? () => navigation.setParams({ search: undefined }) : undefined}
-        header={
-          syncError && (
-            <Notice
-              tone="red"
-              title="Your sites could not be updated on this device"
-              message={syncError.message}
-              action={{ label: 'Retry', onPress: result.refetch }}
-            />
-          )
-        }
-        footer={items && items.length >= LIMITS.offlineSiteCount && <Notice tone="grey" message={LIMIT_MESSAGE} />}
       />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { StatusBadge } from '@/components/common/StatusBadge';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
-import { ProjectApprovalsTab } from '@/components/pages/approvals/ProjectApprovalsTab';
+import { ApprovalInbox } from '@/components/pages/approvals/ApprovalInbox';
 import { CostsView } from '@/components/pages/costs/CostsView';
 import { useAddCostAction } from '@/components/pages/costs/useAddCostAction';
 import { MapTab } from '@/components/pages/map/MapTab';
@@ -88,7 +88,7 @@ export function ProjectScreen({ project, params }: { project: Project; params: D
       {activeTab === 'map' && (
         <MapTab project={project} params={params} onParamsChange={navigation.setParams} onOpenList={openList} />
       )}
-      {activeTab === 'approvals' && <ProjectApprovalsTab projectId={project.id} />}
+      {activeTab === 'approvals' && <ApprovalInbox fixedFilter={{ projectId: project.id }} />}
       {activeTab === 'costs' && (
         <CostsView
           project={project}

@@ -1,15 +1,12 @@
 import type { Action } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
-import { ListRow } from '@/components/common/ListRow';
-import { QueuedBadge } from '@/components/common/QueuedBadge';
+import { QueuedWritesNotice } from '@/components/common/QueuedWritesNotice';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { hasRight } from '@/domain/rights';
 import { type ProjectStatus, STATUS_LABELS } from '@/domain/statuses';
 import { useProjectList } from '@/services/api/projects';
-import { useQueuedWrites } from '@/services/outbox/hooks';
 import { useMember } from '@/services/session/hooks';
 
 import { ProjectList } from './blocks/ProjectList';
@@ -35,7 +32,6 @@ export function ProjectsScreen({ status }: { status: ProjectStatus }) {
 
   const projects = useProjectList({ query: { status } });
   const projectsOfAnyStatus = useProjectList(projects.data?.length === 0 ? { query: { limit: 1 } } : null);
-  const queuedProjects = useQueuedWrites('createProject');
   const hasNoProjects = projectsOfAnyStatus.data?.length === 0;
 
   const createAction: Action | false = hasRight(member, 'project.create') && {
@@ -46,15 +42,6 @@ export function ProjectsScreen({ status }: { status: ProjectStatus }) {
   const emptyState: EmptyStateProps = hasNoProjects
     ? buildNoProjectsState(createAction)
     : { icon: 'folder', title: `No ${status} projects`, message: EMPTY_STATUS_MESSAGES[status] };
-  const queuedRows = queuedProjects.map(({ clientRef, request }) => (
-    <ListRow
-      key={clientRef}
-      title={request.body.name}
-      subtitle={request.body.client}
-      trailing={<QueuedBadge targetId={clientRef} />}
-      onPress={() => navigation.navigate('Outbox')}
-    />
-  ));
 
   return (
     <Screen isFixed title="Projects" subtitle={member.orgName} primaryAction={!hasNoProjects && createAction}>
@@ -66,9 +53,10 @@ export function ProjectsScreen({ status }: { status: ProjectStatus }) {
           onChange={(nextStatus) => navigation.navigate('Tabs', { screen: 'Projects', params: { status: nextStatus } })}
         />
       )}
+      <QueuedWritesNotice endpointName="createProject" />
       <ProjectList
         result={projectsOfAnyStatus.isLoading ? { data: undefined } : projects}
-        header={queuedRows.length > 0 && <Card isFlush>{queuedRows}</Card>}
+
         empty={emptyState}
       />
     </Screen>

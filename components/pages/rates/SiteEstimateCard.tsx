@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
@@ -10,7 +12,6 @@ import type { SiteDetail } from '@/domain/api/sites';
 import { useSiteEstimate } from '@/services/api/rates';
 import { formatMoney } from '@/utils/formatMoney';
 import { formatDecimal, formatQuantity } from '@/utils/formatNumber';
-import { View } from 'react-native';
 
 import { RateCardLink } from './blocks/RateCardLink';
 import { formatRate } from './formatRate';

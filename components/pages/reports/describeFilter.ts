@@ -1,6 +1,7 @@
+import { listActiveConditions, OUTCOME_OPTIONS } from '@/components/pages/sites/list/siteFilterOptions';
 import type { ProgressGroup, ProjectProgress } from '@/domain/api/projects';
 import { NO_VALUE_FILTER, type SiteFilter } from '@/domain/api/sites';
-import { OUTCOME_LABELS, STATUS_LABELS } from '@/domain/statuses';
+import { STATUS_LABELS } from '@/domain/statuses';
 import { joinDetails } from '@/utils/formatText';
 
 function findGroupLabel(filterValue: string, groups: ProgressGroup[] = []): string | undefined {
@@ -18,9 +19,7 @@ export function describeFilter(filter: SiteFilter, progress: ProjectProgress | u
     assigneeId && (findGroupLabel(assigneeId, progress?.assignees) ?? 'By assignee'),
     region === NO_VALUE_FILTER ? 'No region' : region,
     vendorId && (findGroupLabel(vendorId, progress?.vendors) ?? 'By vendor'),
-    outcome && (outcome === 'any' ? 'Could not be visited' : OUTCOME_LABELS[outcome]),
-    filter.hasLocation === 'false' && 'Missing coordinates',
-    filter.isRejected === 'true' && 'Rejected work',
-    filter.isCancelled === 'true' && 'Cancelled sites',
+    OUTCOME_OPTIONS.find(({ value }) => value === outcome)?.label,
+    ...listActiveConditions(filter).map(({ label }) => label),
   );
 }

@@ -25,7 +25,7 @@ export function AssignSheet({ batch, site, onClose, onDone }: AssignSheetProps) 
   const options = useAssignmentOptions(batch.projectId);
   const { submit, isSubmitting } = useOutboxWrite('assignSites');
   const [assignment, setAssignment] = useState<Partial<Pick<Site, 'assigneeId' | 'vendorId'>>>({});
-  const [refusal, setRefusal] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
   const leadingOptions = site ? [] : [UNCHANGED_OPTION];
 
   function getFieldProps(field: keyof typeof assignment) {
@@ -33,7 +33,7 @@ export function AssignSheet({ batch, site, onClose, onDone }: AssignSheetProps) 
     return {
       value: assignedId === undefined ? UNCHANGED_OPTION.value : (assignedId ?? NO_ASSIGNMENT),
       onChange(value: string) {
-        setRefusal(undefined);
+        setErrorMessage(undefined);
         setAssignment({ ...assignment, [field]: value === UNCHANGED_OPTION.value ? undefined : toAssignedId(value) });
       },
     };
@@ -42,7 +42,7 @@ export function AssignSheet({ batch, site, onClose, onDone }: AssignSheetProps) 
   async function saveAssignment() {
     const body = { ...batch.selection, ...assignment };
     const result = await submit({ id: batch.projectId, body }, describeBatchWrite('Assignment', batch));
-    if (result.status === 'refused') return setRefusal(result.error.message);
+    if (result.status === 'refused') return setErrorMessage(result.error.message);
     showWriteToast(result, `Assignment saved for ${batch.label}`);
     onDone();
   }
@@ -72,7 +72,7 @@ export function AssignSheet({ batch, site, onClose, onDone }: AssignSheetProps) 
         onEndReached={options.fetchMoreVendors}
         {...getFieldProps('vendorId')}
       />
-      <ErrorNotice message={refusal ?? options.error?.message} />
+      <ErrorNotice message={errorMessage ?? options.error?.message} />
     </Sheet>
   );
 }

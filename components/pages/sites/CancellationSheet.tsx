@@ -30,11 +30,11 @@ type CancellationSheetProps = {
 export function CancellationSheet({ batch, endpointName, onClose, onDone }: CancellationSheetProps) {
   const { verb, participle, message } = TEXTS[endpointName];
   const { submit } = useOutboxWrite(endpointName);
-  const [refusal, setRefusal] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function submitChange() {
     const result = await submit({ id: batch.projectId, body: batch.selection }, describeBatchWrite(verb, batch));
-    if (result.status === 'refused') return setRefusal(result.error.message);
+    if (result.status === 'refused') return setErrorMessage(result.error.message);
     showWriteToast(result, `${batch.label} ${participle}`);
     onDone();
   }
@@ -49,7 +49,7 @@ export function CancellationSheet({ batch, endpointName, onClose, onDone }: Canc
       confirmLabel={`${verb} ${batch.label}`}
       isDestructive={endpointName === 'cancelSites'}
       onConfirm={submitChange}
-      errorMessage={refusal}
+      errorMessage={errorMessage}
     />
   );
 }

@@ -5,11 +5,7 @@ import { showToast } from '@/components/common/toasts';
 import type { Site } from '@/domain/api/sites';
 import { useDevice } from '@/services/device/context';
 
-/** Appends the city unless the address already names it. */
-export function formatAddress({ address, city }: Site): string {
-  const parts = address.toLowerCase().includes(city.toLowerCase()) ? [address] : [address, city];
-  return parts.filter(Boolean).join(', ');
-}
+import { formatAddress } from './formatAddress';
 
 /** Call and Directions, each only when the site has what it needs. */
 export function ContactButtons({ site }: { site: Site }) {

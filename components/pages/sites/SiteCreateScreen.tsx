@@ -1,19 +1,19 @@
-import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
-import { getClosedReason } from '@/components/pages/projects/disabledReasons';
-import { useProject } from '@/services/api/projects';
-import { useProjectBreadcrumb } from '@/components/pages/projects/useProjectBreadcrumb';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { showWriteToast } from '@/components/common/toasts';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useAppNavigation } from '@/components/layout/navigation';
+import { getClosedReason } from '@/components/pages/projects/disabledReasons';
+import { useProjectBreadcrumb } from '@/components/pages/projects/useProjectBreadcrumb';
 import type { OwnMembership } from '@/domain/api/account';
 import { getOwnVendorIds } from '@/domain/grants';
 import { hasAnyRight, hasRight, VISIT_RIGHTS } from '@/domain/rights';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
+import { useProject } from '@/services/api/projects';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { useMember } from '@/services/session/hooks';
 import { useOfflineProjects } from '@/services/sites/localSites';
 import { joinDetails } from '@/utils/formatText';

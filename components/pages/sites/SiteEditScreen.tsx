@@ -1,29 +1,24 @@
-import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
-import { useSiteBreadcrumbs } from './useSiteBreadcrumbs';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { QueryView } from '@/components/common/QueryView';
 import { showWriteToast } from '@/components/common/toasts';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useAppNavigation } from '@/components/layout/navigation';
-import { Screen } from '@/components/layout/Screen';
 import { getClosedReason } from '@/components/pages/projects/disabledReasons';
 import type { SiteDetail } from '@/domain/api/sites';
 import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
-import { useSite } from '@/services/sites/useSite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { getChangedFields } from '@/utils/changedFields';
 import { joinDetails } from '@/utils/formatText';
 
 import { SiteFields } from './form/SiteFields';
 import { siteFormSchema, toSiteFormValues, type SiteFormOutput, type SiteFormValues } from './form/siteFormSchema';
+import { useSiteBreadcrumbs } from './useSiteBreadcrumbs';
 
-export type SiteEditParams = { siteId: string; outboxRef?: string };
-
-function SiteEditForm({ site, outboxRef }: { site: SiteDetail; outboxRef?: string }) {
+export function SiteEditScreen({ site, outboxRef }: { site: SiteDetail; outboxRef?: string }) {
   const navigation = useAppNavigation();
   // Changes are measured from the site as it was opened, so that another user's later edit is not reverted.
   const [openedSite] = useState(site);
@@ -68,15 +63,5 @@ function SiteEditForm({ site, outboxRef }: { site: SiteDetail; outboxRef?: strin
     >
       <SiteFields form={form} />
     </FormScreen>
-  );
-}
-
-export function SiteEditScreen({ siteId, outboxRef }: SiteEditParams) {
-  const result = useSite(siteId);
-  if (result.data) return <SiteEditForm site={result.data} outboxRef={outboxRef} />;
-  return (
-    <Screen title="Edit site" isNarrow>
-      <QueryView result={result} />
-    </Screen>
   );
 }

@@ -1,15 +1,15 @@
-import { joinDetails } from '@/utils/formatText';
 import { View } from 'react-native';
 
-import { QueryView } from '@/components/common/QueryView';
 import { useIsWide } from '@/components/common/useIsWide';
 import { FooterButtons } from '@/components/layout/FooterButtons';
 import { Screen, type ScreenProps } from '@/components/layout/Screen';
 import { SiteCostsCard } from '@/components/pages/costs/SiteCostsCard';
+import { useAddCostAction } from '@/components/pages/costs/useAddCostAction';
 import { SiteDesignsCard } from '@/components/pages/designs/SiteDesignsCard';
 import { useProjectBreadcrumb } from '@/components/pages/projects/useProjectBreadcrumb';
 import type { SiteDetail } from '@/domain/api/sites';
-import { useIsQueuedSite, useSite } from '@/services/sites/useSite';
+import { useIsQueuedSite } from '@/services/sites/useSite';
+import { joinDetails } from '@/utils/formatText';
 
 import { CommentsCard } from './blocks/CommentsCard';
 import { ElementsCard } from './blocks/ElementsCard';
@@ -18,7 +18,10 @@ import { SECTION_TITLES, SectionTiles, type SiteSection } from './blocks/Section
 import { SiteNotices } from './blocks/SiteNotices';
 import { SummaryCard } from './blocks/SummaryCard';
 import { TimelineCard } from './blocks/TimelineCard';
-import { useAddCostAction, useManagementActions, useVisitAction } from './useSiteActions';
+import { getSiteProject } from './getSiteProject';
+import { SiteLoader } from './SiteLoader';
+import { useManagementActions } from './useManagementActions';
+import { useVisitAction } from './useVisitAction';
 
 /** `outboxRef` is a failed comment to correct. */
 export type SiteParams = { siteId: string; section?: SiteSection; outboxRef?: string };
@@ -32,17 +35,17 @@ type LayoutProps = Omit<SiteParams, 'siteId'> & {
 
 function WideLayout({ site, refresh, isOnServer, outboxRef }: LayoutProps) {
   const visitAction = useVisitAction(site);
-  const addCostAction = useAddCostAction(site);
+  const addCostAction = useAddCostAction(getSiteProject(site), site.id);
   const { assignAction, editAction, menuActions, sheets } = useManagementActions(site);
-  const projectBreadcrumb = useProjectBreadcrumb({ id: site.projectId, name: site.project.name });
-  const isOpen = site.project.status !== 'closed';
+  const projectBreadcrumb = useProjectBreadcrumb(getSiteProject(site));
+  const isProjectOpen = site.project.status !== 'closed';
 
   return (
     <Screen
       title={site.name}
       breadcrumbs={[projectBreadcrumb, { label: site.storeId }]}
-      primaryAction={isOpen && visitAction}
-      actions={isOpen ? [editAction, addCostAction] : []}
+      primaryAction={isProjectOpen && visitAction}
+      actions={isProjectOpen ? [editAction, addCostAction] : []}
       menuActions={menuActions}
       refresh={refresh}
     >
@@ -69,7 +72,7 @@ function WideLayout({ site, refresh, isOnServer, outboxRef }: LayoutProps) {
 
 function PhoneOverview({ site, refresh, isOnServer }: LayoutProps) {
   const visitAction = useVisitAction(site);
-  const addCostAction = useAddCostAction(site);
+  const addCostAction = useAddCostAction(getSiteProject(site), site.id);
   const { assignAction, editAction, menuActions, sheets } = useManagementActions(site);
   const footer = (visitAction || addCostAction) && <FooterButtons primary={visitAction} secondary={addCostAction} />;
 
@@ -95,7 +98,7 @@ function PhoneOverview({ site, refresh, isOnServer }: LayoutProps) {
 }
 
 function PhoneSection({ site, refresh, section, outboxRef }: LayoutProps) {
-  const addCostAction = useAddCostAction(site);
+  const addCostAction = useAddCostAction(getSiteProject(site), site.id);
   const footer = section === 'costs' && addCostAction && <FooterButtons primary={addCostAction} />;
 
   return (
@@ -109,17 +112,16 @@ function PhoneSection({ site, refresh, section, outboxRef }: LayoutProps) {
 
 export function SiteScreen({ siteId, section, outboxRef }: SiteParams) {
   const isWide = useIsWide();
-  const result = useSite(siteId);
   const isOnServer = !useIsQueuedSite(siteId);
 
-  if (!result.data) {
-    return (
-      <Screen title="Site">
-        <QueryView result={result} />
-      </Screen>
-    );
-  }
-  const props = { site: result.data, refresh: result, isOnServer, section, outboxRef };
-  if (isWide) return <WideLayout {...props} />;
-  return section && section in SECTION_TITLES ? <PhoneSection {...props} /> : <PhoneOverview {...props} />;
+  const PhoneLayout = section && section in SECTION_TITLES ? PhoneSection : PhoneOverview;
+  const Layout = isWide ? WideLayout : PhoneLayout;
+
+  return (
+    <SiteLoader siteId={siteId} title="Site">
+      {(site, result) => (
+        <Layout site={site} refresh={result} isOnServer={isOnServer} section={section} outboxRef={outboxRef} />
+      )}
+    </SiteLoader>
+  );
 }

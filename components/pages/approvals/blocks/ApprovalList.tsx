@@ -1,14 +1,14 @@
-import { RowsSkeleton } from '@/components/common/Skeleton';
-import { Card } from '@/components/common/Card';
-import { useIsWide } from '@/components/common/useIsWide';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { Card } from '@/components/common/Card';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
 import { ItemList } from '@/components/common/ItemList';
+import { RowsSkeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
+import { useIsWide } from '@/components/common/useIsWide';
 import type { ApprovalQueue } from '@/components/pages/approvals/useApprovalQueue';
 import { useApprovalSelection, type ApprovalSelection } from '@/components/pages/approvals/useApprovalSelection';
 import type { Approval } from '@/domain/api/approvals';

@@ -22,7 +22,7 @@ import { joinDetails } from '@/utils/formatText';
 const COVER_SIZE = 52;
 const ROW_CLASS_NAME = 'flex-row items-center gap-3 px-4 py-3.5 active:bg-tint web:-outline-offset-2';
 
-/** A decision takes the badge, and reduces a flag to an icon. */
+/** Shows the flag until there is a decision, and then the decision, with the flag as an icon. */
 function RowBadge({ approval }: { approval: Approval }) {
   const hasUnsentDecision = useOutboxStatus(approval.id) !== null;
   const isPending = approval.status === 'pending';

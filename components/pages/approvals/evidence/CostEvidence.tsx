@@ -6,25 +6,25 @@ import { LabelledValue } from '@/components/common/LabelledValue';
 import { Text } from '@/components/common/Text';
 import { SpentBar } from '@/components/pages/projects/blocks/SpentBar';
 import { COST_CATEGORY_LABELS, type CostItem } from '@/domain/api/costs';
-import type { Budget } from '@/domain/cap';
+import { type Budget, getRemainingAmount } from '@/domain/cap';
 import { formatMoney } from '@/utils/formatMoney';
 
 import { EvidenceBlock } from './EvidenceBlock';
 
 function CapEffect({ amount, budget, projectName }: { amount: string; budget: Budget; projectName: string }) {
-  const remainingAmount = Big(budget.costCap).minus(budget.committedCost);
+  const remainingAmount = Big(getRemainingAmount(budget));
   return (
     <EvidenceBlock title="Effect on the cap" summary={projectName}>
       <SpentBar budget={budget} />
       <View className="flex-row gap-3">
         <LabelledValue
           label="Left if approved"
-          value={formatMoney(remainingAmount.toFixed(), budget.currency)}
+          value={formatMoney(remainingAmount, budget.currency)}
           className="flex-1"
         />
         <LabelledValue
           label="Left if rejected"
-          value={formatMoney(remainingAmount.plus(amount).toFixed(), budget.currency)}
+          value={formatMoney(remainingAmount.plus(amount), budget.currency)}
           className="flex-1"
         />
       </View>

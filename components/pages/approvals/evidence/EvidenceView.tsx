@@ -64,7 +64,7 @@ export function EvidenceView({ approval, review }: { approval: ApprovalDetail; r
         </EvidenceBlock>
       )}
       {cost && <CostEvidence cost={cost} budget={budget} projectName={approval.projectName} />}
-      <View className="gap-3 wide:flex-row wide:flex-wrap wide:gap-4">
+      <View className="gap-3 wide:flex-row wide:flex-wrap wide:gap-x-6 wide:gap-y-4">
         {buildEvidenceSections(approval, approval).map((section) => (
           <PhotoSection key={section.key} section={section} />
         ))}

@@ -1,4 +1,5 @@
 import { describeDesign, getDesignTargetLabel } from '@/components/pages/designs/designText';
+import { findInstallation } from '@/components/pages/sites/findInstallation';
 import type { ApprovalDetail, Evidence } from '@/domain/api/approvals';
 import type { CostItem } from '@/domain/api/costs';
 import type { Design } from '@/domain/api/designs';
@@ -81,7 +82,7 @@ function buildDeploymentSection(
   { recce, deployment }: { recce: Submission; deployment: Submission },
   context: PhotoContext,
 ): EvidenceSection {
-  const installation = deployment.installations.find(({ elementId }) => elementId === element.id);
+  const installation = findInstallation(deployment, element);
   const { installDate, notInstalledReason, remarks, photos = [] } = installation ?? {};
   return {
     key: element.id,

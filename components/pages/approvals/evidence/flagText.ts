@@ -1,3 +1,4 @@
+import { findInstallation } from '@/components/pages/sites/findInstallation';
 import type { Approval, ApprovalDetail, ApprovalFlag, ReusedPhoto } from '@/domain/api/approvals';
 import type { Photo, Submission } from '@/domain/api/visits';
 import { MAX_ACCURACY_M } from '@/domain/approvalFlags';
@@ -31,7 +32,7 @@ function describeReuseSource({ sourceSite }: ReusedPhoto, siteId: string | null)
 
 function listUninstalledElements({ deployment, elements }: ApprovalDetail): string[] {
   return elements.flatMap((element) => {
-    const reason = deployment?.installations.find(({ elementId }) => elementId === element.id)?.notInstalledReason;
+    const reason = findInstallation(deployment, element)?.notInstalledReason;
     return reason ? [`${element.type}: “${reason}”`] : [];
   });
 }

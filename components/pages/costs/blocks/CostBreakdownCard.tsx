@@ -9,8 +9,8 @@ import { Text } from '@/components/common/Text';
 import type { CostFilterParams } from '@/components/pages/costs/costFilterParams';
 import { toVendorOption } from '@/components/pages/costs/costOptions';
 import { COST_CATEGORY_LABELS, type CostSummary, type CostTotals } from '@/domain/api/costs';
-import { BUDGET_RIGHTS } from '@/domain/rights';
-import { useHasRight } from '@/services/session/hooks';
+import { canSeeBudget } from '@/domain/rights';
+import { useMember } from '@/services/session/hooks';
 import { formatMoney } from '@/utils/formatMoney';
 
 const GROUPING_TABS = [
@@ -43,11 +43,11 @@ type CostBreakdownCardProps = { summary: CostSummary; currency: string; onSelect
 
 export function CostBreakdownCard({ summary, currency, onSelect }: CostBreakdownCardProps) {
   const [grouping, setGrouping] = useState<Grouping>('category');
-  const hasVendorGrouping = useHasRight(...BUDGET_RIGHTS);
+  const hasVendorGrouping = canSeeBudget(useMember());
   if (summary.categories.length === 0) return null;
 
   return (
-    <Card title={hasVendorGrouping ? undefined : 'By category'}>
+    <Card title={hasVendorGrouping ? undefined : 'By category'} className="shrink grow basis-64">
       {hasVendorGrouping && (
         <SegmentedTabs
           accessibilityLabel="Group costs"

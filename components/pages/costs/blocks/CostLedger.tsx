@@ -2,17 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { ChipRow } from '@/components/common/Chip';
 import { DataTable, type TableColumn } from '@/components/common/DataTable';
-import { FilterChip } from '@/components/common/FilterChip';
 import { ItemList, type ItemSource } from '@/components/common/ItemList';
-import type { SelectOption } from '@/components/common/OptionSheet';
 import { StatusBadge } from '@/components/common/StatusBadge';
 import { Text } from '@/components/common/Text';
-import { CLEARED_COST_FILTER, type CostFilterParams } from '@/components/pages/costs/costFilterParams';
-import { CATEGORY_OPTIONS, COST_STATUS_OPTIONS } from '@/components/pages/costs/costOptions';
+import { TwoLineCell } from '@/components/common/TwoLineCell';
+import { useIsWide } from '@/components/common/useIsWide';
+import { CLEARED_COST_FILTER } from '@/components/pages/costs/costFilterParams';
 import { getClosedReason } from '@/components/pages/projects/disabledReasons';
-import { COST_CATEGORY_LABELS, type CostFilter, type CostItem } from '@/domain/api/costs';
+import { COST_CATEGORY_LABELS, type CostItem } from '@/domain/api/costs';
 import type { Project } from '@/domain/api/projects';
 import { useCostList } from '@/services/api/costs';
 import { useFullRefresh } from '@/services/api/useFullRefresh';
@@ -20,51 +18,43 @@ import { formatDay } from '@/utils/formatDate';
 import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
+import { CostFilterChips, type CostFilterChipsProps } from './CostFilterChips';
 import { CostAmount, CostRow } from './CostRow';
 import { CostSheet } from './CostSheet';
-
-function renderTwoLines(text: string, caption: string) {
-  return (
-    <View className="py-1">
-      <Text numberOfLines={1}>{text}</Text>
-      <Text variant="caption" numberOfLines={1}>
-        {caption}
-      </Text>
-    </View>
-  );
-}
 
 const COLUMNS: TableColumn<CostItem>[] = [
   {
     title: 'Cost',
     flex: 2,
-    renderCell: (cost) =>
-      renderTwoLines(cost.description, joinDetails(COST_CATEGORY_LABELS[cost.category], cost.storeId, cost.siteName)),
+    renderCell: (cost) => (
+      <TwoLineCell
+        text={cost.description}
+        caption={joinDetails(COST_CATEGORY_LABELS[cost.category], cost.storeId, cost.siteName)}
+      />
+    ),
   },
   {
     title: 'Added by',
-    renderCell: (cost) => renderTwoLines(cost.vendorName ?? cost.createdByName, formatDay(cost.createdAt)),
+    renderCell: (cost) => (
+      <TwoLineCell text={cost.vendorName ?? cost.createdByName} caption={formatDay(cost.createdAt)} />
+    ),
   },
   { title: 'Status', width: 100, renderCell: (cost) => <StatusBadge status={cost.status} /> },
   { title: 'Amount', width: 140, isRightAligned: true, renderCell: (cost) => <CostAmount cost={cost} /> },
 ];
 
-type CostLedgerProps = {
+type CostLedgerProps = CostFilterChipsProps & {
   project: Project;
-  filter: CostFilter;
-  onFilterChange: (changes: CostFilterParams) => void;
-  vendorOptions: SelectOption[];
-  variant: 'table' | 'cards';
-  /** Scrolls with the `cards` variant. */
+  /** Scrolls with the cards on a phone. The table has none. */
   header?: ReactNode;
   addButton?: ReactNode;
 };
 
 export function CostLedger(props: CostLedgerProps) {
-  const { project, filter, onFilterChange, vendorOptions, variant, header, addButton } = props;
+  const { project, filter, onFilterChange, vendorOptions, header, addButton } = props;
+  const isWide = useIsWide();
   const result = useFullRefresh(useCostList({ id: project.id, query: filter }, { keepsPreviousData: true }));
   const [openCost, setOpenCost] = useState<CostItem>();
-  const totalCount = result.firstPage?.totalCount ?? 0;
   const isFiltered = Object.values(filter).some(Boolean);
 
   const source: ItemSource<CostItem> = {
@@ -77,48 +67,21 @@ export function CostLedger(props: CostLedgerProps) {
     },
     onClearFilters: isFiltered ? () => onFilterChange(CLEARED_COST_FILTER) : undefined,
   };
-  const filterChips = (
-    <ChipRow>
-      <FilterChip
-        label="Status"
-        options={COST_STATUS_OPTIONS}
-        value={filter.status}
-        onChange={(costStatus) => onFilterChange({ costStatus })}
-      />
-      <FilterChip
-        label="Category"
-        options={CATEGORY_OPTIONS}
-        value={filter.category}
-        onChange={(costCategory) => onFilterChange({ costCategory })}
-      />
-      {(vendorOptions.length > 1 || filter.vendorId !== undefined) && (
-        <FilterChip
-          label="Vendor"
-          options={vendorOptions}
-          value={filter.vendorId}
-          onChange={(costVendorId) => onFilterChange({ costVendorId })}
-        />
-      )}
-    </ChipRow>
-  );
-  const countRow = (
-    <View
-      className={variant === 'table' ? 'ml-auto flex-row items-center gap-3' : 'flex-row items-center justify-between'}
-    >
-      <Text color="muted">{totalCount > 0 && formatQuantity(totalCount, 'cost')}</Text>
-      {addButton}
-    </View>
-  );
   const toolbar = (
     <>
-      {(isFiltered || result.data?.length !== 0) && filterChips}
-      {countRow}
+      {(isFiltered || result.data?.length !== 0) && (
+        <CostFilterChips filter={filter} onFilterChange={onFilterChange} vendorOptions={vendorOptions} />
+      )}
+      <View className="flex-row items-center gap-3 wide:ml-auto">
+        <Text color="muted">{result.firstPage && formatQuantity(result.firstPage.totalCount, 'cost')}</Text>
+        {addButton}
+      </View>
     </>
   );
 
   return (
     <>
-      {variant === 'table' ? (
+      {isWide ? (
         <DataTable
           {...source}
           accessibilityLabel="Costs"

@@ -18,7 +18,7 @@ export function CostTotalsCard({ project, totals }: { project: Project; totals: 
   const { currency } = project;
 
   return (
-    <Card>
+    <Card className="grow justify-around">
       {budget && (
         <>
           <SpentBar budget={budget} />

@@ -15,7 +15,7 @@ const MAX_LABEL_WIDTH = 136;
 const MARKER_GAP = 2;
 
 /** `box` is relative to `location`. */
-export type MapLabel = { key: string; kind: 'city' | 'site'; text: string; location: Point; box: Box };
+type MapLabel = { key: string; kind: 'city' | 'site'; text: string; location: Point; box: Box };
 
 type Candidate = Pick<MapLabel, 'key' | 'kind' | 'text'> & { group: SiteGroup; side: 'above' | 'below' };
 

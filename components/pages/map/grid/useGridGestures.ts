@@ -14,7 +14,7 @@ export const DRAG_THRESHOLD = 6;
 const FLING_SECONDS = 0.12;
 /** In pixels per second. */
 const MIN_FLING_SPEED = 200;
-/** On the web a release keeps the velocity of the last move, however long the pointer has rested since. */
+/** On the web a release keeps the velocity of the last move, however long the pointer has been stationary since. */
 const MAX_FLING_PAUSE_MS = 80;
 
 type Drag = { lastMoveMs: number; maxPointerCount: number };
@@ -32,8 +32,8 @@ function createPanGesture(viewport: SharedValue<Viewport>, drag: SharedValue<Dra
     })
     .onEnd(({ velocityX, velocityY }) => {
       const { lastMoveMs, maxPointerCount } = drag.get();
-      const hasRested = Date.now() - lastMoveMs > MAX_FLING_PAUSE_MS;
-      if (hasRested || maxPointerCount > 1 || Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED) return;
+      const hasPaused = Date.now() - lastMoveMs > MAX_FLING_PAUSE_MS;
+      if (hasPaused || maxPointerCount > 1 || Math.hypot(velocityX, velocityY) < MIN_FLING_SPEED) return;
       const travel = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
       animateViewport(viewport, panViewport(viewport.get(), travel));
     });

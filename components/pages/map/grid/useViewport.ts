@@ -21,22 +21,22 @@ export function useViewport(props: MapViewProps): SharedValue<Viewport> {
   const viewport = useSharedValue(toViewport(props.camera));
   const idleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   // Counts the running animations towards `props.camera`. A position reported during one would undo that camera.
-  const followCountRef = useRef(0);
+  const animationCountRef = useRef(0);
 
-  function finishFollowing() {
-    followCountRef.current -= 1;
+  function handleAnimationEnd() {
+    animationCountRef.current -= 1;
   }
 
   const reportCamera = useCameraSync(props, (camera) => {
     clearTimeout(idleTimerRef.current);
-    followCountRef.current += 1;
-    viewport.set(withTiming(toViewport(camera), ANIMATION_CONFIG, () => scheduleOnRN(finishFollowing)));
+    animationCountRef.current += 1;
+    viewport.set(withTiming(toViewport(camera), ANIMATION_CONFIG, () => scheduleOnRN(handleAnimationEnd)));
   });
 
   const restartIdleTimer = useCallback(
     (current: Viewport) => {
       clearTimeout(idleTimerRef.current);
-      if (followCountRef.current > 0) return;
+      if (animationCountRef.current > 0) return;
       idleTimerRef.current = setTimeout(() => reportCamera(toCamera(current)), IDLE_DELAY_MS);
     },
     [reportCamera],

@@ -1,12 +1,11 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AdaptiveList } from '@/components/common/AdaptiveList';
 import { Badge } from '@/components/common/Badge';
-import { Card } from '@/components/common/Card';
-import { DataTable, type TableColumn } from '@/components/common/DataTable';
+import type { TableColumn } from '@/components/common/DataTable';
 import { Divider } from '@/components/common/Divider';
 import { Dot } from '@/components/common/Dot';
-import { ItemList, type ItemSource } from '@/components/common/ItemList';
+import type { ItemSource } from '@/components/common/ItemList';
 import { QueuedBadge } from '@/components/common/QueuedBadge';
 import { type BarSegment, SegmentedBar } from '@/components/common/SegmentedBar';
 import { Text } from '@/components/common/Text';
@@ -14,8 +13,8 @@ import { useAppNavigation } from '@/components/layout/navigation';
 import { useHasRoomForColumns } from '@/components/pages/projects/useHasRoomForColumns';
 import type { Project } from '@/domain/api/projects';
 import { getBudget } from '@/domain/cap';
-import { APPROVAL_RIGHTS, BUDGET_RIGHTS } from '@/domain/rights';
-import { useHasRight } from '@/services/session/hooks';
+import { APPROVAL_RIGHTS, canSeeBudget } from '@/domain/rights';
+import { useHasRight, useMember } from '@/services/session/hooks';
 import { formatDate } from '@/utils/formatDate';
 import { formatCount, formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
@@ -67,78 +66,76 @@ function ProjectBadges({ project }: { project: Project }) {
   );
 }
 
-function ProjectCard({ project, onPress }: { project: Project; onPress: () => void }) {
+function renderBudget(project: Project) {
   const budget = getBudget(project);
+  return budget && <SpentBar budget={budget} />;
+}
+
+function renderCardContent(project: Project) {
+  const budgetBar = renderBudget(project);
   return (
-    <Card onPress={onPress} className="grow">
+    <>
       <View className="grow flex-row items-start gap-3">
         <ProjectHeading project={project} className="flex-1" />
         <ProjectBadges project={project} />
       </View>
       <DeploymentSummary counts={project.deployCounts} className="gap-2" />
-      {budget && (
-        <>
-          <Divider />
-          <SpentBar budget={budget} />
-        </>
-      )}
-    </Card>
+      {budgetBar && <Divider />}
+      {budgetBar}
+    </>
   );
 }
 
-function renderBudgetCell(project: Project) {
-  const budget = getBudget(project);
-  return budget && <SpentBar budget={budget} />;
-}
+type Column = TableColumn<Project>;
 
-function buildColumns(hasBudget: boolean): TableColumn<Project>[] {
-  return [
-    { title: 'Project', renderCell: (project) => <ProjectHeading project={project} className="py-3" /> },
-    { title: 'Ends', width: 110, minTableWidth: 1000, renderCell: (project) => formatDate(project.endDate) },
-    {
-      title: 'Deployment',
-      renderCell: (project) => (
-        <DeploymentSummary counts={project.deployCounts} className="flex-col-reverse gap-2 pr-4 pt-0.5" />
-      ),
-    },
-    ...(hasBudget ? [{ title: 'Budget', renderCell: renderBudgetCell }] : []),
-    {
-      title: 'Approvals',
-      width: 140,
-      isRightAligned: true,
-      renderCell: (project) => <ProjectBadges project={project} />,
-    },
-  ];
-}
+const NAME_COLUMN: Column = {
+  title: 'Project',
+  renderCell: (project) => <ProjectHeading project={project} className="py-3" />,
+};
+const END_DATE_COLUMN: Column = {
+  title: 'Ends',
+  width: 110,
+  minTableWidth: 1000,
+  renderCell: (project) => formatDate(project.endDate),
+};
+const DEPLOYMENT_COLUMN: Column = {
+  title: 'Deployment',
+  renderCell: (project) => (
+    <DeploymentSummary counts={project.deployCounts} className="flex-col-reverse gap-2 pr-4 pt-0.5" />
+  ),
+};
+const BUDGET_COLUMN: Column = { title: 'Budget', renderCell: renderBudget };
+/** Stacks the deployment and the budget, for a table that is too narrow for both columns. */
+const PROGRESS_COLUMN: Column = {
+  title: 'Progress',
+  flex: 1.5,
+  renderCell: (project) => (
+    <View className="gap-2.5 py-3">
+      <DeploymentSummary counts={project.deployCounts} className="flex-col-reverse gap-2" />
+      {renderBudget(project)}
+    </View>
+  ),
+};
+const APPROVALS_COLUMN: Column = {
+  title: 'Approvals',
+  width: 128,
+  isRightAligned: true,
+  renderCell: (project) => <ProjectBadges project={project} />,
+};
 
-export function ProjectList(props: Pick<ItemSource<Project>, 'result' | 'empty'> & { header: ReactNode }) {
-  const { header, ...source } = props;
+export function ProjectList(source: Pick<ItemSource<Project>, 'result' | 'empty'>) {
   const navigation = useAppNavigation();
-  const hasBudget = useHasRight(...BUDGET_RIGHTS);
-  const hasRoomForColumns = useHasRoomForColumns();
-  const getKey = (project: Project) => project.id;
-  const openProject = (project: Project) => navigation.navigate('Project', { projectId: project.id });
+  const separateColumns = canSeeBudget(useMember()) ? [DEPLOYMENT_COLUMN, BUDGET_COLUMN] : [DEPLOYMENT_COLUMN];
+  const progressColumns = useHasRoomForColumns() ? separateColumns : [PROGRESS_COLUMN];
 
-  if (hasRoomForColumns) {
-    return (
-      <>
-        {header}
-        <DataTable
-          {...source}
-          getKey={getKey}
-          accessibilityLabel="Projects"
-          columns={buildColumns(hasBudget)}
-          onRowPress={openProject}
-        />
-      </>
-    );
-  }
   return (
-    <ItemList
+    <AdaptiveList
       {...source}
-      getKey={getKey}
-      header={header}
-      renderItem={(project) => <ProjectCard project={project} onPress={() => openProject(project)} />}
+      accessibilityLabel="Projects"
+      getKey={(project) => project.id}
+      columns={[NAME_COLUMN, END_DATE_COLUMN, ...progressColumns, APPROVALS_COLUMN]}
+      renderCardContent={renderCardContent}
+      onItemPress={(project) => navigation.navigate('Project', { projectId: project.id })}
     />
   );
 }

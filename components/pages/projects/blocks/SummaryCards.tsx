@@ -12,12 +12,14 @@ type SummaryCardsProps = { project: Project; onOpenList: (filter: SiteFilter) =>
 
 export function SummaryCards({ project, onOpenList, onOpenCosts }: SummaryCardsProps) {
   const isRow = useHasRoomForColumns();
-  const cardClassName = isRow ? 'flex-1' : undefined;
+  const cardClassName = isRow ? 'flex-1' : 'shrink grow basis-72';
   const budget = getBudget(project);
-  const gauge = budget && <CostGaugeCard budget={budget} onPress={onOpenCosts} className={cardClassName} />;
+  const gauge = budget && (
+    <CostGaugeCard budget={budget} onPress={onOpenCosts} className={isRow ? 'flex-1' : 'w-full'} />
+  );
 
   return (
-    <View className={isRow ? 'flex-row gap-4' : 'gap-3 wide:gap-4'}>
+    <View className="flex-row flex-wrap gap-3 wide:gap-4">
       {!isRow && gauge}
       <StatusCard
         title="Recce"

@@ -13,16 +13,16 @@ type RateFieldsProps = { form: RateCardForm; index: number; currency: string; on
 export function RateFields({ form, index, currency, onRemove }: RateFieldsProps) {
   const typeName = useWatch({ control: form.control, name: `rates.${index}.type` }) || `element type ${index + 1}`;
   return (
-    <View className="gap-2 border-b border-divider py-3 pl-4 pr-1.5 wide:flex-row">
+    <View className="flex-row flex-wrap gap-y-2 border-b border-divider py-3 pl-4 pr-1.5">
       <FormTextField
         form={form}
         name={`rates.${index}.type`}
         nextName={`rates.${index}.rate`}
         label="Element type"
         accessibilityLabel={`Element type ${index + 1}`}
-        className="mr-2.5 wide:mr-0 wide:flex-1"
+        className="mr-2 grow basis-60"
       />
-      <View className="flex-row gap-2 wide:w-80">
+      <View className="shrink grow basis-72 flex-row gap-2">
         <FormTextField
           form={form}
           name={`rates.${index}.rate`}

@@ -4,7 +4,7 @@ import { ChipRow } from '@/components/common/Chip';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { useHasRoomForColumns } from '@/components/pages/projects/useHasRoomForColumns';
-import { SiteFilterChips } from '@/components/pages/sites/list/SiteFilters';
+import { SiteFilterChips } from '@/components/pages/sites/list/SiteFilterChips';
 import { reportKindSchema } from '@/domain/api/reports';
 import type { SiteFilter } from '@/domain/api/sites';
 import { isFilterActive } from '@/domain/reports';

@@ -3,12 +3,16 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/common/Button';
 import { FormTextField } from '@/components/common/FormFields';
+import { ErrorNotice } from '@/components/common/Notice';
 import { DiscardGuard } from '@/components/layout/DiscardGuard';
+import { useAppNavigation } from '@/components/layout/navigation';
 import { getClosedReason } from '@/components/pages/projects/disabledReasons';
 import { commentInputSchema } from '@/domain/api/comments';
 import type { SiteDetail } from '@/domain/api/sites';
+import { applyFieldErrors } from '@/services/api/applyFieldErrors';
 import { useReopenedFormValues } from '@/services/outbox/hooks';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
+import { useReopenedRefusal } from '@/services/outbox/useReopenedRefusal';
 import { joinDetails } from '@/utils/formatText';
 
 type CommentValues = { text: string };
@@ -16,11 +20,13 @@ type CommentValues = { text: string };
 const EMPTY_COMMENT: CommentValues = { text: '' };
 
 export function CommentForm({ site, outboxRef }: { site: SiteDetail; outboxRef?: string }) {
+  const navigation = useAppNavigation();
   const { submit, isSubmitting } = useOutboxWrite('createComment', outboxRef);
   const form = useForm({
     resolver: zodResolver(commentInputSchema),
     defaultValues: useReopenedFormValues<CommentValues>(outboxRef) ?? EMPTY_COMMENT,
   });
+  useReopenedRefusal(form, outboxRef);
   const closedReason = getClosedReason(site.project);
 
   async function postComment(body: CommentValues) {
@@ -34,8 +40,10 @@ export function CommentForm({ site, outboxRef }: { site: SiteDetail; outboxRef?:
         formValues: body,
       },
     );
-    if (result.status === 'refused') form.setError('text', { message: result.error.message });
-    else form.reset(EMPTY_COMMENT);
+    if (result.status === 'refused') return applyFieldErrors(form, result.error);
+    form.reset(EMPTY_COMMENT);
+    // Otherwise the next comment would replace this one if it failed again.
+    if (outboxRef) navigation.setParams({ outboxRef: undefined });
   }
 
   return (
@@ -48,6 +56,7 @@ export function CommentForm({ site, outboxRef }: { site: SiteDetail; outboxRef?:
         multiline
         isDisabled={Boolean(closedReason)}
       />
+      <ErrorNotice message={form.formState.errors.root?.message} />
       <Button
         label="Post comment"
         icon="send"

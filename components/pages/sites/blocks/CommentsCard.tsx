@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
+import { NextPageLink } from '@/components/common/NextPageLink';
 import { QueryView } from '@/components/common/QueryView';
 import { QueuedBadge } from '@/components/common/QueuedBadge';
 import { RowsSkeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
-import { TextLink } from '@/components/common/TextLink';
 import type { SiteDetail } from '@/domain/api/sites';
 import { useComments } from '@/services/api/comments';
 import { useQueuedWrites } from '@/services/outbox/hooks';
@@ -33,14 +33,17 @@ function CommentRow({ userName, text, status }: { userName: string; text: string
 
 export function CommentsCard({ site, outboxRef }: { site: SiteDetail; outboxRef?: string }) {
   const comments = useComments({ id: site.id });
-  const queuedComments = useQueuedWrites('createComment').filter(({ request }) => request.id === site.id);
+  // Newest first, like the server's. The comment `outboxRef` is in the form instead.
+  const queuedComments = useQueuedWrites('createComment')
+    .filter(({ clientRef, request }) => request.id === site.id && clientRef !== outboxRef)
+    .reverse();
   const totalCount = comments.firstPage?.totalCount;
 
   return (
     <Card title="Comments" accessory={totalCount ? formatCount(totalCount) : undefined}>
       {totalCount === 0 && queuedComments.length === 0 && <Text color="muted">No comments yet.</Text>}
       <CommentForm site={site} outboxRef={outboxRef} />
-      {queuedComments.reverse().map(({ clientRef, request }) => (
+      {queuedComments.map(({ clientRef, request }) => (
         <CommentRow
           key={clientRef}
           userName="You"
@@ -60,13 +63,7 @@ export function CommentsCard({ site, outboxRef }: { site: SiteDetail; outboxRef?
           ))
         }
       </QueryView>
-      {comments.hasNextPage && (
-        <TextLink
-          label="Show earlier comments"
-          isDisabled={comments.isFetchingNextPage}
-          onPress={comments.fetchNextPage}
-        />
-      )}
+      <NextPageLink label="Show earlier comments" result={comments} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { LabelledValue } from '@/components/common/LabelledValue';
 import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
+import { findInstallation } from '@/components/pages/sites/findInstallation';
 import type { SiteDetail } from '@/domain/api/sites';
 import type { Installation, SiteElement } from '@/domain/api/visits';
 import { formatArea, formatConvertedSize, formatElementSize, getElementArea } from '@/domain/elements';
@@ -12,7 +13,7 @@ import { formatCount } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
 import { PhotoGroups } from './PhotosCard';
-import { findInstallation, groupElementPhotos } from './sitePhotos';
+import { groupElementPhotos } from './sitePhotos';
 
 function InstallationNotice({ installDate, notInstalledReason, remarks }: Installation) {
   if (installDate) return <Notice tone="green" title={`Installed on ${formatDate(installDate)}`} message={remarks} />;
@@ -22,7 +23,7 @@ function InstallationNotice({ installDate, notInstalledReason, remarks }: Instal
 type ElementSheetProps = { site: SiteDetail; element: SiteElement; onClose: () => void };
 
 export function ElementSheet({ site, element, onClose }: ElementSheetProps) {
-  const installation = findInstallation(site, element);
+  const installation = findInstallation(site.deployment, element);
   return (
     <Sheet isOpen onClose={onClose} title={element.type}>
       <View className="flex-row flex-wrap justify-between gap-3">

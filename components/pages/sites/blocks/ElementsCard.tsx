@@ -4,6 +4,7 @@ import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { PhotoImage } from '@/components/common/PhotoImage';
+import { findInstallation } from '@/components/pages/sites/findInstallation';
 import type { SiteDetail } from '@/domain/api/sites';
 import type { SiteElement } from '@/domain/api/visits';
 import { formatArea, formatElementSummary, getTotalAreaSqFt } from '@/domain/elements';
@@ -11,7 +12,6 @@ import { formatCount } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 
 import { ElementSheet } from './ElementSheet';
-import { findInstallation } from './sitePhotos';
 
 export function ElementsCard({ site }: { site: SiteDetail }) {
   const { elements } = site;
@@ -42,7 +42,9 @@ export function ElementsCard({ site }: { site: SiteDetail }) {
           subtitle={formatElementSummary(element)}
           leading={element.photos[0] && <PhotoImage photo={element.photos[0]} className="h-[52px] w-16" />}
           trailing={
-            findInstallation(site, element)?.notInstalledReason ? <Badge label="Not installed" tone="amber" /> : null
+            findInstallation(site.deployment, element)?.notInstalledReason ? (
+              <Badge label="Not installed" tone="amber" />
+            ) : null
           }
           onPress={() => setOpenElement(element)}
         />

@@ -1,4 +1,3 @@
-import { useIsOnline } from '@/services/connection/hooks';
 import { Notice } from '@/components/common/Notice';
 import { useAppNavigation } from '@/components/layout/navigation';
 import type { SiteDetail } from '@/domain/api/sites';
@@ -6,6 +5,7 @@ import { APPROVAL_RIGHTS } from '@/domain/rights';
 import { getCurrentVisitKind } from '@/domain/sites';
 import { OUTCOME_LABELS, TARGET_TYPE_LABELS } from '@/domain/statuses';
 import { VISIT_STATUS_FIELDS } from '@/domain/visits';
+import { useIsOnline } from '@/services/connection/hooks';
 import { useOutboxItemsFor } from '@/services/outbox/hooks';
 import { useHasRight } from '@/services/session/hooks';
 import { formatDateTime } from '@/utils/formatDate';

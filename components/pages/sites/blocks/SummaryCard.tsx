@@ -1,18 +1,18 @@
-import { useIsOnline } from '@/services/connection/hooks';
-import { QueuedBadge } from '@/components/common/QueuedBadge';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
 import type { Action } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { Icon } from '@/components/common/Icon';
+import { QueuedBadge } from '@/components/common/QueuedBadge';
 import { SiteStatusBadge } from '@/components/common/StatusBadge';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { AssigneeLabel } from '@/components/pages/sites/AssigneeLabel';
-import { ContactButtons, formatAddress } from '@/components/pages/sites/ContactButtons';
-
+import { ContactButtons } from '@/components/pages/sites/ContactButtons';
+import { formatAddress } from '@/components/pages/sites/formatAddress';
 import type { SiteDetail } from '@/domain/api/sites';
+import { useIsOnline } from '@/services/connection/hooks';
 import { formatCoordinates } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
 

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Dot } from '@/components/common/Dot';
+import { NextPageLink } from '@/components/common/NextPageLink';
 import { QueryView } from '@/components/common/QueryView';
 import { RowsSkeleton } from '@/components/common/Skeleton';
 import { STATUS_TONES } from '@/components/common/StatusBadge';
 import { Text } from '@/components/common/Text';
-import { TextLink } from '@/components/common/TextLink';
 import type { Tone } from '@/constants/theme';
 import type { AuditEntry } from '@/domain/api/audit';
 import { AUDIT_ACTION_LABELS } from '@/domain/auditActions';
@@ -70,13 +70,7 @@ export function TimelineCard({ siteId }: { siteId: string }) {
           </View>
         )}
       </QueryView>
-      {timeline.hasNextPage && (
-        <TextLink
-          label="Show earlier events"
-          isDisabled={timeline.isFetchingNextPage}
-          onPress={timeline.fetchNextPage}
-        />
-      )}
+      <NextPageLink label="Show earlier events" result={timeline} />
     </Card>
   );
 }

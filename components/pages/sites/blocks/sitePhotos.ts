@@ -1,15 +1,12 @@
 import type { CaptionedPhoto } from '@/components/common/PhotoViewer';
+import { findInstallation } from '@/components/pages/sites/findInstallation';
 import type { SiteDetail } from '@/domain/api/sites';
-import type { Installation, Photo, SiteElement } from '@/domain/api/visits';
+import type { Photo, SiteElement } from '@/domain/api/visits';
 import { OUTCOME_LABELS } from '@/domain/statuses';
 import { formatDateTime } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
 
 export type PhotoGroup = { title: string; photos: CaptionedPhoto[] };
-
-export function findInstallation(site: SiteDetail, element: SiteElement): Installation | undefined {
-  return site.deployment?.installations.find(({ elementId }) => elementId === element.id);
-}
 
 function captionPhotos(photos: Photo[] = [], title: string, userName?: string): CaptionedPhoto[] {
   return photos.map(({ fileUrl, takenAt }) => ({
@@ -23,7 +20,7 @@ function captionPhotos(photos: Photo[] = [], title: string, userName?: string): 
 export function groupElementPhotos(site: SiteDetail, elements: SiteElement[]): PhotoGroup[] {
   const reccePhotos = elements.flatMap((element) => captionPhotos(element.photos, element.type, site.recce?.userName));
   const deploymentPhotos = elements.flatMap((element) =>
-    captionPhotos(findInstallation(site, element)?.photos, element.type, site.deployment?.userName),
+    captionPhotos(findInstallation(site.deployment, element)?.photos, element.type, site.deployment?.userName),
   );
   const groups = [
     { title: 'Recce', photos: reccePhotos },

@@ -23,7 +23,7 @@ export function SelectionBar({ project, selection }: { project: Project; selecti
   const isWide = useIsWide();
   const canAssign = useHasRight('site.assign');
   const canCancel = useHasRight('site.create');
-  const [openSheet, setOpenSheet] = useState<'assignSites' | 'cancelSites' | 'restoreSites' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'assign' | 'cancel' | 'restore' | null>(null);
 
   const cancellationActions = compactActions([
     canCancel &&
@@ -31,13 +31,13 @@ export function SelectionBar({ project, selection }: { project: Project; selecti
         label: 'Cancel sites',
         icon: 'prohibited',
         isDestructive: true,
-        onPress: () => setOpenSheet('cancelSites'),
+        onPress: () => setOpenSheet('cancel'),
       },
     canCancel &&
       selectedSites.some((site) => site.isCancelled) && {
         label: 'Restore sites',
         icon: 'undo',
-        onPress: () => setOpenSheet('restoreSites'),
+        onPress: () => setOpenSheet('restore'),
       },
   ]);
   const sheetProps = {
@@ -76,10 +76,11 @@ export function SelectionBar({ project, selection }: { project: Project; selecti
           accessibilityLabel="More actions for the selection"
         />
       )}
-      {canAssign && <Button label="Assign" icon="person" size="small" onPress={() => setOpenSheet('assignSites')} />}
+      {canAssign && <Button label="Assign" icon="person" size="small" onPress={() => setOpenSheet('assign')} />}
 
-      {openSheet === 'assignSites' && <AssignSheet {...sheetProps} />}
-      {openSheet && openSheet !== 'assignSites' && <CancellationSheet {...sheetProps} endpointName={openSheet} />}
+      {openSheet === 'assign' && <AssignSheet {...sheetProps} />}
+      {openSheet === 'cancel' && <CancellationSheet {...sheetProps} endpointName="cancelSites" />}
+      {openSheet === 'restore' && <CancellationSheet {...sheetProps} endpointName="restoreSites" />}
     </View>
   );
 }

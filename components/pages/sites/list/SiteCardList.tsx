@@ -1,4 +1,3 @@
-import { QueuedWritesNotice } from '@/components/common/QueuedWritesNotice';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
@@ -6,6 +5,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { ChipRow } from '@/components/common/Chip';
 import { FloatingButton } from '@/components/common/FloatingButton';
 import { ItemList } from '@/components/common/ItemList';
+import { QueuedWritesNotice } from '@/components/common/QueuedWritesNotice';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import type { Site } from '@/domain/api/sites';
@@ -13,7 +13,8 @@ import { useDevice } from '@/services/device/context';
 
 import { SelectionBar } from './SelectionBar';
 import { SiteCard } from './SiteCard';
-import { SiteFilterChips, SiteSearchField } from './SiteFilters';
+import { SiteFilterChips } from './SiteFilterChips';
+import { SiteSearchField } from './SiteSearchField';
 import { useSitesTab, type SitesTabProps } from './useSitesTab';
 
 /** While `onBack` is set, Android Back calls it instead of leaving the screen. */

@@ -1,15 +1,16 @@
-import { TextLink } from '@/components/common/TextLink';
-import { QueuedWritesNotice } from '@/components/common/QueuedWritesNotice';
 import { View } from 'react-native';
 
 import { DataTable } from '@/components/common/DataTable';
 import { IconButton } from '@/components/common/IconButton';
+import { QueuedWritesNotice } from '@/components/common/QueuedWritesNotice';
 import { Text } from '@/components/common/Text';
+import { TextLink } from '@/components/common/TextLink';
 import type { Site } from '@/domain/api/sites';
 
 import { SelectionBar } from './SelectionBar';
 import { SITE_COLUMNS } from './siteColumns';
-import { SiteFilterChips, SiteSearchField } from './SiteFilters';
+import { SiteFilterChips } from './SiteFilterChips';
+import { SiteSearchField } from './SiteSearchField';
 import { useSitesTab, type SitesTabProps } from './useSitesTab';
 
 export function SiteTable(props: SitesTabProps) {

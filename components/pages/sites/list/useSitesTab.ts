@@ -1,7 +1,6 @@
-import type { Action } from '@/components/common/Button';
 import type { ItemSource } from '@/components/common/ItemList';
 import { useAppNavigation } from '@/components/layout/navigation';
-import { getClosedReason } from '@/components/pages/projects/disabledReasons';
+import { useSiteCreationActions } from '@/components/pages/projects/useSiteCreationActions';
 import type { Project } from '@/domain/api/projects';
 import type { Site, SiteListFilter } from '@/domain/api/sites';
 import { useSiteList } from '@/services/api/sites';
@@ -21,19 +20,12 @@ export type SitesTabProps = {
 export function useSitesTab({ project, filter: listFilter, onFilterChange }: SitesTabProps) {
   const { sort, direction, ...filter } = listFilter;
   const navigation = useAppNavigation();
-  const canAdd = useHasRight('site.create');
+  const { addAction } = useSiteCreationActions(project);
   const canChangeSites = useHasRight('site.assign', 'site.create');
   const result = useSiteList({ id: project.id, query: listFilter }, { keepsPreviousData: true });
   const totalCount = result.firstPage?.totalCount;
   const selection = useSiteSelection(filter, result.data ?? [], totalCount ?? 0);
-  const closedReason = getClosedReason(project);
 
-  const addAction: Action | false = canAdd && {
-    label: 'Add site',
-    icon: 'add',
-    disabledReason: closedReason,
-    onPress: () => navigation.navigate('SiteCreate', { projectId: project.id }),
-  };
   const source: ItemSource<Site> = {
     result,
     resetKey: JSON.stringify(listFilter),
@@ -42,7 +34,7 @@ export function useSitesTab({ project, filter: listFilter, onFilterChange }: Sit
     empty: {
       icon: 'store',
       title: 'No sites yet',
-      message: canAdd
+      message: addAction
         ? 'Add stores one at a time, or import the client’s list.'
         : 'Sites appear here once they are added.',
       action: addAction && { ...addAction, label: 'Add the first site' },
@@ -56,7 +48,7 @@ export function useSitesTab({ project, filter: listFilter, onFilterChange }: Sit
   return {
     source,
     selection,
-    canSelect: canChangeSites && !closedReason,
+    canSelect: canChangeSites && project.status !== 'closed',
     countLabel: totalCount === undefined ? '' : formatQuantity(totalCount, 'site'),
     addAction,
     clearAction,

@@ -5,64 +5,23 @@ import type { Action } from '@/components/common/Button';
 import { DeleteRecordSheet } from '@/components/common/DeleteRecordSheet';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { ReopenRecceSheet } from '@/components/pages/approvals/ReopenRecceSheet';
-import { getClosedReason, getInactiveReason } from '@/components/pages/projects/disabledReasons';
+import { getClosedReason } from '@/components/pages/projects/disabledReasons';
 import type { SiteDetail } from '@/domain/api/sites';
 import { getReopenRefusal } from '@/domain/approvals';
-import { hasRight, VISIT_RIGHTS } from '@/domain/rights';
-import { getCurrentVisitKind } from '@/domain/sites';
-import { TARGET_TYPE_LABELS } from '@/domain/statuses';
-import { getVisitRefusal, VISIT_STATUS_FIELDS } from '@/domain/visits';
+import { hasRight } from '@/domain/rights';
 import { useMember } from '@/services/session/hooks';
-import { useUnsentSubmissions } from '@/services/sites/localSites';
-import { useQueuedCheckIn } from '@/services/visits/queuedVisits';
 
 import { AssignSheet } from './AssignSheet';
 import { CancellationSheet } from './CancellationSheet';
 import { buildSingleSiteBatch } from './siteBatch';
 
-/** Returns the action that opens the member's next visit form, or false when they have no visit left to make. */
-export function useVisitAction(site: SiteDetail): Action | false {
-  const navigation = useAppNavigation();
-  const member = useMember();
-  const queuedRecceCheckIn = useQueuedCheckIn({ siteId: site.id, kind: 'recce', isOutcome: false });
-  const hasUnsentSubmission = useUnsentSubmissions().some(({ request }) => request.body.siteId === site.id);
-
-  const kind = hasRight(member, VISIT_RIGHTS.recce) ? getCurrentVisitKind(site) : 'deploy';
-  if (!hasRight(member, VISIT_RIGHTS[kind]) || site.deployStatus === 'completed') return false;
-
-  const noun = TARGET_TYPE_LABELS[kind].toLowerCase();
-  const isSubmitted = site[VISIT_STATUS_FIELDS[kind]] === 'submitted';
-  const refusal = isSubmitted ? 'Waiting for approval.' : getVisitRefusal(member, site, kind);
-  const disabledReason = hasUnsentSubmission ? `Your ${noun} is in the outbox.` : refusal;
-  if (kind === 'deploy') {
-    return {
-      label: 'Submit deployment',
-      disabledReason,
-      onPress: () => navigation.navigate('Deployment', { siteId: site.id }),
-    };
-  }
-  const isStarted = site.recceStatus !== 'not_started' || queuedRecceCheckIn || hasUnsentSubmission;
-  const label = isStarted ? 'Continue recce' : 'Start recce';
-  return { label, disabledReason, onPress: () => navigation.navigate('Recce', { siteId: site.id }) };
-}
-
-export function useAddCostAction({ id, projectId, project }: SiteDetail): Action | false {
-  const navigation = useAppNavigation();
-  if (!hasRight(useMember(), 'cost.add')) return false;
-  return {
-    label: 'Add cost',
-    disabledReason: getInactiveReason(project),
-    onPress: () => navigation.navigate('CostCreate', { projectId, siteId: id }),
-  };
-}
+type SheetName = 'assign' | 'reopen' | 'cancel' | 'restore' | 'delete';
 
 /** Returns the actions that manage `site`, and the `sheets` that they open, which the caller renders. */
 export function useManagementActions(site: SiteDetail) {
   const navigation = useAppNavigation();
   const member = useMember();
-  const [openSheet, setOpenSheet] = useState<'assign' | 'reopen' | 'cancelSites' | 'restoreSites' | 'delete' | null>(
-    null,
-  );
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const disabledReason = getClosedReason(site.project);
   const canEdit = hasRight(member, 'site.create');
@@ -97,14 +56,14 @@ export function useManagementActions(site: SiteDetail) {
         label: 'Restore site',
         icon: 'undo',
         disabledReason,
-        onPress: () => setOpenSheet('restoreSites'),
+        onPress: () => setOpenSheet('restore'),
       },
     canEdit &&
       !site.isCancelled && {
         label: 'Cancel site',
         icon: 'prohibited',
         disabledReason,
-        onPress: () => setOpenSheet('cancelSites'),
+        onPress: () => setOpenSheet('cancel'),
       },
     canEdit &&
       !hasVisits && {
@@ -125,9 +84,8 @@ export function useManagementActions(site: SiteDetail) {
   const sheets = (
     <>
       {openSheet === 'assign' && <AssignSheet {...batchProps} site={site} />}
-      {(openSheet === 'cancelSites' || openSheet === 'restoreSites') && (
-        <CancellationSheet {...batchProps} endpointName={openSheet} />
-      )}
+      {openSheet === 'cancel' && <CancellationSheet {...batchProps} endpointName="cancelSites" />}
+      {openSheet === 'restore' && <CancellationSheet {...batchProps} endpointName="restoreSites" />}
       {openSheet === 'delete' && (
         <DeleteRecordSheet
           endpointName="deleteSite"
@@ -137,7 +95,7 @@ export function useManagementActions(site: SiteDetail) {
           onDeleted={leaveSite}
         />
       )}
-      <ReopenRecceSheet site={site} isOpen={openSheet === 'reopen'} onClose={closeSheet} />
+      {openSheet === 'reopen' && <ReopenRecceSheet site={site} onClose={closeSheet} />}
     </>
   );
   return { assignAction, editAction, menuActions, sheets };
