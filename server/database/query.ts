@@ -36,8 +36,10 @@ function toCamelCase(columnName: string): string {
 export async function queryRows<Row>(database: Database, statement: Sql): Promise<Row[]> {
   const { fields, rows } = await runStatement(database, statement);
   const keys = fields.map((field) => toCamelCase(field.name));
+  // V8 turns an object into a slow hash table when many keys are added to it, but not a copy that has them already.
+  const emptyRow = Object.fromEntries(keys.map((key) => [key, null]));
   return rows.map((values) => {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...emptyRow };
     keys.forEach((key, index) => {
       row[key] = values[index];
     });

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
@@ -17,6 +19,14 @@ import { createRouter } from './router';
 
 // For each IP address and sign-in route. It leaves room for an office or a mobile carrier behind one address.
 const SIGN_IN_RATE_LIMIT = { max: 600, timeWindow: '1 minute' };
+
+// For a page of a list, a compression stream and the default levels take longer than the query.
+const COMPRESSION_OPTIONS = {
+  globalDecompression: false,
+  syncThreshold: 64 * 1024,
+  zlibOptions: { level: constants.Z_BEST_SPEED },
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+};
 
 const compileValidator: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
@@ -42,7 +52,7 @@ export async function serveApi(api: FastifyInstance, { dependencies }: { depende
   await api.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'self'"] } },
   });
-  await api.register(compress, { globalDecompression: false });
+  await api.register(compress, COMPRESSION_OPTIONS);
   await api.register(cookie);
   await api.register(multipart);
   await api.register(rateLimit, { global: false });

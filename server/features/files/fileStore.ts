@@ -73,7 +73,7 @@ async function writeFileDurably(filePath: string, content: FileContent): Promise
   const handle = await openNewFile(filePath);
   try {
     await (Array.isArray(content) ? writeChunks(handle, content) : writeFile(handle, content));
-    await Promise.all([handle.sync(), syncDirectory(path.dirname(filePath))]);
+    await handle.sync();
   } catch (error) {
     // A full disk leaves a partial file.
     await rm(filePath, { force: true });
@@ -81,6 +81,7 @@ async function writeFileDurably(filePath: string, content: FileContent): Promise
   } finally {
     await handle.close();
   }
+  await syncDirectory(path.dirname(filePath));
 }
 
 /** Stores each file in a subdirectory of `fileDirectory` named after the first two characters of its key. */

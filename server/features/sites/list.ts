@@ -55,18 +55,23 @@ export async function listSites(
   const followsCursor = lastKey && sql`(${value}, sites.store_key) ${followsOperator} (${lastKey[0]}, ${lastKey[1]})`;
   // A search has to read every match in order to sort them, so its first page counts them in the same pass.
   const matchCount = filter.search && !lastKey ? sql`count(*) OVER ()` : sql`NULL`;
+  // Without it, the planner expects LIMIT to stop early, and reads every site in store ID order instead of searching.
+  const materialisation = filter.search ? sql`MATERIALIZED` : EMPTY_SQL;
 
   // Sorting only the IDs is faster than sorting whole rows.
   const rows = await queryRows<Site & { sortValue: string; storeKey: string; matchCount: number | null }>(
     database,
     sql`
-      SELECT ${SITE_COLUMNS}, sites.store_key, page.sort_value, page.match_count
-      FROM (
-        SELECT sites.id, ${value} AS sort_value, ${matchCount} AS match_count FROM sites ${join}
+      WITH matches AS ${materialisation} (
+        SELECT sites.id, sites.store_key, ${value} AS sort_value FROM sites ${join}
         WHERE ${joinConditions([condition, followsCursor])}
-        ORDER BY sort_value ${keyword}, sites.store_key ${keyword}
+      ), page AS (
+        SELECT id, sort_value, ${matchCount} AS match_count FROM matches
+        ORDER BY sort_value ${keyword}, store_key ${keyword}
         LIMIT ${limit + 1}
-      ) AS page
+      )
+      SELECT ${SITE_COLUMNS}, sites.store_key, page.sort_value, page.match_count
+      FROM page
       JOIN sites ON sites.id = page.id
       ORDER BY page.sort_value ${keyword}, sites.store_key ${keyword}`,
   );
