@@ -92,6 +92,7 @@ export async function setUpInstallation({ isMigrated = true } = {}): Promise<Ins
         DATABASE_URL: database.url,
         SMTP_URL: mailbox.smtpUrl,
         FILE_DIRECTORY: fileDirectory,
+        TMPDIR: directory,
         HOST: '127.0.0.1',
         PORT: String(port),
         LOG_LEVEL: 'debug',
