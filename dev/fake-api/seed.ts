@@ -1,8 +1,8 @@
 import type { ApiClient } from '@/dev/apiClient';
 import { DEMO_LOGINS } from '@/dev/demo/people';
 import { type DemoProject, planSites } from '@/dev/demo/projects';
-import { seedProject } from '@/dev/demo/seed';
-import { createTeam, type DemoServer } from '@/dev/demo/team';
+import { type PlannedSite, seedProject } from '@/dev/demo/seed';
+import { createTeam, type DemoServer, type Team } from '@/dev/demo/team';
 import { type Right, ROLE_TEMPLATES } from '@/domain/rights';
 
 const PROJECT: DemoProject = {
@@ -47,10 +47,18 @@ async function inviteToNorth(
   });
 }
 
+async function addSites(team: Team, projectId: string, sites: PlannedSite[]): Promise<void> {
+  for (const { stage, store, location } of sites) {
+    const { assigneeId, vendorId } = team.regions[store.region];
+    const assignment = stage === 'unassigned' ? {} : { assigneeId, vendorId };
+    await team.manager.call('createSite', { id: projectId, body: { ...store, ...assignment, location } });
+  }
+}
+
 /** Creates the demo team and one small project, using only calls that the fake API covers. */
 export async function seedFakeApi(server: DemoServer): Promise<void> {
   const team = await createTeam(server);
   await inviteToNorth(team.administrator, FIELD_APPROVER, [...ROLE_TEMPLATES['Field executive'], 'approve.recce']);
   await inviteToNorth(team.administrator, NORTH_VENDOR, [...ROLE_TEMPLATES.Vendor]);
-  await seedProject(team, PROJECT);
+  await seedProject(team, PROJECT, addSites);
 }
