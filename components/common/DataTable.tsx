@@ -68,7 +68,7 @@ function HeaderCell<Item, SortKey extends string>(props: SortProps<SortKey> & { 
       role="button"
       aria-label={`Sort by ${column.title}`}
       onPress={() => onSortChange({ key: sortKey, isDescending: activeSort?.isDescending === false })}
-      className="min-h-11 flex-row items-center gap-1 hover:opacity-70 web:-outline-offset-2"
+      className="min-h-11 flex-row items-center gap-1 active:opacity-60 web:-outline-offset-2"
     >
       {title}
       {activeSort && <Icon name={activeSort.isDescending ? 'arrowDown' : 'arrowUp'} size={14} color="primary" />}

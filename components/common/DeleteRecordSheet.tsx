@@ -1,9 +1,7 @@
-import { useState } from 'react';
-
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
 
 import { ConfirmSheet } from './ConfirmSheet';
-import { showWriteToast } from './toasts';
+import { useSheetResult } from './useSheetResult';
 
 type DeleteRecordSheetProps = {
   endpointName: 'deleteRole' | 'deleteSite' | 'deleteVendor';
@@ -16,16 +14,14 @@ type DeleteRecordSheetProps = {
 
 export function DeleteRecordSheet({ endpointName, record, message, onClose, onDeleted }: DeleteRecordSheetProps) {
   const { submit } = useOutboxWrite(endpointName);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { errorMessage, showResult } = useSheetResult(onDeleted);
 
   async function deleteRecord() {
     const result = await submit(
       { id: record.id, body: {} },
       { title: `Delete ${record.name}`, targetIds: [record.id] },
     );
-    if (result.status === 'refused') return setErrorMessage(result.error.message);
-    onDeleted();
-    showWriteToast(result, `${record.name} deleted`);
+    showResult(result, `${record.name} deleted`);
   }
 
   return (

@@ -4,10 +4,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { layout } from '@/constants/theme';
+
 import { ModalLayer } from './ModalLayer';
 import { useIsWide } from './useIsWide';
 
 const OPEN_ANIMATION = { duration: 220 };
+/** The height of the drag handle, plus a strip of backdrop that stays visible. */
+const TOP_MARGIN = 48;
 const FILL_STYLE = { flex: 1 };
 
 type PanelProps = { onClose: () => void; isDraggable: boolean; children: ReactNode };
@@ -47,11 +51,12 @@ function BottomPanel({ onClose, isDraggable, children }: PanelProps) {
         enableContentPanningGesture={false}
         enableOverDrag={false}
         onClose={onClose}
+        style={{ marginHorizontal: Math.max(0, window.width - layout.formMaxWidth) / 2 }}
       >
         <BottomSheetView>
           <View
             className="bg-card"
-            style={{ maxHeight: availableHeight - insets.top - 48, paddingBottom: insets.bottom }}
+            style={{ maxHeight: availableHeight - insets.top - TOP_MARGIN, paddingBottom: insets.bottom }}
           >
             {children}
           </View>

@@ -26,12 +26,12 @@ export function TextLink({ label, onPress, icon, isDisabled, accessibilityLabel,
       disabled={isDisabled}
       onPress={() => onPress()}
       className={joinClassNames(
-        '-my-3 min-h-11 min-w-11 flex-row items-center gap-1 rounded-badge hover:opacity-80 active:opacity-60',
+        '-my-3 min-h-11 min-w-11 flex-row items-center gap-1 rounded-badge active:opacity-60',
         className,
       )}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" color={color} className="shrink">
+      <Text variant="label" color={color} className="shrink web:hover:underline">
         {label}
       </Text>
     </Pressable>

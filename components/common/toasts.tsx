@@ -50,7 +50,7 @@ export function showToast(message: string, type: keyof typeof VISIBILITY_TIME_MS
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-type WriteOutcome = { status: 'sent' | 'queued' } | { status: 'refused'; error: { message: string } };
+export type WriteOutcome = { status: 'sent' | 'queued' } | { status: 'refused'; error: { message: string } };
 
 /** Reports the result of an outbox write. A queued write is never reported with `sentMessage`. */
 export function showWriteToast(result: WriteOutcome, sentMessage: string): void {

@@ -32,9 +32,9 @@ function BreadcrumbItem({ label, onPress }: Breadcrumb) {
       role="button"
       aria-label={`Go to ${label}`}
       onPress={onPress}
-      className="-my-1 shrink py-1 hover:opacity-70"
+      className="-my-1 shrink py-1 active:opacity-60"
     >
-      <Text variant="caption" color="accent" numberOfLines={1}>
+      <Text variant="caption" color="accent" numberOfLines={1} className="web:hover:underline">
         {label}
       </Text>
     </Pressable>

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import type { SerializedError } from '@reduxjs/toolkit';
-import { useCallback, useContext, useEffect, useState } from 'react';
+import { use, useCallback, useEffect, useState } from 'react';
 
 import { useCachedCopyReport } from '@/services/connection/hooks';
 
@@ -41,7 +41,7 @@ export function useReadResult<Data>(
 ): ReadResult<Data> {
   const { isFetching, isUninitialized, refetch: refetchQuery } = query;
   // Undefined outside a screen, for example in the sidebar.
-  const navigation = useContext(NavigationContext);
+  const navigation = use(NavigationContext);
   const [isRefreshing, setIsRefreshing] = useState(false);
   useCachedCopyReport(cachedAt);
 

@@ -6,6 +6,7 @@ import { addClientRef, type RefusedResult, type SentResult, type WriteRequest } 
 import type { LocalFile } from '@/services/device/types';
 import type { AppThunk } from '@/services/redux/types';
 import { selectStorageOwner } from '@/services/session/slice';
+import { applyTimeout } from '@/utils/timeout';
 
 import { deleteUnqueuedFiles } from './actions';
 import type { DeliveryResult } from './delivery';
@@ -47,19 +48,13 @@ function persistAndSend(item: NewOutboxItem, supersededRef?: string): AppThunk<P
   return async (_dispatch, getState, { outbox: { queue, sender } }) => {
     // A pass that is already running can send the item as soon as it is stored.
     const firstResult = new Promise<DeliveryResult>((resolve) => sender.subscribe(item.clientRef, resolve));
-    let timer: ReturnType<typeof setTimeout> | undefined;
     try {
       await queue.putItem(item);
       if (supersededRef) await queue.removeItem({ userId: item.userId, clientRef: supersededRef });
       const passEnd = sender.schedulePass().then(() => undefined);
       if (!getState().connection.isOnline) return undefined;
-
-      const timeout = new Promise<undefined>((resolve) => {
-        timer = setTimeout(() => resolve(undefined), RESULT_TIMEOUT_MS);
-      });
-      return await Promise.race([firstResult, passEnd, timeout]);
+      return await applyTimeout(Promise.race([firstResult, passEnd]), RESULT_TIMEOUT_MS);
     } finally {
-      clearTimeout(timer);
       sender.unsubscribe(item.clientRef);
     }
   };

@@ -6,6 +6,7 @@ import { toApiError, type ApiError } from '@/services/api/apiError';
 import { callApi } from '@/services/api/callApi';
 import { useIsOnline } from '@/services/connection/hooks';
 import { useAppDispatch } from '@/services/redux/hooks';
+import { applyTimeout } from '@/utils/timeout';
 
 import { useLocalSites } from './localSites';
 
@@ -27,13 +28,6 @@ function findMatches(sites: SiteMatch[], storeIds: string[], projectId?: string)
     if (matches.length > 0) return [...new Map(matches.map((site) => [site.id, site])).values()];
   }
   return [];
-}
-
-function applyTimeout(lookup: Promise<StoreIdLookup>): Promise<StoreIdLookup> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(NO_SERVER_RESULT), OTHER_MATCHES_TIMEOUT_MS);
-    lookup.then(resolve).finally(() => clearTimeout(timer));
-  });
 }
 
 /** Returns the function that finds a scanned or typed store ID, within `projectId` if given. It never rejects. */
@@ -60,7 +54,8 @@ export function useStoreIdLookup(projectId?: string) {
     const localMatches = findMatches(namedSites, storeIds, projectId);
 
     const serverLookup = searchServer(storeIds);
-    const serverResult = await (localMatches.length > 0 ? applyTimeout(serverLookup) : serverLookup);
+    const timedLookup = localMatches.length > 0 ? applyTimeout(serverLookup, OTHER_MATCHES_TIMEOUT_MS) : serverLookup;
+    const serverResult = (await timedLookup) ?? NO_SERVER_RESULT;
     return { ...serverResult, matches: findMatches([...localMatches, ...serverResult.matches], storeIds, projectId) };
   };
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '@/test/support/app/interactions';
-import { limitStorage } from '@/test/support/app/stubAsyncStorage';
+import { getStoredBytes, limitStorage } from '@/test/support/app/stubAsyncStorage';
 import { checkIn, fillElement } from '@/test/support/app/visitForm';
 import { createVisitScenario } from '@/test/support/app/visitScenario';
 import { getPointAtDistance, rejectSubmission, submitRecce } from '@/test/support/builders';
@@ -35,6 +35,17 @@ describe('draft', () => {
 
     await screen.findByText('1 of 10');
     expect(screen.getByRole('heading', { name: 'Element 2' })).toBeVisible();
+  });
+
+  test('a camera that fails to open leaves no request for the next launch to resume', async () => {
+    const { openForm } = await createVisitScenario();
+    const app = await openForm('recce');
+    app.device.images.launchCamera.mockRejectedValue(new Error('Camera not available'));
+
+    await pressButton(app, 'Camera');
+    await screen.findByText(/^A photo could not be added/);
+
+    expect(getStoredBytes('frontage/user/')).toBe(0);
   });
 
   test('a save that fails is reported', async () => {

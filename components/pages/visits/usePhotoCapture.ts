@@ -45,8 +45,7 @@ export function usePhotoCapture(formId: VisitFormId, form: DraftForm, { saveValu
   async function runRequest(target: PhotoTarget, getImages: () => Promise<PickedImage[]>) {
     setActiveTarget(target);
     try {
-      const images = await getImages();
-      await deletePhotoRequest(owner);
+      const images = await getImages().finally(() => deletePhotoRequest(owner));
       const remainingCount = getRemainingCount(target);
       if (images.length > remainingCount) {
         showToast(`Only the first ${LIMITS.photosPerElement} photos are kept.`, 'info');

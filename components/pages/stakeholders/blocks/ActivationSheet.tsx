@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { showWriteToast } from '@/components/common/toasts';
+import { useSheetResult } from '@/components/common/useSheetResult';
 import { getStakeholderName } from '@/components/pages/stakeholders/membershipText';
 import type { Membership } from '@/domain/api/memberships';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
@@ -17,7 +15,7 @@ function describeEffect(membership: Membership, isOwn: boolean): string {
 export function ActivationSheet({ membership, onClose }: { membership: Membership; onClose: () => void }) {
   const isOwn = useMember().id === membership.id;
   const { submit } = useOutboxWrite('updateMembership');
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { errorMessage, showResult } = useSheetResult(onClose);
   const name = getStakeholderName(membership);
   const verb = membership.active ? 'Deactivate' : 'Reactivate';
 
@@ -26,9 +24,7 @@ export function ActivationSheet({ membership, onClose }: { membership: Membershi
       { id: membership.id, body: { active: !membership.active } },
       { title: `${verb} stakeholder`, subtitle: name, targetIds: [membership.id] },
     );
-    if (result.status === 'refused') return setErrorMessage(result.error.message);
-    onClose();
-    showWriteToast(result, `${name} ${membership.active ? 'deactivated' : 'reactivated'}`);
+    showResult(result, `${name} ${membership.active ? 'deactivated' : 'reactivated'}`);
   }
 
   return (
