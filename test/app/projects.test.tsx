@@ -99,6 +99,15 @@ test('shows what is still pending before closing a project', async () => {
   expect(await screen.findByText('₹900 in costs not yet approved')).toBeOnTheScreen();
 });
 
+test('says why a closed project lists no pending approvals', async () => {
+  const { administrator, project } = await createProjectWithCost();
+  await administrator.call('updateProject', { id: project.id, body: { status: 'closed' } });
+
+  await renderApp(administrator, `/projects/${project.id}?tab=approvals`);
+
+  expect(await screen.findByRole('heading', { name: 'This project is closed' })).toBeOnTheScreen();
+});
+
 test('activates a draft project', async () => {
   const administrator = await createOrganisation(backend);
   const project = await createProject(administrator, { status: 'draft' });

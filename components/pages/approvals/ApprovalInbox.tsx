@@ -26,8 +26,14 @@ function InboxReviewPane({ queue }: { queue: ApprovalQueue }) {
   return <ReviewPane review={review} />;
 }
 
-/** The filters and the list, beside the review pane in the wide layout. `fixedFilter` cannot be changed by the user. */
-export function ApprovalInbox({ fixedFilter }: { fixedFilter: Pick<ApprovalFilter, 'projectId' | 'isReviewer'> }) {
+type ApprovalInboxProps = {
+  /** The user cannot change it. */
+  fixedFilter: Pick<ApprovalFilter, 'projectId' | 'isReviewer'>;
+  isProjectClosed?: boolean;
+};
+
+/** The filters and the list, beside the review pane in the wide layout. */
+export function ApprovalInbox({ fixedFilter, isProjectClosed }: ApprovalInboxProps) {
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const { approvalId, filter: chosenFilter, selectApproval, changeFilter } = useApprovalParams();
@@ -54,6 +60,7 @@ export function ApprovalInbox({ fixedFilter }: { fixedFilter: Pick<ApprovalFilte
       key={[targetType, region, isFlagged, projectId, status].join()}
       queue={queue}
       isPending={status === 'pending'}
+      isProjectClosed={isProjectClosed}
       currentId={isWide ? approvalId : undefined}
       onOpen={isWide ? selectApproval : openApprovalScreen}
       onClearFilters={isFiltered ? clearFilters : undefined}

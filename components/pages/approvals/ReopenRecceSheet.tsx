@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { showWriteToast } from '@/components/common/toasts';
+import { useSheetResult } from '@/components/common/useSheetResult';
 import type { Site } from '@/domain/api/sites';
 import { reasonSchema } from '@/domain/primitives';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
@@ -9,16 +7,14 @@ import { joinDetails } from '@/utils/formatText';
 
 export function ReopenRecceSheet({ site, onClose }: { site: Site; onClose: () => void }) {
   const { submit } = useOutboxWrite('reopenRecce');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { errorMessage, showResult } = useSheetResult(onClose);
 
   async function reopenRecce(reason: string) {
     const result = await submit(
       { id: site.id, body: { reason } },
       { title: joinDetails('Reopen recce', site.storeId), subtitle: site.name, siteId: site.id },
     );
-    if (result.status === 'refused') return setErrorMessage(result.error.message);
-    onClose();
-    showWriteToast(result, 'Recce reopened');
+    showResult(result, 'Recce reopened');
   }
 
   return (

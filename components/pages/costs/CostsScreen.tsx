@@ -1,4 +1,6 @@
+import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/layout/Screen';
+import { getInactiveReason } from '@/components/pages/projects/disabledReasons';
 import { useChangeCap } from '@/components/pages/projects/useChangeCap';
 import { useProjectBreadcrumb } from '@/components/pages/projects/useProjectBreadcrumb';
 
@@ -10,6 +12,7 @@ export function CostsScreen(props: CostsViewProps) {
   const breadcrumb = useProjectBreadcrumb(project);
   const addCostAction = useAddCostAction(project);
   const changeCap = useChangeCap(project);
+  const inactiveReason = getInactiveReason(project);
 
   return (
     <Screen
@@ -17,9 +20,11 @@ export function CostsScreen(props: CostsViewProps) {
       title="Costs"
       subtitle={project.name}
       breadcrumbs={[breadcrumb]}
-      primaryAction={addCostAction}
-      actions={[changeCap.action]}
+      primaryAction={!inactiveReason && addCostAction}
+      actions={inactiveReason ? [] : [changeCap.action]}
+      menuActions={inactiveReason ? [addCostAction, changeCap.action] : []}
     >
+      {inactiveReason && <Notice tone="grey" icon="lock" message={inactiveReason} />}
       <CostsView {...props} />
       {changeCap.sheet}
     </Screen>

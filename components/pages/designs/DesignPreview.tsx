@@ -17,8 +17,9 @@ export function DesignPreview({ design, title, hasZoomIcon = true }: DesignPrevi
   const { fileUrl, fileName } = design;
   const caption = describeDesign(design);
 
-  if (!isImageArtwork(design))
+  if (!isImageArtwork(design)) {
     return <DocumentRow fileUrl={fileUrl} fileName={fileName} title={title} subtitle={caption} />;
+  }
   return (
     <>
       <ListRow

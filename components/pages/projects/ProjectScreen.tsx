@@ -88,7 +88,9 @@ export function ProjectScreen({ project, params }: { project: Project; params: D
       {activeTab === 'map' && (
         <MapTab project={project} params={params} onParamsChange={navigation.setParams} onOpenList={openList} />
       )}
-      {activeTab === 'approvals' && <ApprovalInbox fixedFilter={{ projectId: project.id }} />}
+      {activeTab === 'approvals' && (
+        <ApprovalInbox fixedFilter={{ projectId: project.id }} isProjectClosed={project.status === 'closed'} />
+      )}
       {activeTab === 'costs' && (
         <CostsView
           project={project}

@@ -28,7 +28,7 @@ function ImportFooter({ state, onImport, onOpenSites }: ImportFooterProps) {
   const readyCount = state.preview?.result && !state.failure ? countAcceptedRows(state.preview.result) : 0;
   return (
     <FooterButtons
-      note={state.activity === 'importing' ? undefined : 'This is a preview. No site has been saved.'}
+      note={state.activity === 'importing' || state.failure ? undefined : 'This is a preview. No site has been saved.'}
       secondary={{ label: 'Cancel', onPress: onOpenSites, isDisabled: state.activity === 'importing' }}
       primary={{
         label: readyCount > 0 ? `Import ${formatQuantity(readyCount, 'site')}` : 'Import',
@@ -84,7 +84,13 @@ export function SiteImportScreen({ project }: { project: Project }) {
         {settings && <ImportChoices {...settings} />}
       </Card>
       {!preview && activity && <CardsSkeleton />}
-      {failure && <Notice tone="red" message={failure.message} action={{ label: 'Retry', onPress: retryActivity }} />}
+      {failure && (
+        <Notice
+          tone="red"
+          message={failure.message}
+          action={failure.isRetryable ? { label: 'Retry', onPress: retryActivity } : undefined}
+        />
+      )}
       {!failure && preview?.mappingProblem && (
         <Notice tone="amber" title="Check the columns" message={preview.mappingProblem} />
       )}

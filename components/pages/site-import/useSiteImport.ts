@@ -3,13 +3,15 @@ import uuid from 'react-native-uuid';
 
 import type { ImportOptions, ImportPreview, ImportResult } from '@/domain/api/siteImport';
 import { LIMITS } from '@/domain/limits';
-import { toApiError } from '@/services/api/apiError';
+import { type ApiError, isTransientError, toApiError } from '@/services/api/apiError';
 import { callApi, writeSucceeded } from '@/services/api/callApi';
 import type { PickedDocument } from '@/services/device/types';
 import { useAppDispatch } from '@/services/redux/hooks';
 import { formatFileSize } from '@/utils/formatNumber';
 
 type Activity = 'previewing' | 'importing';
+
+type Failure = { activity: Activity; message: string; isRetryable: boolean };
 
 export type ImportState = {
   file: PickedDocument;
@@ -19,11 +21,15 @@ export type ImportState = {
   /** The previous preview stays on screen while the next one loads. */
   preview?: ImportPreview;
   activity?: Activity;
-  failure?: { activity: Activity; message: string };
+  failure?: Failure;
   savedResult?: ImportResult;
 };
 
 const TOO_LARGE_MESSAGE = `This file is larger than the limit of ${formatFileSize(LIMITS.importBytes)}.`;
+
+function buildFailure(activity: Activity, error: ApiError): Failure {
+  return { activity, message: error.message, isRetryable: isTransientError(error) || error.status === 500 };
+}
 
 export function useSiteImport(projectId: string) {
   const dispatch = useAppDispatch();
@@ -34,7 +40,7 @@ export function useSiteImport(projectId: string) {
     setUploadProgress(0);
     setState({ ...base, activity });
     const outcome = await sendRequest().catch((error: unknown) => ({
-      failure: { activity, message: toApiError(error).message },
+      failure: buildFailure(activity, toApiError(error)),
     }));
     // The response is ignored when the user has since chosen another file or other options.
     setState((current) => (current?.clientRef === base.clientRef ? { ...base, ...outcome } : current));
@@ -43,7 +49,7 @@ export function useSiteImport(projectId: string) {
   async function loadPreview({ file, options, preview }: Pick<ImportState, 'file' | 'options' | 'preview'>) {
     const base = { file, options, preview, clientRef: uuid.v4() };
     if ((file.sizeBytes ?? 0) > LIMITS.importBytes) {
-      return setState({ ...base, failure: { activity: 'previewing', message: TOO_LARGE_MESSAGE } });
+      return setState({ ...base, failure: { activity: 'previewing', message: TOO_LARGE_MESSAGE, isRetryable: false } });
     }
     const upload = { file, onUploadProgress: setUploadProgress };
     await runActivity('previewing', base, async () => ({

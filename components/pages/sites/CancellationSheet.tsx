@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { showWriteToast } from '@/components/common/toasts';
+import { useSheetResult } from '@/components/common/useSheetResult';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
 
 import { describeBatchWrite, type SiteBatch } from './siteBatch';
@@ -30,13 +28,11 @@ type CancellationSheetProps = {
 export function CancellationSheet({ batch, endpointName, onClose, onDone }: CancellationSheetProps) {
   const { verb, participle, message } = TEXTS[endpointName];
   const { submit } = useOutboxWrite(endpointName);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { errorMessage, showResult } = useSheetResult(onDone);
 
   async function submitChange() {
     const result = await submit({ id: batch.projectId, body: batch.selection }, describeBatchWrite(verb, batch));
-    if (result.status === 'refused') return setErrorMessage(result.error.message);
-    showWriteToast(result, `${batch.label} ${participle}`);
-    onDone();
+    showResult(result, `${batch.label} ${participle}`);
   }
 
   return (

@@ -3,12 +3,12 @@ import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import type { EmptyStateProps } from '@/components/common/EmptyState';
 import { ItemList } from '@/components/common/ItemList';
 import { RowsSkeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import { useIsWide } from '@/components/common/useIsWide';
+import { getEmptyState } from '@/components/pages/approvals/emptyStates';
 import type { ApprovalQueue } from '@/components/pages/approvals/useApprovalQueue';
 import { useApprovalSelection, type ApprovalSelection } from '@/components/pages/approvals/useApprovalSelection';
 import type { Approval } from '@/domain/api/approvals';
@@ -16,19 +16,6 @@ import { formatCount } from '@/utils/formatNumber';
 
 import { ApprovalRow, SelectableApprovalRow } from './ApprovalRow';
 import { ApproveSelected } from './ApproveSelected';
-
-const NOTHING_PENDING: EmptyStateProps = {
-  icon: 'checkCircle',
-  tone: 'green',
-  title: 'All caught up',
-  message: 'New submissions appear here, oldest first.',
-};
-
-const NOTHING_DECIDED: EmptyStateProps = {
-  icon: 'history',
-  title: 'No decisions yet',
-  message: 'Approved and rejected submissions are kept here.',
-};
 
 function ListToolbar({ summary, selection }: { summary: string; selection: ApprovalSelection }) {
   const { isActive, selectableApprovals, selectedApprovals, selectApprovals, stopSelecting } = selection;
@@ -70,6 +57,7 @@ function useScrollToRow(index: number) {
 type ApprovalListProps = {
   queue: ApprovalQueue;
   isPending: boolean;
+  isProjectClosed?: boolean;
   /** The approval that is open in the other pane. */
   currentId?: string;
   onOpen: (approvalId: string) => void;
@@ -77,7 +65,14 @@ type ApprovalListProps = {
 };
 
 /** Cards on a phone, and the rows of a flush card in the wide layout. */
-export function ApprovalList({ queue, isPending, currentId, onOpen, onClearFilters }: ApprovalListProps) {
+export function ApprovalList({
+  queue,
+  isPending,
+  isProjectClosed,
+  currentId,
+  onOpen,
+  onClearFilters,
+}: ApprovalListProps) {
   const isWide = useIsWide();
   const selection = useApprovalSelection(queue);
   const listRef = useScrollToRow(queue.approvals.findIndex(({ id }) => id === currentId));
@@ -119,7 +114,7 @@ export function ApprovalList({ queue, isPending, currentId, onOpen, onClearFilte
             </Card>
           )
         }
-        empty={isPending ? NOTHING_PENDING : NOTHING_DECIDED}
+        empty={getEmptyState({ isPending, isProjectClosed })}
         onClearFilters={onClearFilters}
       />
       <ApproveSelected queue={queue} selection={selection} />

@@ -38,8 +38,9 @@ type PhotoContext = Pick<ApprovalDetail, 'siteLocation' | 'reusedPhotos'>;
 
 function describeDistance(photo: Photo, visit: Submission, { siteLocation }: PhotoContext): string {
   if (visit.distanceM === null) return 'The site had no coordinates';
-  if (photo.point && siteLocation)
+  if (photo.point && siteLocation) {
     return `Taken ${formatDistance(getDistanceM(siteLocation, photo.point))} from the site`;
+  }
   return `Checked in ${formatDistance(visit.distanceM)} from the site`;
 }
 

@@ -55,6 +55,7 @@ export function CostLedger(props: CostLedgerProps) {
   const isWide = useIsWide();
   const result = useFullRefresh(useCostList({ id: project.id, query: filter }, { keepsPreviousData: true }));
   const [openCost, setOpenCost] = useState<CostItem>();
+  const totalCount = result.firstPage?.totalCount ?? 0;
   const isFiltered = Object.values(filter).some(Boolean);
 
   const source: ItemSource<CostItem> = {
@@ -73,7 +74,7 @@ export function CostLedger(props: CostLedgerProps) {
         <CostFilterChips filter={filter} onFilterChange={onFilterChange} vendorOptions={vendorOptions} />
       )}
       <View className="flex-row items-center gap-3 wide:ml-auto">
-        <Text color="muted">{result.firstPage && formatQuantity(result.firstPage.totalCount, 'cost')}</Text>
+        <Text color="muted">{totalCount > 0 && formatQuantity(totalCount, 'cost')}</Text>
         {addButton}
       </View>
     </>

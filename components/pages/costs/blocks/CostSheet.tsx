@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -10,8 +9,8 @@ import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { StatusBadge } from '@/components/common/StatusBadge';
 import { Text } from '@/components/common/Text';
-import { showToast } from '@/components/common/toasts';
 import { useDisclosure } from '@/components/common/useDisclosure';
+import { useSheetResult } from '@/components/common/useSheetResult';
 import { useAppNavigation } from '@/components/layout/navigation';
 import { COST_CATEGORY_LABELS, type CostItem } from '@/domain/api/costs';
 import { reasonSchema } from '@/domain/primitives';
@@ -29,7 +28,7 @@ function ReleaseButton({ cost, disabledReason, onReleased }: ReleaseButtonProps)
   const confirmation = useDisclosure();
   const { submit: withdrawCost } = useOnlineWrite('withdrawCost');
   const { submit: voidCost } = useOnlineWrite('voidCost');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { errorMessage, showResult } = useSheetResult(onReleased);
   const isPending = cost.status === 'pending';
   const verb = isPending ? 'Withdraw' : 'Void';
 
@@ -37,9 +36,7 @@ function ReleaseButton({ cost, disabledReason, onReleased }: ReleaseButtonProps)
     const result = await (isPending
       ? withdrawCost({ id: cost.id, body: {} })
       : voidCost({ id: cost.id, body: { reason } }));
-    if (result.status === 'refused') return setErrorMessage(result.error.message);
-    showToast(`Cost ${result.response.status}`);
-    onReleased();
+    showResult(result, isPending ? 'Cost withdrawn' : 'Cost voided');
   }
 
   return (

@@ -1,10 +1,9 @@
 import Big from 'big.js';
-import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
-import { showWriteToast } from '@/components/common/toasts';
+import { useSheetResult } from '@/components/common/useSheetResult';
 import type { Project } from '@/domain/api/projects';
 import { useCostSummary } from '@/services/api/costs';
 import { useOutboxWrite } from '@/services/outbox/useOutboxWrite';
@@ -72,14 +71,12 @@ type ProjectStatusSheetProps = { project: Project; change: StatusChange; onClose
 export function ProjectStatusSheet({ project, change, onClose }: ProjectStatusSheetProps) {
   const { status, label, question, message, confirmLabel, sentMessage } = STATUS_CHANGES[change];
   const { submit } = useOutboxWrite('updateProject');
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { errorMessage, showResult } = useSheetResult(onClose);
 
   async function changeStatus() {
     const details = { title: label, subtitle: project.name, targetIds: [project.id] };
     const result = await submit({ id: project.id, body: { status } }, details);
-    if (result.status === 'refused') return setErrorMessage(result.error.message);
-    showWriteToast(result, sentMessage);
-    onClose();
+    showResult(result, sentMessage);
   }
 
   return (

@@ -40,7 +40,9 @@ export function OverviewTab({ project, dashboard }: { project: Project; dashboar
   const hasSites = project.siteCount > 0;
   const canSetUp = hasAnyRight(member, ['site.create', 'site.import', 'site.assign']);
 
-  const approvalsCard = <ApprovalQueueCard projectId={project.id} onSeeAll={() => dashboard.selectTab('approvals')} />;
+  const approvalsCard = project.status !== 'closed' && (
+    <ApprovalQueueCard projectId={project.id} onSeeAll={() => dashboard.selectTab('approvals')} />
+  );
   const attentionCard = hasSites && progressResult.data && (
     <AttentionCard project={project} progress={progressResult.data} onOpenList={openList} />
   );

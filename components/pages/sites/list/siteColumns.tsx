@@ -11,7 +11,7 @@ export const SITE_COLUMNS: TableColumn<Site, SiteSortField>[] = [
   {
     title: 'Store ID',
     sortKey: 'storeId',
-    width: 108,
+    width: 114,
     renderCell: (site) => (
       <Text variant="label" color="accent" numberOfLines={2}>
         {site.storeId}
