@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { ImportOptions } from '@/domain/api/siteImport';
 import type { Site } from '@/domain/api/sites';
 import { hasRight } from '@/domain/rights';
@@ -7,6 +5,7 @@ import { isSiteInScope } from '@/domain/scope';
 import { buildNewSite } from '@/domain/sites';
 import { toComparisonKey } from '@/domain/text';
 import type { Member } from '@/server/access/member';
+import { createOrderedUuid } from '@/server/orderedUuid';
 
 import type { Directory, ImportTarget } from './queries';
 import type { ValidRow } from './rows';
@@ -24,7 +23,7 @@ function describeDuplicate({ storeIdPrefix }: ImportOptions, row: ValidRow): str
 
 /** A member who works for a vendor can see a new site only if it belongs to that vendor. */
 function buildBlankSite({ member, projectId }: PlanningContext, storeId: string): Site {
-  return buildNewSite(randomUUID(), projectId, { storeId, name: '', vendorId: member.vendorId });
+  return buildNewSite(createOrderedUuid(), projectId, { storeId, name: '', vendorId: member.vendorId });
 }
 
 /** An empty cell leaves the pin, the assignee and the vendor as they are, because those are also set in the app. */

@@ -61,13 +61,14 @@ export async function lockImportedSites(
 ): Promise<void> {
   await executeSql(transaction, sql`SELECT pg_advisory_xact_lock(hashtextextended(${`site-import:${projectId}`}, 0))`);
   if (options.onDuplicate !== 'update') return;
+  // With IN instead of an array, each row to lock would carry its batch's whole `store_keys` through the sort.
   await executeSql(
     transaction,
     sql`
       SELECT count(*) FROM (
-        SELECT FROM sites WHERE id IN (
+        SELECT FROM sites WHERE id = ANY(ARRAY(
           SELECT listed.id FROM unnest(${batches.map((batch) => batch.storeKeysJson)}::json[]) AS store_keys,
-            LATERAL (${selectListedSites(sql`sites.id`, projectId, sql`store_keys`)}) AS listed)
+            LATERAL (${selectListedSites(sql`sites.id`, projectId, sql`store_keys`)}) AS listed))
         ORDER BY id FOR NO KEY UPDATE
       ) AS locked`,
   );
@@ -93,30 +94,30 @@ export async function findExistingSites(
   return new Map(sites.map((site) => [site.storeKey, site.canUpdate ? site : null]));
 }
 
+/** Sends one JSON array for each column, which PostgreSQL reads faster than one JSON object for each row. */
 function buildRecordset(sites: Site[]): Sql {
-  const records = sites.map((site) => ({
-    site_id: site.id,
-    store_id: site.storeId,
-    store_key: toComparisonKey(site.storeId),
-    name: site.name,
-    city: site.city,
-    search_key: buildSearchKey(site),
-    address: site.address,
-    region: site.region,
-    region_key: toComparisonKey(site.region),
-    latitude: site.location?.latitude,
-    longitude: site.location?.longitude,
-    contact_role: site.contactRole,
-    contact_phone: site.contactPhone,
-    assignee_id: site.assigneeId,
-    vendor_id: site.vendorId,
-  }));
-  // A string of this size would move to V8's old generation while it waits to be sent.
-  return sql`
-    json_to_recordset(${Buffer.from(JSON.stringify(records))}) AS imported(
-      site_id uuid, store_id text, store_key text, name text, city text, search_key text, address text, region text,
-      region_key text, latitude float8, longitude float8, contact_role text, contact_phone text, assignee_id uuid,
-      vendor_id uuid)`;
+  function selectColumn(getValue: (site: Site) => unknown): Sql {
+    // As strings, the arrays would move to V8's old generation while they wait to be sent.
+    return sql`json_array_elements_text(${Buffer.from(JSON.stringify(sites.map(getValue)))})`;
+  }
+
+  return sql`(
+    SELECT ${selectColumn((site) => site.id)}::uuid AS site_id,
+      ${selectColumn((site) => site.storeId)} AS store_id,
+      ${selectColumn((site) => toComparisonKey(site.storeId))} AS store_key,
+      ${selectColumn((site) => site.name)} AS name,
+      ${selectColumn((site) => site.city)} AS city,
+      ${selectColumn(buildSearchKey)} AS search_key,
+      ${selectColumn((site) => site.address)} AS address,
+      ${selectColumn((site) => site.region)} AS region,
+      ${selectColumn((site) => toComparisonKey(site.region))} AS region_key,
+      ${selectColumn((site) => site.location?.latitude)}::float8 AS latitude,
+      ${selectColumn((site) => site.location?.longitude)}::float8 AS longitude,
+      ${selectColumn((site) => site.contactRole)} AS contact_role,
+      ${selectColumn((site) => site.contactPhone)} AS contact_phone,
+      ${selectColumn((site) => site.assigneeId)}::uuid AS assignee_id,
+      ${selectColumn((site) => site.vendorId)}::uuid AS vendor_id
+  ) AS imported`;
 }
 
 export function buildSiteInsert(projectId: string, sites: Site[]): Sql {
