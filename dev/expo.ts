@@ -6,6 +6,8 @@ import httpProxy from '@fastify/http-proxy';
 import type { FastifyPluginAsync } from 'fastify';
 import getPort from 'get-port';
 
+import { throwRouteNotFound } from '@/server/http/errors';
+
 import { waitUntilResponding } from './processes';
 
 const PREFERRED_METRO_PORT = 8081;
@@ -54,6 +56,9 @@ export async function startExpo({ host, port }: { host: string; port: number }):
     phoneUrl: `exp://${address}:${metroPort}`,
     webApp: async (server) => {
       const undici = { headersTimeout: BUNDLE_TIMEOUT_MS, bodyTimeout: BUNDLE_TIMEOUT_MS };
+      server.addHook('onRequest', async (request) => {
+        if (request.url.startsWith('/api/')) throwRouteNotFound();
+      });
       await server.register(httpProxy, { upstream: metroOrigin, websocket: true, undici });
     },
     waitUntilReady: () => waitUntilResponding(`${metroOrigin}/status`, child),
