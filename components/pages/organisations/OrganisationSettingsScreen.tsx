@@ -25,9 +25,10 @@ export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }
     { name: member.orgName, currency: member.orgCurrency },
     ...queuedChanges,
   );
+  const reopenedValues = useReopenedFormValues<OrganisationInput>(outboxRef);
   const form = useForm({
     resolver: zodResolver(organisationInputSchema),
-    defaultValues: useReopenedFormValues<OrganisationInput>(outboxRef) ?? savedValues,
+    defaultValues: reopenedValues ?? savedValues,
   });
   useReopenedRefusal(form, outboxRef);
   const { isDirty, isSubmitting } = form.formState;
@@ -57,7 +58,7 @@ export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }
       submitButton={isEditable && { label: 'Save changes', onPress: saveOrganisation }}
       secondaryButton={isEditable && { label: 'Reset', isDisabled: !isDirty, onPress: () => form.reset() }}
     >
-      {!isSubmitting && <QueuedWritesNotice endpointName="updateOrganisation" />}
+      {!isSubmitting && !reopenedValues && <QueuedWritesNotice endpointName="updateOrganisation" />}
       {!isEditable && <Notice message="Only someone with access to every project and site can change these." />}
       <FormTextField
         form={form}
