@@ -43,6 +43,17 @@ function countMailsContaining(text: string): number {
   return mailbox.mails.filter((mail) => mail.text.includes(text)).length;
 }
 
+async function getHealthStatus(): Promise<number> {
+  return (await fetch(`${server.origin}/api/health`)).status;
+}
+
+/** Also waits for recovery: after a short outage, the pool can still hold a connection that was cut. */
+async function runWhileDatabaseIsCut<Result>(operation: () => Promise<Result>): Promise<Result> {
+  const result = await databaseProxy.runWhileCut(operation);
+  await expect.poll(getHealthStatus).toBe(200);
+  return result;
+}
+
 describe('when SMTP is down', () => {
   test('a request for a code gets a retryable error', async () => {
     const response = await smtpProxy.runWhileCut(() =>
@@ -72,15 +83,13 @@ describe('when SMTP is down', () => {
 
 describe('when the connections to PostgreSQL are cut', () => {
   test('requests get a retryable error', async () => {
-    const response = await databaseProxy.runWhileCut(() => administrator.send('listProjects', {}));
+    const response = await runWhileDatabaseIsCut(() => administrator.send('listProjects', {}));
 
     expect(response).toMatchObject({ statusCode: 503, body: { code: 'service_unavailable' } });
   });
 
   test('the health check fails', async () => {
-    const response = await databaseProxy.runWhileCut(() => fetch(`${server.origin}/api/health`));
-
-    expect(response.status).toBe(503);
+    expect(await runWhileDatabaseIsCut(getHealthStatus)).toBe(503);
   });
 
   test('an interrupted write takes effect once when it is sent again', async () => {
@@ -90,7 +99,7 @@ describe('when the connections to PostgreSQL are cut', () => {
       pool,
       id,
       () => administrator.send('createCost', request),
-      () => databaseProxy.runWhileCut(() => Promise.resolve()),
+      () => runWhileDatabaseIsCut(() => Promise.resolve()),
     );
 
     await administrator.call('createCost', request);
@@ -103,7 +112,7 @@ describe('when the connections to PostgreSQL are cut', () => {
     const resumeSmtp = smtpProxy.holdConnections();
     await causeNotification();
     await expect.poll(smtpProxy.countHeldConnections).toBeGreaterThan(0);
-    await databaseProxy.runWhileCut(async () => {
+    await runWhileDatabaseIsCut(async () => {
       resumeSmtp();
       await expect.poll(server.getOutput).toContain('The result of a job could not be recorded');
     });
