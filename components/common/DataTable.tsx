@@ -108,8 +108,9 @@ function TableRow<Item>({ item, isLast, columns, selection, onRowPress }: TableR
   );
 
   if (!onRowPress) {
+    // A focusable row lets the keyboard scroll the table.
     return (
-      <View role="row" className={className}>
+      <View role="row" tabIndex={0} className={className}>
         {cells}
       </View>
     );
