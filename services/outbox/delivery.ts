@@ -17,7 +17,7 @@ export type DeliveryResult =
   /** No item can be sent now. */
   | { status: 'unreachable' };
 
-const MAX_SERVER_ERROR_COUNT = 5;
+const MAX_UNEXPECTED_ERROR_COUNT = 5;
 
 async function uploadFiles(queue: OutboxQueue, transport: Transport, item: OutboxItem): Promise<void> {
   let { uploads } = item;
@@ -28,9 +28,15 @@ async function uploadFiles(queue: OutboxQueue, transport: Transport, item: Outbo
   }
 }
 
-function classifyFailure(error: ApiError, serverErrorCount: number): DeliveryResult {
+/** True for an exception on the server or in the app. Reloading the browser page can abort the read of a file. */
+function isUnexpectedError(error: ApiError): boolean {
+  return error.status === 500 || error.code === 'unexpected_error';
+}
+
+function classifyFailure(error: ApiError, unexpectedErrorCount: number): DeliveryResult {
   if (isConnectionError(error) || error.status === 401 || error.status === 429) return { status: 'unreachable' };
-  const canRetry = isTransientError(error) || (error.status === 500 && serverErrorCount < MAX_SERVER_ERROR_COUNT);
+  const canRetry =
+    isTransientError(error) || (isUnexpectedError(error) && unexpectedErrorCount < MAX_UNEXPECTED_ERROR_COUNT);
   return canRetry ? { status: 'deferred' } : { status: 'failed', error };
 }
 
@@ -45,15 +51,15 @@ export async function deliverItem(queue: OutboxQueue, transport: Transport, item
     // The server deletes uploads that no record refers to, which can happen while an item waits.
     if (error.code === 'photo_missing' && !item.hasRepeatedUploads) {
       const uploads = item.uploads.map((upload) => ({ ...upload, isUploaded: false }));
-      const changes = { uploads, hasRepeatedUploads: true, serverErrorCount: 0 };
+      const changes = { uploads, hasRepeatedUploads: true, unexpectedErrorCount: 0 };
       await queue.updateItem(item, changes);
       return deliverItem(queue, transport, { ...item, ...changes });
     }
 
-    const serverErrorCount = error.status === 500 ? item.serverErrorCount + 1 : 0;
-    const result = classifyFailure(error, serverErrorCount);
+    const unexpectedErrorCount = isUnexpectedError(error) ? item.unexpectedErrorCount + 1 : 0;
+    const result = classifyFailure(error, unexpectedErrorCount);
     if (result.status === 'failed') await queue.updateItem(item, { error });
-    else if (serverErrorCount !== item.serverErrorCount) await queue.updateItem(item, { serverErrorCount });
+    else if (unexpectedErrorCount !== item.unexpectedErrorCount) await queue.updateItem(item, { unexpectedErrorCount });
     return result;
   }
 }

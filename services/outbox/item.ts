@@ -35,14 +35,14 @@ export const outboxItemSchema = z.object({
 
   /** Why the item failed, or null while it is queued. */
   error: z.custom<ApiError>().nullable(),
-  serverErrorCount: z.number(),
+  unexpectedErrorCount: z.number(),
   hasRepeatedUploads: z.boolean(),
 });
 
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 export type OutboxUpload = z.infer<typeof uploadSchema>;
 
-export const INITIAL_ATTEMPT_STATE = { error: null, serverErrorCount: 0, hasRepeatedUploads: false };
+export const INITIAL_ATTEMPT_STATE = { error: null, unexpectedErrorCount: 0, hasRepeatedUploads: false };
 
 export type NewOutboxItem = Omit<OutboxItem, 'sequence' | 'queuedAt' | keyof typeof INITIAL_ATTEMPT_STATE>;
 

@@ -89,6 +89,16 @@ test('counts 500s again from zero after another response', async () => {
   expect(await outbox.listItems()).toEqual([]);
 });
 
+test('retries an item after the read of its file is aborted', async () => {
+  const outbox = await startOutboxWith(buildItem('recce', { photoCount: 1 }));
+  outbox.uploadFile.mockRejectedValueOnce(new TypeError('Failed to fetch'));
+
+  await outbox.sender.schedulePass();
+  await vi.advanceTimersByTimeAsync(ONE_HOUR_MS);
+
+  expect(outbox.listAttemptedRefs()).toEqual(['recce']);
+});
+
 test('holds back only the later items of the site whose item failed', async () => {
   const outbox = await startOutboxWith(
     buildItem('recce', { siteId: 'first site' }),
