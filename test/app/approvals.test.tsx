@@ -113,6 +113,17 @@ describe('rejecting a recce', () => {
     expect(app.network.countRequests('decideApproval')).toBe(0);
   });
 
+  test('clears the comment error when a common reason is chosen', async () => {
+    const app = await openApproval(await surveyStore('ST-101'));
+    await pressButton(app, 'Reject');
+    await pressButton(app, 'Reject and notify');
+    await screen.findByText(/at least 5 characters/);
+
+    await toggleCheckbox(app, 'Blurry');
+
+    await waitFor(() => expect(screen.queryByText(/at least 5 characters/)).toBeNull());
+  });
+
   async function rejectAsBlurry() {
     const recce = await surveyStore('ST-101');
     const app = await openApproval(recce);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
@@ -49,11 +49,12 @@ export function RejectSheet({ approval, onReject, onClose }: RejectSheetProps) {
   const isWide = useIsWide();
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { comment: '' } });
   const comment = useWatch({ control: form.control, name: 'comment' });
+  const { isSubmitted } = useFormState({ control: form.control });
   const submitRejection = form.handleSubmit((values) => onReject(values.comment));
 
   function toggleSentence(sentence: string) {
     const nextComment = comment.includes(sentence) ? comment.replace(sentence, '') : `${comment} ${sentence}`;
-    form.setValue('comment', nextComment.replace(/ {2,}/g, ' ').trim(), { shouldValidate: form.formState.isSubmitted });
+    form.setValue('comment', nextComment.replace(/ {2,}/g, ' ').trim(), { shouldValidate: isSubmitted });
     if (isWide) form.setFocus('comment');
   }
 
