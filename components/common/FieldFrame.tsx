@@ -12,7 +12,7 @@ export const ScrollToViewContext = createContext<((view: View) => void) | null>(
 export const ReportTypingContext = createContext<(() => void) | null>(null);
 
 /** react-hook-form calls `focus` on the first invalid field. */
-type FieldHandle = { focus: () => void };
+export type FieldHandle = { focus: () => void };
 
 export type FieldFrameProps = {
   error?: string;

@@ -1,10 +1,16 @@
 import { use, useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, Pressable, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
 import { joinClassNames } from './classNames';
-import { FieldFrame, type FieldFrameProps, getFieldBoxClassName, ReportTypingContext } from './FieldFrame';
+import {
+  FieldFrame,
+  type FieldFrameProps,
+  type FieldHandle,
+  getFieldBoxClassName,
+  ReportTypingContext,
+} from './FieldFrame';
 import { Text } from './Text';
 
 export type TextFieldProps = FieldFrameProps &
@@ -18,13 +24,25 @@ export type TextFieldProps = FieldFrameProps &
 export function TextField({ ref, ...props }: TextFieldProps) {
   const { label, accessibilityLabel, error, hint, isDisabled, isErrorTextHidden, className, ...inputProps } = props;
   const inputRef = useRef<TextInput>(null);
+  const frameRef = useRef<FieldHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
   const reportTyping = use(ReportTypingContext);
   const isInvalid = Boolean(error);
-  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus() {
+        inputRef.current?.focus();
+        // A browser does not scroll to an input that is visible, even when the footer hides its error.
+        if (Platform.OS === 'web' && isInvalid) frameRef.current?.focus();
+      },
+    }),
+    [isInvalid],
+  );
 
   return (
-    <FieldFrame error={isErrorTextHidden ? undefined : error} hint={hint} className={className}>
+    <FieldFrame ref={frameRef} error={isErrorTextHidden ? undefined : error} hint={hint} className={className}>
       <Pressable
         accessible={false}
         tabIndex={-1}
