@@ -38,6 +38,17 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      curly: ['error', 'multi-line'],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-empty': 'error',
       // A Playwright fixture without dependencies must still destructure its first parameter.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],

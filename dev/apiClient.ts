@@ -13,7 +13,7 @@ export type HttpRequest = {
 export type HttpResponse = { statusCode: number; headers: Record<string, unknown>; bytes: Buffer };
 export type Transport = (request: HttpRequest) => Promise<HttpResponse>;
 
-export type Credentials = { token?: string; orgId?: string };
+type Credentials = { token?: string; orgId?: string };
 export type UploadFile = { fileName: string; bytes: Uint8Array };
 export type ApiRequest<Name extends EndpointName> = EndpointRequest<Name> & { file?: UploadFile };
 

@@ -1,10 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { networkInterfaces } from 'node:os';
-
 import httpProxy from '@fastify/http-proxy';
 import type { FastifyPluginAsync } from 'fastify';
 import getPort from 'get-port';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
 
 import { throwRouteNotFound } from '@/server/http/errors';
 
@@ -14,7 +13,7 @@ const PREFERRED_METRO_PORT = 8081;
 const BUNDLE_TIMEOUT_MS = 10 * 60_000;
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
-export type Expo = {
+type Expo = {
   /** The address that Expo Go opens. */
   phoneUrl: string;
   /** Passes every request outside `/api` to Metro. */

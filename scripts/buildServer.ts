@@ -1,7 +1,6 @@
+import { buildSync } from 'esbuild';
 import { cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
-
-import { buildSync } from 'esbuild';
 
 const outputDirectory = process.argv[2] ?? 'dist/server';
 const workerPaths = readdirSync('server/features')

@@ -1,6 +1,5 @@
 // Renders assets/mark.svg as the app's icons. Run `npx tsx scripts/generateIcons.ts` after changing the mark.
 import { readFileSync } from 'node:fs';
-
 import sharp from 'sharp';
 
 import { colors } from '@/constants/theme';

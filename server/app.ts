@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import Fastify, { LogController, type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import { randomUUID } from 'node:crypto';
 
 import { LIMITS } from '@/domain/limits';
 

@@ -42,12 +42,13 @@ function drawShelf(y: number, variantIndex: number): string {
 }
 
 function drawFascia({ store, brand }: Scene): string {
-  if (brand)
+  if (brand) {
     return (
       drawRectangle(60, 64, 680, 136, brand.colour) +
       drawText(brand.name, 400, 138, 62, '#FFFFFF') +
       drawText(store.name, 400, 178, 22, '#FFFFFF')
     );
+  }
   return drawRectangle(60, 64, 680, 136, '#CBC2AE') + drawText(store.name.toUpperCase(), 400, 146, 36, '#7C7463');
 }
 

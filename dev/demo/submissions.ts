@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { format, subDays, subMinutes } from 'date-fns';
+import { randomUUID } from 'node:crypto';
 
 import type { ApiClient } from '@/dev/apiClient';
 import type { VisitKind } from '@/domain/statuses';
@@ -109,8 +108,9 @@ async function buildInstallation(site: DemoSite, elementId: string, subject: Sce
     subject,
     brand: isUnbranded ? undefined : site.project.brand,
   });
-  if (flag === 'element_not_installed')
+  if (flag === 'element_not_installed') {
     return { elementId, photos, notInstalledReason: 'The glass is cracked and is being replaced.' };
+  }
   const remarks = subject === 'fascia' ? 'Fixed with six anchors.' : '';
   return { elementId, photos, remarks, installDate: format(getVisitTime(site, 'deploy'), 'yyyy-MM-dd') };
 }

@@ -57,8 +57,9 @@ export async function advanceSite(site: DemoSite): Promise<void> {
   if (stage === 'deploy_in_progress') return createCheckIn(site, 'deploy');
 
   const deployment = await submitDeployment(site);
-  if (stage === 'deploy_rejected')
+  if (stage === 'deploy_rejected') {
     return rejectSubmission(approver, deployment, 'Add a photo with the lights switched on.');
+  }
   const cost = await submitSiteCost(site);
   if (stage === 'deploy_submitted') return;
   await approveSubmission(approver, deployment);

@@ -1,6 +1,5 @@
-import { randomInt, randomUUID } from 'node:crypto';
-
 import type { FastifyRequest } from 'fastify';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Profile } from '@/domain/api/account';
 import type { Endpoint } from '@/domain/api/endpoint';

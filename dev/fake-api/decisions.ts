@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import Big from 'big.js';
+import { randomUUID } from 'node:crypto';
 
 import type { DecisionInput } from '@/domain/api/approvals';
 import { assertCanDecide, assertUndecided, assertValidPinMove } from '@/domain/approvals';

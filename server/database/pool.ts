@@ -1,5 +1,4 @@
 import { userInfo } from 'node:os';
-
 import { Pool } from 'pg';
 
 const DEFAULT_POOL_SIZE = 16;

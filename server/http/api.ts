@@ -1,11 +1,10 @@
-import { constants } from 'node:zlib';
-
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
+import { constants } from 'node:zlib';
 import type { z } from 'zod';
 
 import { createValidationError } from '@/domain/validation';

@@ -1,9 +1,8 @@
-import path from 'node:path';
-
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyPluginAsync, FastifyReply } from 'fastify';
+import path from 'node:path';
 
 import type { Config } from '@/server/config';
 

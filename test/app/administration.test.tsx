@@ -87,20 +87,20 @@ describe('the organisation', () => {
   });
 
   test('keeps its name when a queued change is reverted offline', async () => {
-    const administrator = await createOrganisation(backend, { name: 'Northline Branding' });
+    const administrator = await createOrganisation(backend, { name: 'Nightjar Branding' });
     const app = await renderApp(administrator, '/organisation');
     await screen.findByLabelText('Organisation name');
     app.setOnline(false);
     await renameOrganisation(app, 'Southgate Signs');
     await screen.findByText('Queued');
 
-    await renameOrganisation(app, 'Northline Branding');
+    await renameOrganisation(app, 'Nightjar Branding');
     await screen.findByText(/2 items will send/);
     app.setOnline(true);
 
     await waitFor(() => expect(getStoredBytes('frontage/outbox/')).toBe(0));
     expect((await administrator.call('listOwnMemberships', {})).items).toMatchObject([
-      { orgName: 'Northline Branding' },
+      { orgName: 'Nightjar Branding' },
     ]);
   });
 });

@@ -23,9 +23,9 @@ let surveyor: Actor;
 let project: { id: string };
 
 beforeAll(async () => {
-  approver = await createOrganisation(backend, { displayName: 'Anil Kapadia' });
+  approver = await createOrganisation(backend, { displayName: 'Arun Kamath' });
   surveyor = await createMember(approver, ['recce.submit', 'deploy.submit', 'cost.add', 'approve.recce'], {
-    displayName: 'Meera Nair',
+    displayName: 'Mala Naik',
   });
 });
 
@@ -79,7 +79,7 @@ test('an own recce has both decisions disabled, with who can decide', async () =
 
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
-  expect(screen.getByText('You cannot decide your own submission. Anil Kapadia can decide it.')).toBeVisible();
+  expect(screen.getByText('You cannot decide your own submission. Arun Kamath can decide it.')).toBeVisible();
 });
 
 describe('a check-in 350 m from the site', () => {
@@ -163,7 +163,7 @@ test("the viewer's caption says who took an after photo, when and how far from t
 
   await pressButton(app, 'View photo: Glow sign board · After');
 
-  expect(await screen.findByText(/^Meera Nair · .+\d\d:\d\d\sChecked in 40 m from the site$/)).toBeVisible();
+  expect(await screen.findByText(/^Mala Naik · .+\d\d:\d\d\sChecked in 40 m from the site$/)).toBeVisible();
 });
 
 test('the wide inbox opens a resubmission beside its earlier rejection', async () => {
@@ -184,7 +184,7 @@ test('a decision that comes second is told who decided', async () => {
 
   await pressButton(app, 'Approve');
 
-  expect(await screen.findByText('ST-101: Already rejected by Anil Kapadia.')).toBeOnTheScreen();
+  expect(await screen.findByText('ST-101: Already rejected by Arun Kamath.')).toBeOnTheScreen();
 });
 
 test('an offline decision is sent on reconnecting', async () => {
@@ -229,7 +229,7 @@ describe('approving a selection', () => {
 
     await pressButton(app, 'Approve all');
 
-    expect(await screen.findByText('Already rejected by Anil Kapadia.')).toBeVisible();
+    expect(await screen.findByText('Already rejected by Arun Kamath.')).toBeVisible();
     expect(screen.getByText('1 of 2 approved')).toBeVisible();
   });
 
@@ -244,6 +244,6 @@ describe('approving a selection', () => {
 
     app.setOnline(true);
 
-    expect(await screen.findByText('1 of 2 approved. ST-102: Already rejected by Anil Kapadia.')).toBeVisible();
+    expect(await screen.findByText('1 of 2 approved. ST-102: Already rejected by Arun Kamath.')).toBeVisible();
   });
 });

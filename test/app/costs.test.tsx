@@ -24,7 +24,7 @@ async function createCappedProject() {
 async function fillCostForm(app: TestApp, amount: string) {
   await chooseOption(app, 'Printing');
   await enterText(app, 'Amount (INR)', amount);
-  await enterText(app, 'Description', 'Backlit flex');
+  await enterText(app, 'Description', 'Printed flex');
 }
 
 describe('cost entry', () => {

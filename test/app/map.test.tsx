@@ -83,13 +83,13 @@ test('shows only the statuses selected in the legend', async () => {
 
 test('leads from the count of sites without coordinates to their list', async () => {
   const { project } = await createMappedProject();
-  await createSite(administrator, project, { name: 'Hill Road', location: null });
+  await createSite(administrator, project, { name: 'Hall Road', location: null });
   const app = await openMap(administrator, project);
   await screen.findByText('1 site has no coordinates');
 
   await pressButton(app, 'See list');
 
-  expect(await screen.findByText('Hill Road')).toBeOnTheScreen();
+  expect(await screen.findByText('Hall Road')).toBeOnTheScreen();
   expect(screen.queryByText('Marina Mart')).toBeNull();
 });
 

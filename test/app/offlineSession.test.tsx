@@ -144,11 +144,11 @@ describe('read cache', () => {
     const app = await renderApp(surveyor);
     await screen.findByText('Fascia rollout');
     app.setOnline(false);
-    await administrator.call('updateProject', { id: project.id, body: { name: 'Festive rollout' } });
+    await administrator.call('updateProject', { id: project.id, body: { name: 'Facade rollout' } });
 
     app.setOnline(true);
 
-    expect(await screen.findByText('Festive rollout')).toBeOnTheScreen();
+    expect(await screen.findByText('Facade rollout')).toBeOnTheScreen();
   });
 
   test('signing out deletes everything that was downloaded', async () => {

@@ -25,7 +25,7 @@ async function startWithRecceOfClosedProject() {
 async function openSiteForm() {
   const { administrator, project } = await createAssignment();
   const app = await renderApp(administrator, `/projects/${project.id}/sites/new`);
-  await enterText(app, 'Name', 'Ridge Road Stores');
+  await enterText(app, 'Name', 'River Road Stores');
   return { administrator, project, app };
 }
 
@@ -141,7 +141,7 @@ test('a failed site is opened, corrected and sent in place of its item', async (
   await screen.findByText('Site added');
 
   const sites = await administrator.call('listSites', { id: project.id, query: { storeId: 'ST-131' } });
-  expect(sites.items).toMatchObject([{ name: 'Ridge Road Stores' }]);
+  expect(sites.items).toMatchObject([{ name: 'River Road Stores' }]);
   expect(getStoredBytes('frontage/outbox/')).toBe(0);
 });
 
@@ -153,5 +153,5 @@ test('a write that cannot be stored is reported on its form', async () => {
   await saveSite(app, 'ST-131');
 
   expect(await screen.findByText(/storage on this device is full/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ridge Road Stores');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('River Road Stores');
 });

@@ -42,21 +42,21 @@ describe('profile', () => {
     const app = await renderApp(await createFieldExecutive(), '/profile');
 
     await pressButton(app, 'Change name');
-    await enterText(app, 'Your name', 'Meera Nair');
+    await enterText(app, 'Your name', 'Mala Naik');
     await pressButton(app, 'Save');
 
-    expect(await screen.findByText('Meera Nair')).toBeOnTheScreen();
+    expect(await screen.findByText('Mala Naik')).toBeOnTheScreen();
   });
 
   test('asks before a sheet discards typed text', async () => {
     const app = await renderApp(await createFieldExecutive(), '/profile');
     await pressButton(app, 'Change name');
-    await enterText(app, 'Your name', 'Meera Nair');
+    await enterText(app, 'Your name', 'Mala Naik');
 
     await pressButton(app, 'Close');
 
     expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Meera Nair');
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Mala Naik');
   });
 
   test('turns e-mail notifications off', async () => {
@@ -120,7 +120,7 @@ describe('notifications', () => {
   async function openNotificationOfRejection() {
     const administrator = await createOrganisation(backend);
     const member = await createMember(administrator, 'Field executive');
-    const site = await createSite(administrator, await createProject(administrator), { name: 'Hill Road Daily Needs' });
+    const site = await createSite(administrator, await createProject(administrator), { name: 'Hall Road Daily Needs' });
     await rejectSubmission(administrator, await submitRecce(member, site), 'The fascia is cropped');
     const app = await renderApp(member, '/profile');
     await pressButton(app, 'Notifications, 1 unread');
@@ -132,7 +132,7 @@ describe('notifications', () => {
 
     await pressButton(app, /The fascia is cropped/);
 
-    expect(await screen.findByRole('heading', { name: 'Hill Road Daily Needs' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Hall Road Daily Needs' })).toBeOnTheScreen();
   });
 
   test('clears the bell when all are marked as read', async () => {

@@ -7,8 +7,8 @@ import { renderApp, type TestApp } from '@/test/support/app/renderApp';
 import { approveSubmission, createCost, createProject, createSite, submitRecce } from '@/test/support/builders';
 
 async function fillProjectForm(app: TestApp) {
-  await enterText(app, 'Project name', 'Festive rollout');
-  await enterText(app, 'Client', 'Verdant Tea');
+  await enterText(app, 'Project name', 'Facade rollout');
+  await enterText(app, 'Client', 'Valley Tea');
   await enterText(app, 'Cost cap (INR)', '1,00,000');
 }
 
@@ -39,20 +39,20 @@ test('lists a project created offline as queued', async () => {
   await pressButton(app, 'Create project');
 
   await screen.findByText('Queued');
-  expect(screen.getByText('Festive rollout')).toBeOnTheScreen();
+  expect(screen.getByText('Facade rollout')).toBeOnTheScreen();
 });
 
 test('saves only the fields that were edited', async () => {
   const { administrator, project } = await createProjectWithCost();
   const app = await renderApp(administrator, `/projects/${project.id}/edit`);
-  await enterText(app, 'Client', 'Halo Mobile');
+  await enterText(app, 'Client', 'Helix Mobile');
   await administrator.call('updateProject', { id: project.id, body: { costCap: '5000' } });
 
   await pressButton(app, 'Save changes');
 
   await screen.findByText('Project saved');
   expect(await administrator.call('getProject', { id: project.id })).toMatchObject({
-    client: 'Halo Mobile',
+    client: 'Helix Mobile',
     costCap: '5000',
   });
 });
@@ -67,14 +67,14 @@ test('shows the next steps of an empty project', async () => {
 
 test('opens the filtered list from a status count', async () => {
   const { administrator, project } = await createProjectWithCost();
-  await submitRecce(administrator, await createSite(administrator, project, { name: 'Lakeview Store' }));
-  await createSite(administrator, project, { name: 'Hill Road Store' });
+  await submitRecce(administrator, await createSite(administrator, project, { name: 'Lantern Store' }));
+  await createSite(administrator, project, { name: 'Hall Road Store' });
   const app = await renderApp(await createMember(administrator, 'Approver'), `/projects/${project.id}`);
 
   await pressButton(app, 'Recce Not started: 1 site');
 
-  expect(await screen.findByText('Hill Road Store')).toBeOnTheScreen();
-  expect(screen.queryByText('Lakeview Store')).toBeNull();
+  expect(await screen.findByText('Hall Road Store')).toBeOnTheScreen();
+  expect(screen.queryByText('Lantern Store')).toBeNull();
 });
 
 test('refuses a cap below what is spent', async () => {

@@ -12,13 +12,11 @@ describe('draft', () => {
     const app = await openForm('recce');
     await checkIn(app);
     await fillElement(app, 2);
-    await enterText(app, 'Notes', 'Power point on the left pillar');
+    await enterText(app, 'Notes', 'Socket above the shutter');
 
     await app.restart(`/sites/${site.id}/recce`);
 
-    expect((await submitForm(app)).elements).toMatchObject([
-      { notes: 'Power point on the left pillar', photos: [{}, {}] },
-    ]);
+    expect((await submitForm(app)).elements).toMatchObject([{ notes: 'Socket above the shutter', photos: [{}, {}] }]);
   });
 
   test('after the app is killed with the camera open, the form reopens with the photo', async () => {

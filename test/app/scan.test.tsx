@@ -9,7 +9,7 @@ import { checkIn, fillElement } from '@/test/support/app/visitForm';
 import { createProject, createSite } from '@/test/support/builders';
 
 const STORE_ID = '884912129741';
-const SITE_NAME = 'Ridge Road Stores';
+const SITE_NAME = 'River Road Stores';
 
 let administrator: Actor;
 let executive: Actor;
@@ -98,7 +98,7 @@ test('a store that is scanned, added and surveyed offline arrives with its recce
   await pressButton(app, 'Scan store ID');
   await scanBarcode(app, 'ST-999');
   await pressButton(app, 'Add site');
-  await enterText(app, 'Name', 'Canal Side Mart');
+  await enterText(app, 'Name', 'Cedar Lane Mart');
   await pressButton(app, 'Save site');
   await pressButton(app, 'Start recce');
   await checkIn(app);
@@ -110,6 +110,6 @@ test('a store that is scanned, added and surveyed offline arrives with its recce
 
   await waitFor(async () => {
     const { items } = await administrator.call('listSites', { id: project.id, query: { storeId: 'ST-999' } });
-    expect(items).toMatchObject([{ name: 'Canal Side Mart', recceStatus: 'submitted' }]);
+    expect(items).toMatchObject([{ name: 'Cedar Lane Mart', recceStatus: 'submitted' }]);
   });
 });

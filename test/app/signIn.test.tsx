@@ -86,7 +86,7 @@ test('resends the code once the countdown has ended', async () => {
 test('tells a new user without a membership to ask their administrator, after asking their name', async () => {
   const app = await renderApp(await signIn(backend));
 
-  await enterText(app, 'Your name', 'Meera Nair');
+  await enterText(app, 'Your name', 'Mala Naik');
   await pressButton(app, 'Continue');
 
   expect(await screen.findByText('No access yet – ask your administrator')).toBeOnTheScreen();
@@ -94,19 +94,19 @@ test('tells a new user without a membership to ask their administrator, after as
 
 test('opens a newly created organisation', async () => {
   const creator = await signIn(backend);
-  await creator.call('updateProfile', { body: { displayName: 'Meera Nair' } });
+  await creator.call('updateProfile', { body: { displayName: 'Mala Naik' } });
   const app = await renderApp(creator);
 
   await pressButton(app, 'Create organisation');
-  await enterText(app, 'Organisation name', 'Northline Branding');
+  await enterText(app, 'Organisation name', 'Nightjar Branding');
   await pressButton(app, 'Create');
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
-  expect(screen.getByText('Northline Branding')).toBeOnTheScreen();
+  expect(screen.getByText('Nightjar Branding')).toBeOnTheScreen();
 });
 
 test('lets a member of several organisations choose one', async () => {
-  const { email } = await createOrganisation(backend, { name: 'Northline Branding' });
+  const { email } = await createOrganisation(backend, { name: 'Nightjar Branding' });
   await createOrganisation(backend, { email, name: 'Southgate Signs' });
   const app = await renderApp(await signIn(backend, email));
 

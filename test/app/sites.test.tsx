@@ -16,17 +16,17 @@ let northSite: Site;
 
 beforeAll(async () => {
   administrator = await createOrganisation(backend);
-  executive = await createMember(administrator, 'Field executive', { displayName: 'Meera Nair' });
+  executive = await createMember(administrator, 'Field executive', { displayName: 'Mala Naik' });
 });
 
 beforeEach(async () => {
   project = await createProject(administrator);
   northSite = await createSite(administrator, project, {
     storeId: 'ST-101',
-    name: 'Ridge Road Stores',
+    name: 'River Road Stores',
     region: 'North',
   });
-  await createSite(administrator, project, { storeId: 'ST-102', name: 'Marina Fresh Mart', region: 'South' });
+  await createSite(administrator, project, { storeId: 'ST-102', name: 'Market Fresh Mart', region: 'South' });
 });
 
 function openList(actor: Actor, width?: number) {
@@ -37,9 +37,9 @@ describe('the site list', () => {
   test('shows a vendor scoped to North no South site', async () => {
     await openList(await createMember(administrator, 'Vendor', { scopeType: 'region', scopeIds: ['North'] }));
 
-    await screen.findByText('Ridge Road Stores');
+    await screen.findByText('River Road Stores');
 
-    expect(screen.queryByText('Marina Fresh Mart')).toBeNull();
+    expect(screen.queryByText('Market Fresh Mart')).toBeNull();
   });
 
   test('filters by region', async () => {
@@ -49,21 +49,21 @@ describe('the site list', () => {
     await chooseOption(app, 'South');
 
     await screen.findByText('1 site');
-    expect(screen.queryByText('Ridge Road Stores')).toBeNull();
+    expect(screen.queryByText('River Road Stores')).toBeNull();
   });
 
   test('assigns every site after a long press and "Select all"', async () => {
     const app = await openList(administrator);
-    await app.user.longPress(await screen.findByText('Ridge Road Stores'));
+    await app.user.longPress(await screen.findByText('River Road Stores'));
     await pressButton(app, 'Select all 2');
 
     await pressButton(app, 'Assign');
     await pressButton(app, /^Assignee:/);
-    await chooseOption(app, 'Meera Nair');
+    await chooseOption(app, 'Mala Naik');
     await pressButton(app, 'Save assignment');
 
     await screen.findByText('Assignment saved for 2 sites');
-    await waitFor(() => expect(screen.getAllByText('Meera Nair')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Mala Naik')).toHaveLength(2));
   });
 
   test('cancels the rows that are ticked in the wide table', async () => {
@@ -82,7 +82,7 @@ describe('the site form', () => {
   test('refuses "st-101" when "ST-101" exists', async () => {
     const app = await renderApp(administrator, `/projects/${project.id}/sites/new`);
     await enterText(app, 'Store ID', 'st-101');
-    await enterText(app, 'Name', 'Hill Road Daily Needs');
+    await enterText(app, 'Name', 'Hall Road Daily Needs');
 
     await pressButton(app, 'Save site');
 
@@ -91,14 +91,14 @@ describe('the site form', () => {
 
   test("keeps another user's change to a field that it did not edit", async () => {
     const app = await renderApp(administrator, `/sites/${northSite.id}/edit`);
-    await enterText(app, 'Name', 'Ridge Road Supermart');
+    await enterText(app, 'Name', 'River Road Supermart');
     await administrator.call('updateSite', { id: northSite.id, body: { city: 'Noida' } });
 
     await pressButton(app, 'Save changes');
 
     await screen.findByText('Site saved');
     expect(await administrator.call('getSite', { id: northSite.id })).toMatchObject({
-      name: 'Ridge Road Supermart',
+      name: 'River Road Supermart',
       city: 'Noida',
     });
   });
@@ -178,7 +178,7 @@ describe('site detail', () => {
 
     app.setOnline(true);
 
-    await screen.findByText('Meera Nair');
+    await screen.findByText('Mala Naik');
     expect((await administrator.call('listComments', { id: northSite.id })).items).toMatchObject([
       { text: 'Opens at 11' },
     ]);
@@ -214,7 +214,7 @@ describe('a comment that failed in the outbox', () => {
 
     await pressButton(app, 'Post comment');
 
-    await screen.findByText('Meera Nair');
+    await screen.findByText('Mala Naik');
     expect(screen.getAllByText('Opens at 11')).toHaveLength(1);
   });
 });

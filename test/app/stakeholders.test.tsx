@@ -55,7 +55,7 @@ describe('the invite form', () => {
     const administrator = await createOrganisation(backend);
     const [firstEmail, secondEmail] = [createUniqueEmail(), createUniqueEmail()];
     const app = await renderApp(administrator, '/stakeholders/invite');
-    await fillInvitation(app, `Meera Nair <${firstEmail}>; ${secondEmail}\n${administrator.email}`);
+    await fillInvitation(app, `Mala Naik <${firstEmail}>; ${secondEmail}\n${administrator.email}`);
 
     await pressButton(app, 'Send 3 invitations');
 

@@ -12,7 +12,7 @@ test('shows a list that became shorter while a form covered it', async ({ page, 
 
   await page.getByRole('button', { name: 'New project' }).click();
   await page.getByLabel('Project name').fill('Winter boards');
-  await page.getByLabel('Client', { exact: true }).fill('Verdant Tea');
+  await page.getByLabel('Client', { exact: true }).fill('Valley Tea');
   await page.getByLabel('Cost cap').fill('1000');
   await page.getByRole('button', { name: 'Save as draft' }).click();
 

@@ -1,10 +1,9 @@
-import { createMember } from '@/test/support/actors';
+import { expect } from '@playwright/test';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { expect } from '@playwright/test';
-
+import { createMember } from '@/test/support/actors';
 import { writeBarcodeVideo } from '@/test/support/browser/barcodeVideo';
 import { findChromium } from '@/test/support/browser/chromium';
 import { PHONE_VIEWPORT, test } from '@/test/support/browser/fixtures';
@@ -27,12 +26,12 @@ test.afterAll(() => rm(VIDEO_PATH));
 
 test('a barcode in front of the camera opens the site with that store ID', async ({ page, administrator }) => {
   const project = await createProject(administrator);
-  await createSite(administrator, project, { storeId: 'ST-101', name: 'Ridge Road Stores' });
+  await createSite(administrator, project, { storeId: 'ST-101', name: 'River Road Stores' });
   await openAs(page, administrator, `/projects/${project.id}?tab=sites`);
 
   await page.getByRole('button', { name: 'Scan store ID' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Ridge Road Stores' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'River Road Stores' })).toBeVisible();
 });
 
 test('an assigned site is scanned in a tab that went offline before its first scan', async ({
@@ -43,7 +42,7 @@ test('an assigned site is scanned in a tab that went offline before its first sc
   const project = await createProject(administrator);
   await createSite(administrator, project, {
     storeId: 'ST-101',
-    name: 'Ridge Road Stores',
+    name: 'River Road Stores',
     assigneeId: surveyor.userId,
   });
   const decoderDownload = page.waitForEvent('requestfinished', (request) => request.url().endsWith('.wasm'));
@@ -53,5 +52,5 @@ test('an assigned site is scanned in a tab that went offline before its first sc
 
   await page.getByRole('button', { name: 'Scan store ID' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Ridge Road Stores' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'River Road Stores' })).toBeVisible();
 });

@@ -1,6 +1,5 @@
 // @vitest-environment jsdom
 import { EventEmitter } from 'node:events';
-
 import { act, createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { expect, onTestFinished, test, vi } from 'vitest';

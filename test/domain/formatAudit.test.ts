@@ -16,8 +16,8 @@ test('labels a status change without enum values', () => {
 });
 
 test('shows a cleared value as None', () => {
-  expect(formatLines({ assigneeName: 'Meera Nair' }, { assigneeName: null })).toEqual([
-    ['Assignee', 'Meera Nair', 'None'],
+  expect(formatLines({ assigneeName: 'Mala Naik' }, { assigneeName: null })).toEqual([
+    ['Assignee', 'Mala Naik', 'None'],
   ]);
 });
 

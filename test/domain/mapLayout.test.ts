@@ -116,7 +116,7 @@ describe('labels', () => {
   });
 
   test('name the sites of a close view', () => {
-    expect(listLabels([{ name: 'Hill Road' }], { ...CAMERA, zoom: 14 })).toContain('Hill Road below');
+    expect(listLabels([{ name: 'Hall Road' }], { ...CAMERA, zoom: 14 })).toContain('Hall Road below');
   });
 });
 

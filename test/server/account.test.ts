@@ -11,11 +11,11 @@ const project = await createProject(administrator);
 
 test('changes only the profile fields that are sent', async () => {
   const user = await signIn(server);
-  await user.call('updateProfile', { body: { displayName: 'Meera Shah' } });
+  await user.call('updateProfile', { body: { displayName: 'Mala Shah' } });
 
   const profile = await user.call('updateProfile', { body: { isEmailEnabled: false } });
 
-  expect(profile).toMatchObject({ displayName: 'Meera Shah', isEmailEnabled: false });
+  expect(profile).toMatchObject({ displayName: 'Mala Shah', isEmailEnabled: false });
 });
 
 test('offers to create an organisation only to the addresses in ORG_CREATOR_EMAILS', async () => {

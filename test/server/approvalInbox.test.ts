@@ -15,7 +15,7 @@ import { setUpServer } from '@/test/support/setUpServer';
 
 const server = await setUpServer();
 const administrator = await createOrganisation(server, { displayName: 'Asha Rao' });
-const approver = await createMember(administrator, 'Approver', { displayName: 'Anil Kapadia' });
+const approver = await createMember(administrator, 'Approver', { displayName: 'Arun Kamath' });
 const contractor = await createMember(administrator, ['recce.submit', 'deploy.submit', 'cost.add']);
 
 /** A project with a recce in the North, a flagged recce in the South and a cost, submitted in that order. */
@@ -127,7 +127,7 @@ describe('the evidence', () => {
 
     expect(earlierRejection).toMatchObject({
       comment: 'Wrong fascia',
-      decidedByName: 'Anil Kapadia',
+      decidedByName: 'Arun Kamath',
       recce: { id: recce.id },
     });
   });
@@ -169,7 +169,7 @@ describe('the evidence', () => {
 
     const approval = await administrator.call('getApproval', { id: recce.approvalId });
 
-    expect(approval).toMatchObject({ restriction: 'own_submission', deciderNames: ['Anil Kapadia'] });
+    expect(approval).toMatchObject({ restriction: 'own_submission', deciderNames: ['Arun Kamath'] });
   });
 });
 
@@ -198,7 +198,7 @@ describe('approving a selection', () => {
       approvedCount: 1,
       refusals: [
         { approvalId: flaggedRecce.approvalId, code: 'invalid_status' },
-        { approvalId: recce.approvalId, message: 'Already rejected by Anil Kapadia.' },
+        { approvalId: recce.approvalId, message: 'Already rejected by Arun Kamath.' },
         { approvalId: ownCost.approvalId, code: 'self_approval' },
       ],
     });

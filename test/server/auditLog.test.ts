@@ -17,7 +17,7 @@ async function listActions(viewer: Actor, query?: EndpointInput<'listAuditEntrie
 }
 
 test('records a change of access with its author and its old and new values in words', async () => {
-  const member = await createMember(administrator, 'Field executive', { displayName: 'Meera Nair' });
+  const member = await createMember(administrator, 'Field executive', { displayName: 'Mala Naik' });
   const roleId = await findRoleId(administrator, 'Approver');
 
   await administrator.call('updateMembership', {
@@ -29,7 +29,7 @@ test('records a change of access with its author and its old and new values in w
     {
       action: 'membership.update',
       userName: 'Asha Rao',
-      stakeholderName: 'Meera Nair',
+      stakeholderName: 'Mala Naik',
       oldValues: { roleName: 'Field executive', siteScope: 'All sites' },
       newValues: { roleName: 'Approver', siteScope: 'Sites in North' },
     },

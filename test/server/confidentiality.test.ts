@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
 import { type EndpointName, endpoints } from '@/domain/api';
-import { type Actor, createMember, createOrganisation } from '@/test/support/actors';
 import { createRecords, MARKERS, type Records } from '@/test/support/access/records';
 import { ROUTES, sendRouteRequest } from '@/test/support/access/routeTable';
+import { type Actor, createMember, createOrganisation } from '@/test/support/actors';
 import { createCost, createProject, createSite, createVendor } from '@/test/support/builders';
 import { setUpServer } from '@/test/support/setUpServer';
 

@@ -17,8 +17,8 @@ import { setUpServer } from '@/test/support/setUpServer';
 
 const server = await setUpServer();
 const administrator = await createOrganisation(server);
-const approver = await createMember(administrator, 'Approver', { displayName: 'Anil Kapadia' });
-const surveyor = await createMember(administrator, 'Field executive', { displayName: 'Meera Nair' });
+const approver = await createMember(administrator, 'Approver', { displayName: 'Arun Kamath' });
+const surveyor = await createMember(administrator, 'Field executive', { displayName: 'Mala Naik' });
 const project = await createProject(administrator);
 
 const DISTANT_CHECK_IN = { checkInPoint: getPointAtDistance(350), distanceReason: 'The entrance has moved' };
@@ -130,7 +130,7 @@ describe('the first decision wins', () => {
 
     expect(response).toMatchObject({
       statusCode: 409,
-      body: { code: 'already_decided', message: 'Already approved by Anil Kapadia.' },
+      body: { code: 'already_decided', message: 'Already approved by Arun Kamath.' },
     });
     expect(await getSite(site)).toEqual(approvedSite);
   });

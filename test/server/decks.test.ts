@@ -59,7 +59,7 @@ function createLandscapeImage() {
 }
 
 describe('a recce deck', async () => {
-  const siteFields = { storeId: '00042', name: 'श्री गणेश किराना', address: '12 Ring Road' };
+  const siteFields = { storeId: '00042', name: 'श्री गणेश किराना', address: '12 Rose Road' };
   const { slides, xml } = await readRecceDeck({ siteFields });
   const [cover, summary, siteSlide] = slides;
 
@@ -72,7 +72,7 @@ describe('a recce deck', async () => {
   });
 
   test('identifies the site', () => {
-    const expectedTexts = ['00042', 'श्री गणेश किराना', '12 Ring Road, New Delhi · North', '28.6315, 77.2167'];
+    const expectedTexts = ['00042', 'श्री गणेश किराना', '12 Rose Road, New Delhi · North', '28.6315, 77.2167'];
 
     expect(siteSlide).toEqual(expect.arrayContaining(expectedTexts));
   });

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { describe, expect, test } from 'vitest';
 
 import { createMember, createOrganisation } from '@/test/support/actors';
@@ -17,7 +16,7 @@ import { setUpServer } from '@/test/support/setUpServer';
 
 const server = await setUpServer();
 const administrator = await createOrganisation(server);
-const approver = await createMember(administrator, 'Approver', { displayName: 'Anil Kapadia' });
+const approver = await createMember(administrator, 'Approver', { displayName: 'Arun Kamath' });
 
 type Identified = { id: string };
 
@@ -229,6 +228,6 @@ describe('reopening a recce', () => {
     const { approvalId } = await submitRecce(administrator, site);
 
     const { earlierRejection } = await approver.call('getApproval', { id: approvalId });
-    expect(earlierRejection).toMatchObject({ comment: 'The fascia was rebuilt', decidedByName: 'Anil Kapadia' });
+    expect(earlierRejection).toMatchObject({ comment: 'The fascia was rebuilt', decidedByName: 'Arun Kamath' });
   });
 });

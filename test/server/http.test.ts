@@ -1,8 +1,7 @@
+import Fastify from 'fastify';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-import Fastify from 'fastify';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { endpoints } from '@/domain/api';

@@ -26,8 +26,8 @@ async function sendInvite(inviter: Actor, fields?: InviteFields) {
 }
 
 describe('invitations', async () => {
-  const administrator = await createOrganisation(server, { name: 'Northline' });
-  const outsider = await createOrganisation(server, { displayName: 'Meera Nair' });
+  const administrator = await createOrganisation(server, { name: 'Nightjar' });
+  const outsider = await createOrganisation(server, { displayName: 'Mala Naik' });
   const foreignProject = await createProject(outsider);
   const foreignSite = await createSite(outsider, foreignProject);
   const foreignVendor = await createVendor(outsider);
@@ -38,7 +38,7 @@ describe('invitations', async () => {
     await server.runJobs();
 
     expect(server.mailer.listMails(membership.email)).toMatchObject([
-      { subject: 'You are invited to Northline on Frontage', text: expect.stringContaining(server.config.publicUrl) },
+      { subject: 'You are invited to Nightjar on Frontage', text: expect.stringContaining(server.config.publicUrl) },
     ]);
   });
 
@@ -60,7 +60,7 @@ describe('invitations', async () => {
   test('an invitation does not rename an existing user', async () => {
     await sendInvite(administrator, { email: outsider.email, displayName: 'Someone else' });
 
-    expect(await outsider.call('getProfile', {})).toMatchObject({ displayName: 'Meera Nair' });
+    expect(await outsider.call('getProfile', {})).toMatchObject({ displayName: 'Mala Naik' });
   });
 
   test('a batch skips existing members and repeated addresses', async () => {
@@ -156,7 +156,7 @@ describe('the stakeholder list', async () => {
   const vendor = await createVendor(administrator, { name: 'Apex Signs' });
   const site = await createSite(administrator, project, { storeId: 'ST-101', vendorId: vendor.id });
   const surveyor = await createMember(administrator, 'Field executive', {
-    displayName: 'Meera Nair',
+    displayName: 'Mala Naik',
     email: 'survey@example.org',
   });
   const vendorManager = await createMember(administrator, ['user.manage'], {
@@ -164,7 +164,7 @@ describe('the stakeholder list', async () => {
     vendorId: vendor.id,
   });
   await sendInvite(administrator, {
-    displayName: 'imran Shaikh',
+    displayName: 'irfan Sayed',
     scopeType: 'sites',
     scopeIds: [site.id],
     projectIds: [project.id],
@@ -181,23 +181,23 @@ describe('the stakeholder list', async () => {
   test('continues by name from its cursor', async () => {
     const { nextCursor } = await administrator.call('listMemberships', { query: { limit: 2 } });
 
-    expect(await listNames(administrator, { cursor: nextCursor ?? '' })).toEqual(['Meera Nair', 'Vikram Shah']);
+    expect(await listNames(administrator, { cursor: nextCursor ?? '' })).toEqual(['Mala Naik', 'Vikram Shah']);
   });
 
   test.each([
-    ['name', 'NAIR', ['Meera Nair']],
-    ['address', 'example.org', ['Meera Nair']],
-    ['vendor', 'apex', ['imran Shaikh', 'Vikram Shah']],
+    ['name', 'NAIK', ['Mala Naik']],
+    ['address', 'example.org', ['Mala Naik']],
+    ['vendor', 'apex', ['irfan Sayed', 'Vikram Shah']],
   ])('is searched by %s', async (_label, search, expectedNames) => {
     expect(await listNames(administrator, { search })).toEqual(expectedNames);
   });
 
   test('shows a person as invited until they open the organisation', async () => {
-    expect(await listNames(administrator, { status: 'invited' })).toEqual(['imran Shaikh']);
+    expect(await listNames(administrator, { status: 'invited' })).toEqual(['irfan Sayed']);
   });
 
   test("names each scope's projects, sites and vendor", async () => {
-    const { items } = await administrator.call('listMemberships', { query: { search: 'imran' } });
+    const { items } = await administrator.call('listMemberships', { query: { search: 'irfan' } });
 
     expect(items).toMatchObject([
       { projectNames: ['Fascia rollout'], scopeNames: ['ST-101'], vendorName: 'Apex Signs' },
@@ -205,7 +205,7 @@ describe('the stakeholder list', async () => {
   });
 
   test("shows a vendor's manager only that vendor's people", async () => {
-    expect(await listNames(vendorManager)).toEqual(['imran Shaikh', 'Vikram Shah']);
+    expect(await listNames(vendorManager)).toEqual(['irfan Sayed', 'Vikram Shah']);
   });
 
   test('shows the last check-in', async () => {

@@ -1,15 +1,14 @@
-import { subscribe } from 'node:diagnostics_channel';
-
 import type { FastifyInstance } from 'fastify';
+import { subscribe } from 'node:diagnostics_channel';
 import { describe, expect, test } from 'vitest';
 
 import { createApiClient } from '@/dev/apiClient';
 import { type EndpointName, endpoints } from '@/domain/api';
 import type { Endpoint } from '@/domain/api/endpoint';
 import { RIGHTS } from '@/domain/rights';
-import { type Actor, createMember, createOrganisation, createRole } from '@/test/support/actors';
 import { createRecords, MARKERS } from '@/test/support/access/records';
 import { ROUTES, type RouteSubject, sendRouteRequest } from '@/test/support/access/routeTable';
+import { type Actor, createMember, createOrganisation, createRole } from '@/test/support/actors';
 import { createProject, createSite, createVendor } from '@/test/support/builders';
 import { setUpServer } from '@/test/support/setUpServer';
 

@@ -118,13 +118,13 @@ describe('deleting a site', () => {
 
 describe('comments', () => {
   test('need no right', async () => {
-    const viewer = await createMember(administrator, [], { displayName: 'Meera Nair' });
+    const viewer = await createMember(administrator, [], { displayName: 'Mala Naik' });
     const { id } = await createSite(administrator, project);
 
     await viewer.call('createComment', { id, body: { text: ' Opens at 11 ' } });
 
     expect((await administrator.call('listComments', { id })).items).toMatchObject([
-      { text: 'Opens at 11', userName: 'Meera Nair' },
+      { text: 'Opens at 11', userName: 'Mala Naik' },
     ]);
   });
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import { describe, expect, test } from 'vitest';
 
 import type { Site } from '@/domain/api/sites';

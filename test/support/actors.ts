@@ -31,7 +31,7 @@ function selectOrganisation(user: SignedInUser, { id, orgId }: { id: string; org
 /** Creates an organisation and returns its administrator. */
 export async function createOrganisation(
   backend: Backend,
-  { email = createUniqueEmail(), displayName = 'Asha Rao', name = 'Brightline Signs', currency = 'INR' } = {},
+  { email = createUniqueEmail(), displayName = 'Asha Rao', name = 'Beacon Signs', currency = 'INR' } = {},
 ): Promise<Actor> {
   const user = await signIn(backend, email);
   await user.call('updateProfile', { body: { displayName } });

@@ -1,6 +1,5 @@
 import { Blob, Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
-
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -29,9 +28,9 @@ const JPEG_BYTES = Buffer.from(
   'base64',
 );
 
-export const DEFAULT_DEVICE_POINT: Point = { latitude: 19.0552, longitude: 72.8296 };
+const DEFAULT_DEVICE_POINT: Point = { latitude: 19.0552, longitude: 72.8296 };
 
-export function buildPosition(overrides: Partial<Position> = {}): Position {
+function buildPosition(overrides: Partial<Position> = {}): Position {
   return { point: DEFAULT_DEVICE_POINT, accuracyM: 8, isMocked: false, timestampMs: Date.now(), ...overrides };
 }
 

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type NetConnectOpts, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-
 import { afterAll } from 'vitest';
 
 type TcpProxy = {

@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import type { PoolClient } from 'pg';
 
 import { getDatabaseUrl, replaceDatabaseName } from '@/dev/database';

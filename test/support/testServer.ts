@@ -1,9 +1,8 @@
+import type { FastifyInstance } from 'fastify';
+import { runOnce } from 'graphile-worker';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-import type { FastifyInstance } from 'fastify';
-import { runOnce } from 'graphile-worker';
 
 import { createInjectTransport } from '@/dev/apiClient';
 import { buildServer } from '@/server/app';

@@ -15,7 +15,7 @@ function StorefrontIllustration() {
         <Storefront width="100%" height="100%" />
         <View className="absolute top-[10%] h-[23.5%] w-full items-center justify-center">
           <Text variant={isWide ? 'display' : 'headline'} color="white" allowFontScaling={false}>
-            Verdant Tea
+            Valley Tea
           </Text>
         </View>
       </View>

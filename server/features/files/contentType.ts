@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
+import path from 'node:path';
 import sharp from 'sharp';
 
 import { DOCUMENT_CONTENT_TYPES, IMAGE_CONTENT_TYPES } from '@/domain/contentTypes';
@@ -41,8 +40,9 @@ async function assertWithinPixelLimit(bytes: Buffer): Promise<void> {
 async function detectAllowedType(bytes: Buffer, kind: UploadKind): Promise<FileTypeResult> {
   const { contentTypes, refusal } = UPLOAD_RULES[kind];
   const detectedType = await fileTypeFromBuffer(bytes).catch(throwUnreadableFile);
-  if (!detectedType || !contentTypes.includes(detectedType.mime))
+  if (!detectedType || !contentTypes.includes(detectedType.mime)) {
     throw new DomainError('unsupported_file_type', refusal);
+  }
   if (isImageType(detectedType.mime)) await assertWithinPixelLimit(bytes);
   return detectedType;
 }

@@ -52,8 +52,9 @@ export async function lockUploadedDocument(
       WHERE client_ref = ${documentRef} AND uploaded_by = ${member.userId} AND org_id = ${member.orgId} AND kind = 'document'
       FOR KEY SHARE`,
   );
-  if (!document)
+  if (!document) {
     throw createFieldError('documentRef', 'The attached file did not arrive. Attach it again.', 'photo_missing');
+  }
   return document;
 }
 

@@ -1,6 +1,5 @@
-import { inspect } from 'node:util';
-
 import type { JobHelpers } from 'graphile-worker';
+import { inspect } from 'node:util';
 
 import { DomainError, requireRecord } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';

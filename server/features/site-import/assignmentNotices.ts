@@ -20,8 +20,9 @@ export function createAssignmentNotices({ member, vendorsByKey }: PlanningContex
   }
 
   async function sendNotices(transaction: Transaction): Promise<void> {
-    for (const [userId, tally] of talliesByAssigneeId)
+    for (const [userId, tally] of talliesByAssigneeId) {
       await notifyAssignee(transaction, member, project, userId, tally);
+    }
     for (const vendor of vendorsByKey.values()) {
       if (!assignedVendorIds.has(vendor.id)) continue;
       const userIds = vendor.memberUserIds.filter(

@@ -1,7 +1,6 @@
+import { parse } from 'csv-parse';
 import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
-
-import { parse } from 'csv-parse';
 
 import { DomainError } from '@/domain/errors';
 import type { ColumnMapping } from '@/domain/importFields';

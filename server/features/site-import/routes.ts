@@ -1,6 +1,5 @@
-import { Readable } from 'node:stream';
-
 import type { FastifyReply } from 'fastify';
+import { Readable } from 'node:stream';
 
 import { LIMITS } from '@/domain/limits';
 import type { Router } from '@/server/http/router';

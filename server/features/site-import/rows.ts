@@ -31,8 +31,9 @@ function joinLines(field: ImportField, cell: string): string {
 }
 
 function findValueProblem(values: ImportValues, layout: ImportLayout): string | undefined {
-  if (values.storeId === layout.columnMapping.storeId && values.name === layout.columnMapping.name)
+  if (values.storeId === layout.columnMapping.storeId && values.name === layout.columnMapping.name) {
     return 'This row repeats the headings';
+  }
   const overlongField = IMPORT_FIELDS.find((field) => (values[field]?.length ?? 0) > LIMITS.textLength);
   if (overlongField) {
     return `${IMPORT_FIELD_LABELS[overlongField]} has more than ${formatQuantity(LIMITS.textLength, 'character')}`;
@@ -57,8 +58,9 @@ export function createRowParser(layout: ImportLayout, storeIdPrefix?: string): (
     const values: ImportValues = {};
     for (const { field, index } of columns) values[field] = joinLines(field, cells[index] ?? '');
     // The same list always gets the same IDs, so importing it twice flags its rows instead of doubling the sites.
-    if (storeIdPrefix)
+    if (storeIdPrefix) {
       values.storeId ||= storeIdPrefix + String(sequenceNumber).padStart(GENERATED_ID_DIGIT_COUNT, '0');
+    }
 
     const hasExtraCells = cells.slice(headings.length).some(Boolean);
     const problem = hasExtraCells

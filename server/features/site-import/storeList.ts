@@ -15,11 +15,12 @@ export type StoreList = { layout: ImportLayout; mappingProblem: string | null; b
 
 async function readSheet(bytes: Buffer, options: ImportOptions): Promise<Sheet> {
   const signature = bytes.toString('latin1', 0, 4);
-  if (signature === PDF_SIGNATURE)
+  if (signature === PDF_SIGNATURE) {
     throw new DomainError(
       'unreadable_file',
       'This file is a PDF. Upload the store list as a CSV file or an XLSX workbook.',
     );
+  }
   return signature === ZIP_SIGNATURE ? readWorkbook(bytes, options.sheetName) : readCsv(bytes, options.columnMapping);
 }
 

@@ -1,5 +1,4 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-
 import { describe, expect, test } from 'vitest';
 
 import type { ApiClient } from '@/dev/apiClient';

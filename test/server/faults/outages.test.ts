@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rename } from 'node:fs/promises';
 import { request as createHttpRequest } from 'node:http';
-
 import { Client } from 'pg';
 import { describe, expect, test } from 'vitest';
 

@@ -82,7 +82,7 @@ const ROUTE_TABLE: { [Name in EndpointName]?: RouteRow<Name> } = {
   createProject: ['none', ['project.create'], () => ({ body: buildProjectBody() })],
   getProject: ['project', [], buildProjectRead],
   getProjectProgress: ['project', [], buildProjectRead],
-  updateProject: ['project', ['project.edit'], ({ project }) => ({ id: project.id, body: { client: 'Halo Mobile' } })],
+  updateProject: ['project', ['project.edit'], ({ project }) => ({ id: project.id, body: { client: 'Helix Mobile' } })],
 
   listSites: ['project', [], buildProjectRead],
   searchSites: ['none', [], buildEmptyRead],
@@ -95,7 +95,7 @@ const ROUTE_TABLE: { [Name in EndpointName]?: RouteRow<Name> } = {
   createSite: ['project', ['site.create'], ({ project }) => ({ id: project.id, body: buildSiteBody() })],
   importSites: ['project', ['site.import'], buildImport],
   previewImport: ['project', ['site.import'], buildImport],
-  updateSite: ['site', ['site.create'], ({ site }) => ({ id: site.id, body: { address: '1 Ring Road' } })],
+  updateSite: ['site', ['site.create'], ({ site }) => ({ id: site.id, body: { address: '1 Rose Road' } })],
   deleteSite: ['site', ['site.create'], ({ site }) => ({ id: site.id, body: {} })],
   listAssignees: ['project', ['site.assign'], buildProjectRead],
   assignSites: [

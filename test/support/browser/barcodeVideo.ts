@@ -1,5 +1,4 @@
 import { readFile, writeFile } from 'node:fs/promises';
-
 import sharp from 'sharp';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 

@@ -1,10 +1,9 @@
+import getPort from 'get-port';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-import getPort from 'get-port';
 
 import { createFetchTransport } from '@/dev/apiClient';
 import { getLatestSignInCode, startMailbox } from '@/dev/mailbox/mailbox';

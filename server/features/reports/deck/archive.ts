@@ -1,9 +1,8 @@
 // pptxgenjs holds about five copies of each image while it writes, which is 500 MB for a full deck. It is therefore
 // given each image's path in place of its bytes, and the images are copied into its archive afterwards, one at a time.
+import { strFromU8, unzipSync, Zip, type ZipInputFile } from 'fflate';
 import { appendFileSync, readFileSync } from 'node:fs';
 import { crc32, deflateRawSync } from 'node:zlib';
-
-import { strFromU8, unzipSync, Zip, type ZipInputFile } from 'fflate';
 
 import { repairXml } from './xmlRepairs';
 
