@@ -24,7 +24,6 @@ import type { SessionUser } from './authentication';
 import { throwRouteNotFound } from './errors';
 import { runIdempotently } from './idempotency';
 import { receiveMultipartBody, type ReceivedFile } from './multipart';
-import { releaseChunks } from './releaseChunks';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -66,7 +65,7 @@ export type Router = {
   read<Name extends ReadEndpointName>(name: Name, handler: Handler<Name>): void;
   /** Runs `handler` in one transaction, at most once for each `clientRef`. */
   write<Name extends WriteEndpointName>(name: Name, handler: Handler<Name, WriteContext<Name>>): void;
-  /** Receives a file of at most `maxBytes`, runs `handler` outside any transaction, and then frees the file's chunks. */
+  /** Receives a file of at most `maxBytes`, then runs `handler` outside any transaction. */
   upload<Name extends UploadEndpointName>(
     name: Name,
     maxBytes: number,
@@ -132,7 +131,6 @@ export function createRouter(api: FastifyInstance, dependencies: Dependencies): 
         // authenticateRequest and the route's schema have established the types that Context declares.
         const context = { ...dependencies, user, member, id: params.id, query, body, file: receivedFile, reply };
         const result = await handler(context as Context<Name>);
-        if (receivedFile) releaseChunks(receivedFile.chunks);
         return endpoint.response || endpoint.isDownload ? reply.send(result) : reply.code(204).send();
       },
     });
