@@ -39,10 +39,10 @@ export function Hero() {
       <StorefrontIllustration />
       <View className="gap-3">
         <Text variant="display" color="white" maxFontSizeMultiplier={1.15}>
-          Every site,{'\n'}from recce to sign-off
+          Survey it, install it,{'\n'}get it approved
         </Text>
         <Text variant="title" weight="regular" color="mutedInverse" className="max-w-96">
-          Surveys, installs, approvals and costs in one place, with or without signal.
+          Run a signage rollout across all your stores, even where there is no signal.
         </Text>
       </View>
     </View>
