@@ -19,4 +19,10 @@ resolver.assetExts = resolver.assetExts.filter((extension) => extension !== 'svg
 resolver.sourceExts = [...resolver.sourceExts, 'svg'];
 resolver.blockList = [resolver.blockList, GENERATED_DIRECTORIES.map(buildDirectoryPattern)].flat();
 
+// A production bundle inlines these variables, and Metro's cache would otherwise keep their previous values.
+if (process.env.NODE_ENV === 'production') {
+  const inlinedValues = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY];
+  config.cacheVersion = [config.cacheVersion, ...inlinedValues].join();
+}
+
 module.exports = withNativeWind(config, { input: './global.css', configPath: './tailwind.config.ts', inlineRem: 16 });
