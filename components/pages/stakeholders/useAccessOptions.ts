@@ -12,9 +12,9 @@ export function useAccessOptions() {
   const data: AccessOptions | undefined = roles.data &&
     scopeOptions.data && { ...scopeOptions.data, roles: roles.data };
 
-  async function refetch() {
+  async function refetchOptions() {
     await Promise.all([roles.refetch(), scopeOptions.refetch()]);
   }
 
-  return { data, error: roles.error ?? scopeOptions.error, refetch };
+  return { data, error: roles.error ?? scopeOptions.error, refetch: refetchOptions };
 }
