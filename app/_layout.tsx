@@ -10,6 +10,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { LayoutSizeProvider } from '@/components/common/layoutSize';
 import { ToastHost } from '@/components/common/toasts';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { paperSettings } from '@/components/layout/paperSettings';
@@ -42,8 +43,10 @@ export function createApp(device: DeviceServices) {
               <StoreProvider device={device}>
                 <PaperProvider theme={paperTheme} settings={paperSettings}>
                   <StatusBar style="dark" />
-                  <ErrorBoundary>{canRenderText && <SessionGate pages={pages} />}</ErrorBoundary>
-                  <ToastHost />
+                  <LayoutSizeProvider>
+                    <ErrorBoundary>{canRenderText && <SessionGate pages={pages} />}</ErrorBoundary>
+                    <ToastHost />
+                  </LayoutSizeProvider>
                 </PaperProvider>
               </StoreProvider>
             </DeviceContext>

@@ -3,6 +3,8 @@ import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useLayoutSizeLock } from './layoutSize';
+
 /** Lets a layer tell the layer that it was opened from to leave the accessibility tree. */
 const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
@@ -12,6 +14,8 @@ type ModalLayerProps = { label: string; onRequestClose: () => void; children: Re
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps) {
   const setIsParentCovered = use(SetCoveredContext);
   const [isCovered, setIsCovered] = useState(false);
+  // Another layout would unmount the control that opened this layer, and the layer's input with it.
+  useLayoutSizeLock();
 
   useEffect(() => {
     setIsParentCovered?.(true);

@@ -68,9 +68,11 @@ function BottomPanel({ onClose, isDraggable, children }: PanelProps) {
 
 function DialogPanel({ onClose, children }: PanelProps) {
   return (
-    <View className="flex-1 items-center justify-center p-8">
+    <View className="flex-1 items-center justify-center px-4 py-8">
       <Backdrop onPress={onClose} />
-      <View className="max-h-full w-[480px] overflow-hidden rounded-sheet bg-card px-2 pb-2 pt-4">{children}</View>
+      <View className="max-h-full w-full max-w-[480px] overflow-hidden rounded-sheet bg-card px-2 pb-2 pt-4">
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
-
 import { layout } from '@/constants/theme';
+
+import { useLayoutSize } from './layoutSize';
 
 /** True when the window is wide enough for the sidebar, tables and dialogs. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= layout.wideBreakpoint;
+  return useLayoutSize().width >= layout.wideBreakpoint;
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/common/Card';
+import { joinClassNames } from '@/components/common/classNames';
 import { useIsWide } from '@/components/common/useIsWide';
 import { useAppNavigation } from '@/components/layout/navigation';
 import type { ApprovalFilter } from '@/domain/api/approvals';
@@ -51,38 +51,31 @@ export function ApprovalInbox({ fixedFilter, isProjectClosed }: ApprovalInboxPro
     navigation.navigate('Approval', { ...toApprovalParams(filter), approvalId: id });
   }
 
-  const filters = (
-    <ApprovalFilters filter={filter} onChange={changeFilter} isProjectFixed={fixedFilter.projectId !== undefined} />
-  );
-  const list = (
-    <ApprovalList
-      // A new filter resets the scroll position and the selection.
-      key={[targetType, region, isFlagged, projectId, status].join()}
-      queue={queue}
-      isPending={status === 'pending'}
-      isProjectClosed={isProjectClosed}
-      currentId={isWide ? approvalId : undefined}
-      onOpen={isWide ? selectApproval : openApprovalScreen}
-      onClearFilters={isFiltered ? clearFilters : undefined}
-    />
-  );
+  const hasReviewPane = isWide && (approvalId !== undefined || queue.approvals.length > 0 || queue.list.isLoading);
 
-  if (!isWide) {
-    return (
-      <>
-        {filters}
-        {list}
-      </>
-    );
-  }
-
-  const hasReviewPane = approvalId !== undefined || queue.approvals.length > 0 || queue.list.isLoading;
+  // Both layouts use one tree, so a change of layout keeps the list's selection.
   return (
     <View className="flex-1 flex-row gap-4">
-      <Card isFlush className={hasReviewPane ? 'w-[35%] min-w-[270px]' : 'flex-1'}>
-        <View className="border-b border-divider px-3 py-1.5">{filters}</View>
-        {list}
-      </Card>
+      <View
+        className={joinClassNames(
+          'gap-3 wide:gap-0 wide:overflow-hidden wide:rounded-card wide:bg-card',
+          hasReviewPane ? 'w-[35%] min-w-[270px]' : 'flex-1',
+        )}
+      >
+        <View className="border-divider wide:border-b wide:px-3 wide:py-1.5">
+          <ApprovalFilters filter={filter} onChange={changeFilter} isProjectFixed={fixedFilter.projectId !== undefined} />
+        </View>
+        <ApprovalList
+          // A new filter resets the scroll position and the selection.
+          key={[targetType, region, isFlagged, projectId, status].join()}
+          queue={queue}
+          isPending={status === 'pending'}
+          isProjectClosed={isProjectClosed}
+          currentId={isWide ? approvalId : undefined}
+          onOpen={isWide ? selectApproval : openApprovalScreen}
+          onClearFilters={isFiltered ? clearFilters : undefined}
+        />
+      </View>
       {hasReviewPane && <InboxReviewPane queue={queue} />}
     </View>
   );

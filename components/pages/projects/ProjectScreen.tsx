@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { type Action, Button } from '@/components/common/Button';
+import { useLayoutSize } from '@/components/common/layoutSize';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
 import { StatusBadge } from '@/components/common/StatusBadge';
 import { useAppNavigation } from '@/components/layout/navigation';
@@ -32,7 +32,7 @@ const STATUS_CHANGES_BY_STATUS = { draft: ['activate', 'close'], active: ['close
 
 export function ProjectScreen({ project, params }: { project: Project; params: DashboardParams }) {
   const navigation = useAppNavigation();
-  const hasRoomForButtons = useWindowDimensions().width >= MIN_HEADER_BUTTONS_WINDOW_WIDTH;
+  const hasRoomForButtons = useLayoutSize().width >= MIN_HEADER_BUTTONS_WINDOW_WIDTH;
   const hasSiteButtons = hasRoomForButtons && project.status !== 'closed';
   const canEdit = useHasRight('project.edit');
   const dashboard = useDashboard(project, params);

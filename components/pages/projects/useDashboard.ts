@@ -1,5 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
+import { useLayoutSize } from '@/components/common/layoutSize';
 import type { SegmentedTab } from '@/components/common/SegmentedTabs';
 import { useIsWide } from '@/components/common/useIsWide';
 import { useAppNavigation } from '@/components/layout/navigation';
@@ -30,7 +29,7 @@ export function useDashboard(project: Project, params: DashboardParams) {
   const navigation = useAppNavigation();
   const member = useMember();
   const hasCostsTab = useIsWide() && canSeeCosts(member);
-  const windowHeight = useWindowDimensions().height;
+  const windowHeight = useLayoutSize().height;
   const isSummaryPinned =
     useHasRoomForColumns() && windowHeight >= MIN_PINNED_SUMMARY_WINDOW_HEIGHT && project.siteCount > 0;
   const projectId = project.id;

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useIsWide } from '@/components/common/useIsWide';
+import { DiscardGuard } from '@/components/layout/DiscardGuard';
 import { FooterButtons } from '@/components/layout/FooterButtons';
 import { Screen, type ScreenProps } from '@/components/layout/Screen';
 import { SiteCostsCard } from '@/components/pages/costs/SiteCostsCard';
@@ -20,23 +21,26 @@ import { SummaryCard } from './blocks/SummaryCard';
 import { TimelineCard } from './blocks/TimelineCard';
 import { getSiteProject } from './getSiteProject';
 import { SiteLoader } from './SiteLoader';
+import { type CommentDraft, useCommentDraft } from './useCommentDraft';
 import { useManagementActions } from './useManagementActions';
 import { useVisitAction } from './useVisitAction';
 
 /** `outboxRef` is a failed comment to correct. */
 export type SiteParams = { siteId: string; section?: SiteSection; outboxRef?: string };
 
-type LayoutProps = Omit<SiteParams, 'siteId'> & {
-  site: SiteDetail;
-  refresh: ScreenProps['refresh'];
-  /** False for a queued new site, which has no timeline, costs or comments to read yet. */
-  isOnServer: boolean;
-};
+type SiteViewProps = Omit<SiteParams, 'siteId'> & { site: SiteDetail; refresh: ScreenProps['refresh'] };
 
-function WideLayout({ site, refresh, isOnServer, outboxRef }: LayoutProps) {
-  const visitAction = useVisitAction(site);
-  const addCostAction = useAddCostAction(getSiteProject(site), site.id);
-  const { assignAction, editAction, menuActions, sheets } = useManagementActions(site);
+type LayoutProps = Omit<SiteViewProps, 'outboxRef'> &
+  Omit<ReturnType<typeof useManagementActions>, 'sheets'> & {
+    /** False for a queued new site, which has no timeline, costs or comments to read yet. */
+    isOnServer: boolean;
+    visitAction: ReturnType<typeof useVisitAction>;
+    addCostAction: ReturnType<typeof useAddCostAction>;
+    commentDraft: CommentDraft;
+  };
+
+function WideLayout(props: LayoutProps) {
+  const { site, refresh, isOnServer, visitAction, addCostAction, assignAction, editAction, menuActions } = props;
   const projectBreadcrumb = useProjectBreadcrumb(getSiteProject(site));
   const isProjectOpen = site.project.status !== 'closed';
 
@@ -61,19 +65,16 @@ function WideLayout({ site, refresh, isOnServer, outboxRef }: LayoutProps) {
         {isOnServer && (
           <View className="shrink grow basis-80 gap-4">
             <TimelineCard siteId={site.id} />
-            <CommentsCard site={site} outboxRef={outboxRef} />
+            <CommentsCard site={site} draft={props.commentDraft} />
           </View>
         )}
       </View>
-      {sheets}
     </Screen>
   );
 }
 
-function PhoneOverview({ site, refresh, isOnServer }: LayoutProps) {
-  const visitAction = useVisitAction(site);
-  const addCostAction = useAddCostAction(getSiteProject(site), site.id);
-  const { assignAction, editAction, menuActions, sheets } = useManagementActions(site);
+function PhoneOverview(props: LayoutProps) {
+  const { site, refresh, isOnServer, visitAction, addCostAction, assignAction, editAction, menuActions } = props;
   const footer = (visitAction || addCostAction) && <FooterButtons primary={visitAction} secondary={addCostAction} />;
 
   return (
@@ -88,40 +89,60 @@ function PhoneOverview({ site, refresh, isOnServer }: LayoutProps) {
     >
       <SiteNotices site={site} />
       <SummaryCard site={site} assignAction={assignAction} />
+      {/* A comment that was started in the wide layout stays on the screen. */}
+      {props.commentDraft.isDirty && <CommentsCard site={site} draft={props.commentDraft} />}
       <ElementsCard site={site} />
       {isOnServer && <SectionTiles site={site} />}
       <SiteDesignsCard site={site} />
       {isOnServer && <TimelineCard siteId={site.id} />}
-      {sheets}
     </Screen>
   );
 }
 
-function PhoneSection({ site, refresh, section, outboxRef }: LayoutProps) {
-  const addCostAction = useAddCostAction(getSiteProject(site), site.id);
+function PhoneSection({ site, refresh, section, addCostAction, commentDraft }: LayoutProps) {
   const footer = section === 'costs' && addCostAction && <FooterButtons primary={addCostAction} />;
 
   return (
     <Screen isNarrow title={site.name} subtitle={site.storeId} refresh={refresh} footer={footer}>
       {section === 'photos' && <PhotosCard site={site} />}
       {section === 'costs' && <SiteCostsCard site={site} />}
-      {section === 'comments' && <CommentsCard site={site} outboxRef={outboxRef} />}
+      {section === 'comments' && <CommentsCard site={site} draft={commentDraft} />}
     </Screen>
   );
 }
 
-export function SiteScreen({ siteId, section, outboxRef }: SiteParams) {
-  const isWide = useIsWide();
-  const isOnServer = !useIsQueuedSite(siteId);
+/** Holds the state that outlives a change of layout. */
+function SiteView({ outboxRef, ...props }: SiteViewProps) {
+  const { site, section } = props;
+  const { sheets, ...managementActions } = useManagementActions(site);
+  const commentDraft = useCommentDraft(site, outboxRef);
+  const visitAction = useVisitAction(site);
+  const addCostAction = useAddCostAction(getSiteProject(site), site.id);
+  const isOnServer = !useIsQueuedSite(site.id);
 
   const PhoneLayout = section && section in SECTION_TITLES ? PhoneSection : PhoneOverview;
-  const Layout = isWide ? WideLayout : PhoneLayout;
+  const Layout = useIsWide() ? WideLayout : PhoneLayout;
 
   return (
+    <>
+      <Layout
+        {...props}
+        {...managementActions}
+        isOnServer={isOnServer}
+        visitAction={visitAction}
+        addCostAction={addCostAction}
+        commentDraft={commentDraft}
+      />
+      {sheets}
+      <DiscardGuard isActive={commentDraft.isDirty && !commentDraft.isSubmitting} />
+    </>
+  );
+}
+
+export function SiteScreen({ siteId, ...params }: SiteParams) {
+  return (
     <SiteLoader siteId={siteId} title="Site">
-      {(site, result) => (
-        <Layout site={site} refresh={result} isOnServer={isOnServer} section={section} outboxRef={outboxRef} />
-      )}
+      {(site, result) => <SiteView {...params} site={site} refresh={result} />}
     </SiteLoader>
   );
 }

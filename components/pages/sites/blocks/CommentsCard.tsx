@@ -8,6 +8,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { QueuedBadge } from '@/components/common/QueuedBadge';
 import { RowsSkeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
+import type { CommentDraft } from '@/components/pages/sites/useCommentDraft';
 import type { SiteDetail } from '@/domain/api/sites';
 import { useComments } from '@/services/api/comments';
 import { useQueuedWrites } from '@/services/outbox/hooks';
@@ -31,18 +32,18 @@ function CommentRow({ userName, text, status }: { userName: string; text: string
   );
 }
 
-export function CommentsCard({ site, outboxRef }: { site: SiteDetail; outboxRef?: string }) {
+export function CommentsCard({ site, draft }: { site: SiteDetail; draft: CommentDraft }) {
   const comments = useComments({ id: site.id });
-  // Newest first, like the server's. The comment `outboxRef` is in the form instead.
+  // Newest first, like the server's. The comment `draft.outboxRef` is in the form instead.
   const queuedComments = useQueuedWrites('createComment')
-    .filter(({ clientRef, request }) => request.id === site.id && clientRef !== outboxRef)
+    .filter(({ clientRef, request }) => request.id === site.id && clientRef !== draft.outboxRef)
     .reverse();
   const totalCount = comments.firstPage?.totalCount;
 
   return (
     <Card title="Comments" accessory={totalCount ? formatCount(totalCount) : undefined}>
       {totalCount === 0 && queuedComments.length === 0 && <Text color="muted">No comments yet.</Text>}
-      <CommentForm site={site} outboxRef={outboxRef} />
+      <CommentForm site={site} draft={draft} />
       {queuedComments.map(({ clientRef, request }) => (
         <CommentRow
           key={clientRef}

@@ -11,11 +11,10 @@ import { TextLink } from '@/components/common/TextLink';
 import type { Site } from '@/domain/api/sites';
 import { useDevice } from '@/services/device/context';
 
-import { SelectionBar } from './SelectionBar';
 import { SiteCard } from './SiteCard';
 import { SiteFilterChips } from './SiteFilterChips';
 import { SiteSearchField } from './SiteSearchField';
-import { useSitesTab, type SitesTabProps } from './useSitesTab';
+import type { SitesTabState } from './useSitesTab';
 
 /** While `onBack` is set, Android Back calls it instead of leaving the screen. */
 function useAndroidBack(onBack: (() => void) | null): void {
@@ -31,12 +30,9 @@ function useAndroidBack(onBack: (() => void) | null): void {
   );
 }
 
-export function SiteCardList(props: SitesTabProps) {
-  const { project, filter } = props;
-  const { source, selection, canSelect, countLabel, addAction, clearAction, changeFilter, openSite, openScanner } =
-    useSitesTab(props);
+export function SiteCardList(tab: SitesTabState) {
+  const { project, filter, source, selection, isSelecting, addAction, clearAction, changeFilter } = tab;
   const device = useDevice();
-  const isSelecting = selection.selectedCount > 0;
   useAndroidBack(isSelecting ? selection.clearSelection : null);
 
   function startSelecting(site: Site) {
@@ -45,14 +41,14 @@ export function SiteCardList(props: SitesTabProps) {
   }
 
   return (
-    <View className="flex-1 gap-3">
+    <>
       <SiteSearchField filter={filter} onChange={changeFilter} />
       <ChipRow>
         <SiteFilterChips projectId={project.id} filter={filter} onChange={changeFilter} />
       </ChipRow>
       <View className="min-h-5 flex-row items-center justify-between">
         <View className="flex-row items-center gap-3">
-          <Text color="muted">{countLabel}</Text>
+          <Text color="muted">{tab.countLabel}</Text>
           {clearAction && <TextLink {...clearAction} />}
         </View>
         {addAction &&
@@ -70,20 +66,16 @@ export function SiteCardList(props: SitesTabProps) {
             site={site}
             isSelecting={isSelecting}
             isSelected={selection.isSelected(site)}
-            onPress={() => (isSelecting ? selection.toggleSite(site) : openSite(site))}
-            onLongPress={canSelect ? () => startSelecting(site) : undefined}
+            onPress={() => (isSelecting ? selection.toggleSite(site) : tab.openSite(site))}
+            onLongPress={tab.canSelect ? () => startSelecting(site) : undefined}
           />
         )}
       />
-      {isSelecting ? (
-        <View className="absolute inset-x-0 bottom-4">
-          <SelectionBar project={project} selection={selection} />
-        </View>
-      ) : (
+      {!isSelecting && (
         <View className="absolute bottom-4 right-0">
-          <FloatingButton label="Scan store ID" icon="scan" onPress={openScanner} />
+          <FloatingButton label="Scan store ID" icon="scan" onPress={tab.openScanner} />
         </View>
       )}
-    </View>
+    </>
   );
 }

@@ -7,17 +7,13 @@ import { Text } from '@/components/common/Text';
 import { TextLink } from '@/components/common/TextLink';
 import type { Site } from '@/domain/api/sites';
 
-import { SelectionBar } from './SelectionBar';
 import { SITE_COLUMNS } from './siteColumns';
 import { SiteFilterChips } from './SiteFilterChips';
 import { SiteSearchField } from './SiteSearchField';
-import { useSitesTab, type SitesTabProps } from './useSitesTab';
+import type { SitesTabState } from './useSitesTab';
 
-export function SiteTable(props: SitesTabProps) {
-  const { project, filter } = props;
-  const { source, selection, canSelect, countLabel, clearAction, changeFilter, openSite, openScanner } =
-    useSitesTab(props);
-  const isSelecting = selection.selectedCount > 0;
+export function SiteTable(tab: SitesTabState) {
+  const { project, filter, source, selection, isSelecting, clearAction, changeFilter } = tab;
   const areLoadedSitesSelected = selection.selectedSites.length === source.result.data?.length;
 
   const tableSelection = {
@@ -33,14 +29,14 @@ export function SiteTable(props: SitesTabProps) {
       <SiteFilterChips projectId={project.id} filter={filter} onChange={changeFilter} />
       {clearAction && <TextLink {...clearAction} />}
       <View className="grow flex-row items-center justify-end gap-1">
-        <Text color="muted">{countLabel}</Text>
-        <IconButton icon="scan" variant="tile" label="Scan store ID" onPress={openScanner} />
+        <Text color="muted">{tab.countLabel}</Text>
+        <IconButton icon="scan" variant="tile" label="Scan store ID" onPress={tab.openScanner} />
       </View>
     </View>
   );
 
   return (
-    <View className="flex-1 gap-3">
+    <>
       <QueuedWritesNotice endpointName="createSite" />
       <DataTable
         {...source}
@@ -51,10 +47,9 @@ export function SiteTable(props: SitesTabProps) {
         onSortChange={({ key, isDescending }) =>
           changeFilter({ sort: key, direction: isDescending ? 'desc' : undefined })
         }
-        selection={canSelect ? tableSelection : undefined}
-        onRowPress={openSite}
+        selection={tab.canSelect ? tableSelection : undefined}
+        onRowPress={tab.openSite}
       />
-      {isSelecting && <SelectionBar project={project} selection={selection} />}
-    </View>
+    </>
   );
 }

@@ -46,8 +46,11 @@ export function useSitesTab({ project, filter: listFilter, onFilterChange }: Sit
     totalCount !== 0 && { label: 'Clear filters', onPress: source.onClearFilters };
 
   return {
+    project,
+    filter: listFilter,
     source,
     selection,
+    isSelecting: selection.selectedCount > 0,
     canSelect: canChangeSites && project.status !== 'closed',
     countLabel: totalCount === undefined ? '' : formatQuantity(totalCount, 'site'),
     addAction,
@@ -57,3 +60,5 @@ export function useSitesTab({ project, filter: listFilter, onFilterChange }: Sit
     openScanner: () => navigation.navigate('Scan', { projectId: project.id }),
   };
 }
+
+export type SitesTabState = ReturnType<typeof useSitesTab>;
