@@ -13,6 +13,7 @@ import { Notice } from './Notice';
 import { CardsSkeleton, RowsSkeleton } from './Skeleton';
 import { Spinner } from './Spinner';
 import { useLayoutWidth } from './useLayoutWidth';
+import { useRefreshControl } from './useRefreshControl';
 
 // Each card is padded by half the gap, so that columns get the same gap as rows.
 const CARD_INSET = layout.cardGap / 2;
@@ -77,6 +78,7 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
   const { result, getKey, renderItem, variant = 'cards', header, footer } = props;
   const hasCards = variant === 'cards';
   const { width, onLayout } = useLayoutWidth(0);
+  const refreshControl = useRefreshControl(result);
   const columnCount = props.columnCount ?? (hasCards && width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1);
   const cellStyle = hasCards ? CARD_CELL_STYLE : undefined;
 
@@ -98,8 +100,7 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
           keyboardShouldPersistTaps="handled"
           // The keyboard covers the last rows. react-native-web would blur the field on any scroll event.
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-          refreshing={result.isRefreshing ?? false}
-          onRefresh={result.refetch}
+          refreshControl={refreshControl}
           onEndReached={result.fetchNextPage}
           onEndReachedThreshold={1}
           ListHeaderComponent={

@@ -40,7 +40,7 @@ export function PickerField(props: PickerFieldProps & { valueText?: string; icon
             variant="title"
             weight="regular"
             color={valueText && !isDisabled ? 'ink' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.2}
           >
             {valueText || placeholder}

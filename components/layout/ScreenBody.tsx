@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ComponentRef, type ReactNode, use, useCallback, useRef, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { joinClassNames } from '@/components/common/classNames';
 import { ScrollToViewContext } from '@/components/common/FieldFrame';
 import { useIsWide } from '@/components/common/useIsWide';
-import { colors, layout } from '@/constants/theme';
+import { type RefreshSource, useRefreshControl } from '@/components/common/useRefreshControl';
+import { layout } from '@/constants/theme';
 
 // Room under the focused input for its border and its error message.
 const FOCUSED_FIELD_MARGIN = 48;
@@ -18,7 +19,7 @@ export type ScreenBodyProps = {
   /** Limits the content to the width of a form. */
   isNarrow?: boolean;
   /** A read's result. Enables pull to refresh. */
-  refresh?: { isRefreshing: boolean; refetch: () => unknown };
+  refresh?: RefreshSource;
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
@@ -30,6 +31,7 @@ type ScrollingContentProps = Pick<ScreenBodyProps, 'refresh' | 'children'> & { f
 function ScrollingContent({ refresh, footerHeight, children }: ScrollingContentProps) {
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
+  const refreshControl = useRefreshControl(refresh);
 
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
@@ -44,11 +46,7 @@ function ScrollingContent({ refresh, footerHeight, children }: ScrollingContentP
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
-      refreshControl={
-        refresh && (
-          <RefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.refetch} colors={[colors.primary]} />
-        )
-      }
+      refreshControl={refreshControl}
     >
       <View ref={contentRef} collapsable={false} className="grow p-4 wide:px-8 wide:pt-0">
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>

@@ -86,3 +86,8 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),
 });
+
+/** Builds the action that repeats every mounted read and drops the others. */
+export function invalidateReads() {
+  return baseApi.util.invalidateTags([SERVER_DATA_TAG]);
+}

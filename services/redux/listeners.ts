@@ -1,7 +1,7 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 
 import type { WriteEndpointName } from '@/domain/api';
-import { baseApi, SERVER_DATA_TAG } from '@/services/api/baseApi';
+import { baseApi, invalidateReads } from '@/services/api/baseApi';
 import { requestForbidden, writeSucceeded } from '@/services/api/callApi';
 import { connectionRestored } from '@/services/connection/slice';
 import { refreshSessionInBackground } from '@/services/session/actions';
@@ -47,7 +47,7 @@ export function createListeners({ device, outbox }: StoreServices) {
   startListening({
     actionCreator: writeSucceeded,
     effect: ({ payload: endpointName }, { dispatch }) => {
-      dispatch(baseApi.util.invalidateTags([SERVER_DATA_TAG]));
+      dispatch(invalidateReads());
       if (ACCOUNT_WRITES.includes(endpointName)) dispatch(refreshSessionInBackground());
     },
   });
@@ -57,7 +57,7 @@ export function createListeners({ device, outbox }: StoreServices) {
     predicate: (_action, state, previousState) => selectMember(state) !== selectMember(previousState),
     effect: (_action, { dispatch, getState, getOriginalState }) => {
       const isSameOwner = selectStorageOwner(getState()) === selectStorageOwner(getOriginalState());
-      dispatch(isSameOwner ? baseApi.util.invalidateTags([SERVER_DATA_TAG]) : baseApi.util.resetApiState());
+      dispatch(isSameOwner ? invalidateReads() : baseApi.util.resetApiState());
     },
   });
 

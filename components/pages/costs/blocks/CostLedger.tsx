@@ -13,7 +13,6 @@ import { getClosedReason } from '@/components/pages/projects/disabledReasons';
 import { COST_CATEGORY_LABELS, type CostItem } from '@/domain/api/costs';
 import type { Project } from '@/domain/api/projects';
 import { useCostList } from '@/services/api/costs';
-import { useFullRefresh } from '@/services/api/useFullRefresh';
 import { formatDay } from '@/utils/formatDate';
 import { formatQuantity } from '@/utils/formatNumber';
 import { joinDetails } from '@/utils/formatText';
@@ -53,7 +52,7 @@ type CostLedgerProps = CostFilterChipsProps & {
 export function CostLedger(props: CostLedgerProps) {
   const { project, filter, onFilterChange, vendorOptions, header, addButton } = props;
   const isWide = useIsWide();
-  const result = useFullRefresh(useCostList({ id: project.id, query: filter }, { keepsPreviousData: true }));
+  const result = useCostList({ id: project.id, query: filter }, { keepsPreviousData: true });
   const [openCost, setOpenCost] = useState<CostItem>();
   const totalCount = result.firstPage?.totalCount ?? 0;
   const isFiltered = Object.values(filter).some(Boolean);

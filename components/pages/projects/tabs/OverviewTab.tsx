@@ -1,9 +1,10 @@
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { QueryView } from '@/components/common/QueryView';
 import { CardsSkeleton } from '@/components/common/Skeleton';
 import { Text } from '@/components/common/Text';
 import { useIsWide } from '@/components/common/useIsWide';
+import { useRefreshControl } from '@/components/common/useRefreshControl';
 import { ApprovalQueueCard } from '@/components/pages/approvals/ApprovalQueueCard';
 import { AttentionCard } from '@/components/pages/projects/blocks/AttentionCard';
 import { LinkTile } from '@/components/pages/projects/blocks/LinkTile';
@@ -13,12 +14,10 @@ import { SummaryCards } from '@/components/pages/projects/blocks/SummaryCards';
 import type { Dashboard } from '@/components/pages/projects/useDashboard';
 import { useHasRoomForColumns } from '@/components/pages/projects/useHasRoomForColumns';
 import { ForecastCard } from '@/components/pages/rates/ForecastCard';
-import { colors } from '@/constants/theme';
 import type { Project, ProjectProgress } from '@/domain/api/projects';
 import { canSeeCosts, getBudget } from '@/domain/cap';
 import { hasAnyRight } from '@/domain/rights';
 import { useProject, useProjectProgress } from '@/services/api/projects';
-import { useFullRefresh } from '@/services/api/useFullRefresh';
 import { useMember } from '@/services/session/hooks';
 import { formatDateRange } from '@/utils/formatDate';
 
@@ -33,7 +32,7 @@ export function OverviewTab({ project, dashboard }: { project: Project; dashboar
   const member = useMember();
   const isWide = useIsWide();
   const hasRoomForColumns = useHasRoomForColumns();
-  const { isRefreshing, refetch } = useFullRefresh(useProject({ id: project.id }));
+  const refreshControl = useRefreshControl(useProject({ id: project.id }));
   const progressResult = useProjectProgress({ id: project.id });
   const { openList } = dashboard;
   const budget = getBudget(project);
@@ -55,10 +54,7 @@ export function OverviewTab({ project, dashboard }: { project: Project; dashboar
 
   return (
     <View className="-mx-4 flex-1 wide:-mb-6">
-      <ScrollView
-        contentContainerClassName="gap-3 px-4 pb-6 wide:gap-4"
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refetch} colors={[colors.primary]} />}
-      >
+      <ScrollView contentContainerClassName="gap-3 px-4 pb-6 wide:gap-4" refreshControl={refreshControl}>
         {canSetUp && isBeingSetUp(project, progressResult.data) && (
           <NextStepsCard project={project} onOpenList={openList} />
         )}

@@ -23,7 +23,7 @@ export function MappingFields({ layout, options, isDisabled, onChange }: ImportS
   }
 
   return (
-    <View className="gap-2 web:grid web:grid-cols-[repeat(auto-fill,minmax(144px,1fr))] web:wide:grid-cols-[repeat(auto-fill,minmax(176px,1fr))]">
+    <View className="gap-2 web:grid web:grid-cols-[repeat(auto-fill,minmax(176px,1fr))]">
       {layout.sheetNames.length > 1 && (
         <SelectField
           isDisabled={isDisabled}
