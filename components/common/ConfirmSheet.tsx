@@ -44,7 +44,7 @@ function OpenConfirmSheet(props: ConfirmSheetProps) {
 
   const footer = (
     <>
-      <Button label={cancelLabel} variant="secondary" onPress={onClose} className="grow" />
+      <Button label={cancelLabel} variant="secondary" isDisabled={isConfirming} onPress={onClose} className="grow" />
       <Button
         label={confirmLabel}
         variant={props.isDestructive ? 'destructive' : 'primary'}

@@ -27,6 +27,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const navigation = useAppNavigation();
   const isWide = useIsWide();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const secondary = secondaryButton || (isWide && { label: 'Cancel', onPress: navigation.goBack });
 
   const footer = (
     <>
@@ -34,7 +35,7 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
       <FooterButtons
         note={note}
         primary={submitButton && { isLoading: isSubmitting, ...submitButton }}
-        secondary={secondaryButton || (isWide && { label: 'Cancel', onPress: navigation.goBack })}
+        secondary={secondary && { isDisabled: isSubmitting, ...secondary }}
       />
     </>
   );

@@ -114,6 +114,16 @@ describe('profile', () => {
     await screen.findByRole('button', { name: 'Sign in' });
     expect((await signIn(backend, member.email)).userId).not.toBe(member.userId);
   });
+
+  test('disables Cancel once the deletion has been sent', async () => {
+    const app = await renderApp(await createFieldExecutive(), '/profile');
+    app.network.setFault('deleteAccount', 'stall');
+
+    await pressButton(app, /^Delete account/);
+    await pressButton(app, 'Delete my account');
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
 });
 
 describe('notifications', () => {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { Actor } from '@/test/support/actors';
-import { test } from '@/test/support/browser/fixtures';
+import { PHONE_VIEWPORT, test } from '@/test/support/browser/fixtures';
 import { openAs } from '@/test/support/browser/session';
 import { createProject, createVendor } from '@/test/support/builders';
 
@@ -56,4 +56,19 @@ test('reports the first result when an import is retried after a lost response',
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect(page.getByRole('group', { name: '1 imported' })).toBeVisible();
+});
+
+test('shows a long column heading in full at phone width', async ({ page, administrator }) => {
+  const heading = 'Outlet reference in the accounting system';
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await dropStoreList(page, administrator, `${heading},Name\n0071,Corner Mart`);
+  const storeIdField = page.getByRole('button', { name: /^Store ID/ });
+
+  await storeIdField.click();
+  await page.getByRole('radio', { name: heading }).click();
+
+  const overflow = await storeIdField
+    .getByText(heading)
+    .evaluate((text) => ({ x: text.scrollWidth - text.clientWidth, y: text.scrollHeight - text.clientHeight }));
+  expect(overflow).toEqual({ x: 0, y: 0 });
 });

@@ -56,7 +56,9 @@ export function OrganisationSettingsScreen({ outboxRef }: { outboxRef?: string }
       title="Organisation"
       subtitle={member.orgName}
       submitButton={isEditable && { label: 'Save changes', onPress: saveOrganisation }}
-      secondaryButton={isEditable && { label: 'Reset', isDisabled: !isDirty, onPress: () => form.reset() }}
+      secondaryButton={
+        isEditable && { label: 'Reset', isDisabled: !isDirty || isSubmitting, onPress: () => form.reset() }
+      }
     >
       {!isSubmitting && !reopenedValues && <QueuedWritesNotice endpointName="updateOrganisation" />}
       {!isEditable && <Notice message="Only someone with access to every project and site can change these." />}

@@ -120,7 +120,7 @@ export function VisitForm({ formId, site, savedState, refusal, onRefusal }: Visi
         menuActions={isBusy ? [] : [outcomeAction, autosave.isSaved && discardAction]}
         hasUnsavedChanges={Boolean(autosave.errorMessage) && !discardSheet.isOpen}
         errorMessage={autosave.errorMessage}
-        secondaryButton={{ label: 'Save draft', isDisabled: isSubmitting, onPress: saveAndClose }}
+        secondaryButton={{ label: 'Save draft', onPress: saveAndClose }}
         submitButton={{
           label: isOutcome ? 'Submit outcome' : `Submit ${title.toLowerCase()}`,
           isDisabled: capture.isBusy,

@@ -19,11 +19,8 @@ const IDENTITY_COLUMNS: Column[] = [
   { title: 'Row', width: 72, renderCell: ({ rowNumber }) => <Text color="muted">{rowNumber}</Text> },
   {
     title: 'Store ID',
-    renderCell: ({ values }) => (
-      <Text variant="label" numberOfLines={1}>
-        {values.storeId || EMPTY_CELL}
-      </Text>
-    ),
+    flex: 1.5,
+    renderCell: ({ values }) => <Text variant="label">{values.storeId || EMPTY_CELL}</Text>,
   },
 ];
 const NAME_COLUMN: Column = { title: 'Name', flex: 2, renderCell: ({ values }) => values.name || EMPTY_CELL };

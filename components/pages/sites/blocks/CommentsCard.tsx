@@ -12,6 +12,7 @@ import type { CommentDraft } from '@/components/pages/sites/useCommentDraft';
 import type { SiteDetail } from '@/domain/api/sites';
 import { useComments } from '@/services/api/comments';
 import { useQueuedWrites } from '@/services/outbox/hooks';
+import { useUser } from '@/services/session/hooks';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatNumber';
 
@@ -33,6 +34,7 @@ function CommentRow({ userName, text, status }: { userName: string; text: string
 }
 
 export function CommentsCard({ site, draft }: { site: SiteDetail; draft: CommentDraft }) {
+  const user = useUser();
   const comments = useComments({ id: site.id });
   // Newest first, like the server's. The comment `draft.outboxRef` is in the form instead.
   const queuedComments = useQueuedWrites('createComment')
@@ -42,12 +44,12 @@ export function CommentsCard({ site, draft }: { site: SiteDetail; draft: Comment
 
   return (
     <Card title="Comments" accessory={totalCount ? formatCount(totalCount) : undefined}>
-      {totalCount === 0 && queuedComments.length === 0 && <Text color="muted">No comments yet.</Text>}
       <CommentForm site={site} draft={draft} />
+      {totalCount === 0 && queuedComments.length === 0 && <Text color="muted">No comments yet.</Text>}
       {queuedComments.map(({ clientRef, request }) => (
         <CommentRow
           key={clientRef}
-          userName="You"
+          userName={user.displayName ?? user.email}
           text={request.body.text}
           status={<QueuedBadge targetId={clientRef} />}
         />
