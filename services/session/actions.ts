@@ -7,6 +7,7 @@ import { buildKey, deleteRecords, listKeys } from '@/services/storage/records';
 import { deleteUserDrafts } from '@/services/visits/draftStorage';
 
 import { buildAuthHeaders } from './authHeaders';
+import { deletePendingRevocation, savePendingRevocation, sendPendingRevocation } from './revocation';
 import { readStoredSession, type StoredSession } from './sessionStorage';
 import { accountRefreshed, signedIn, signedOut } from './slice';
 
@@ -32,9 +33,10 @@ export function refreshSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Like `refreshSession`, but a failure only leaves the current account in place. */
+/** Like `refreshSession`, but a failure only leaves the current account in place. Also completes an offline sign-out. */
 export function refreshSessionInBackground(): AppThunk<Promise<unknown>> {
-  return (dispatch) => Promise.allSettled([dispatch(refreshSession())]);
+  return (dispatch, _getState, { device }) =>
+    Promise.allSettled([dispatch(refreshSession()), sendPendingRevocation(device)]);
 }
 
 /** Resumes the stored session without waiting for the network. */
@@ -59,6 +61,8 @@ export function requestCode(email: string): AppThunk<Promise<void>> {
 export function verifyCode(email: string, code: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
     const { token } = await dispatch(callApi('verifyCode', { body: { email, code } }));
+    // The response has replaced the cookie.
+    await deletePendingRevocation();
     const options = { headers: buildAuthHeaders({ token }) };
     const [user, memberships] = await Promise.all([
       sendRequest(device, 'getProfile', {}, options),
@@ -69,12 +73,13 @@ export function verifyCode(email: string, code: string): AppThunk<Promise<void>>
   };
 }
 
-/** Signs out at once. The server revokes the session if it can be reached; the request is never queued. */
+/** Signs out at once, with or without the server. A browser's cookie is revoked when the server can next be reached. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const revocation = dispatch(callApi('signOut', { body: {} }));
+  return async (dispatch, getState, { device }) => {
+    const { user } = getState().session;
+    const revocation = dispatch(callApi('signOut', { body: {} })).then(deletePendingRevocation);
     dispatch(signedOut());
-    await Promise.allSettled([revocation]);
+    await Promise.allSettled([revocation, user && device.tokenStore.usesCookie && savePendingRevocation(user.id)]);
   };
 }
 

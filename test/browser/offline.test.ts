@@ -89,3 +89,14 @@ test('the browser keeps its session token only in an HttpOnly cookie', async ({ 
   expect(cookies).toMatchObject([{ httpOnly: true, sameSite: 'Strict' }]);
   expect(JSON.stringify(origins)).not.toContain(cookies[0]?.value);
 });
+
+test('a session that is signed out offline is revoked on reconnection', async ({ page, context, administrator }) => {
+  await openAs(page, administrator, '/profile');
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+
+  await context.setOffline(false);
+
+  await expect.poll(async () => (await page.request.get('/api/me')).status()).toBe(401);
+});
