@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { endpoints } from '@/domain/api';
 import { requireRecord } from '@/domain/errors';
 import { findMembers } from '@/server/access/member';
 import { runInTransaction, type Transaction } from '@/server/database/transaction';
@@ -8,6 +9,7 @@ import { createCost } from '@/server/features/costs/service';
 import { updateProject } from '@/server/features/projects/service';
 import { deleteSite, updateSite } from '@/server/features/sites/service';
 import { deleteVendor } from '@/server/features/vendors/service';
+import { submitVisit } from '@/server/features/visits/service';
 import { createMember, createOrganisation } from '@/test/support/actors';
 import { waitForBlockedQuery } from '@/test/support/blockedQuery';
 import {
@@ -19,7 +21,9 @@ import {
   createSite,
   createVendor,
   submitRecce,
+  uploadPhoto,
 } from '@/test/support/builders';
+import { createUniqueJpeg } from '@/test/support/sampleFiles';
 import { setUpServer } from '@/test/support/setUpServer';
 
 const server = await setUpServer();
@@ -93,6 +97,26 @@ test('refuses a deployment while its recce is being reopened', async () => {
   );
 
   expect(response.body.code).toBe('invalid_status');
+});
+
+test('flags an image that is being submitted for another site', async () => {
+  const image = createUniqueJpeg();
+  async function buildRecceWithImage() {
+    const photos = [await uploadPhoto(administrator, image)];
+    const elements = [{ type: 'Vinyl', widthCm: 300, heightCm: 90, qty: 1, photos }];
+    return buildRecceBody(administrator, await createSiteInNewProject(), { elements });
+  }
+  const firstInput = endpoints.submitVisit.body.parse(await buildRecceWithImage());
+  const body = await buildRecceWithImage();
+
+  const { approvalId } = await overlapWrites(
+    (transaction) => submitVisit(transaction, member, firstInput),
+    () => administrator.call('submitVisit', { body }),
+  );
+
+  expect(await administrator.call('getApproval', { id: String(approvalId) })).toMatchObject({
+    flags: ['reused_photo'],
+  });
 });
 
 test('checks a cost against a cap that is being lowered', async () => {

@@ -8,6 +8,21 @@ import { sql, type Sql } from '@/server/database/sql';
 export type SubmittedVisit = { visitId: string; siteId: string; kind: VisitKind };
 
 /**
+ * Locks every copy of each image among `fileIds` that no visit has yet. Of two concurrent first uses of an image, the
+ * second then waits for the first to commit, and finds it.
+ */
+export function buildNewImageLock(orgId: string, fileIds: Sql): Sql {
+  return sql`
+    SELECT FROM files
+    WHERE org_id = ${orgId} AND content_hash = ANY(ARRAY(
+      SELECT images.content_hash FROM files AS images
+      WHERE images.id = ANY(${fileIds}) AND NOT EXISTS (
+        SELECT FROM files AS copies JOIN photos ON photos.file_id = copies.id
+        WHERE copies.content_hash = images.content_hash AND copies.org_id = ${orgId})))
+    ORDER BY id FOR NO KEY UPDATE`;
+}
+
+/**
  * Selects `photo_ids` and `source_site_id` for each image of the visit that the organisation received before this
  * site first submitted it for this kind of visit. Comparing with that first use means that a resubmission neither
  * gains the flag nor loses it by carrying a photo over.

@@ -6,11 +6,15 @@ import { preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 import { enqueueJobs } from '@/server/jobs/queue';
 
+import { NOTIFICATION_TEXT } from './queries';
+
 type Audience = { userIds: string[] } | { right: Right; exceptUserId?: string };
 
 type NewNotification = Pick<Notification, 'kind' | 'title' | 'body' | 'subjectPath'> & {
   projectId: string;
   siteId?: string | null;
+  /** The user whose name precedes `body`. */
+  actorId?: string;
 };
 
 function buildAudienceCondition(audience: Audience): Sql {
@@ -37,27 +41,28 @@ export async function notifyMembers(
   audience: Audience,
   notification: NewNotification,
 ): Promise<void> {
-  const { kind, title, body, subjectPath, projectId, siteId } = notification;
-  const mailRecipients = await queryRows<{ email: string; orgId: string }>(
+  const { kind, title, body, subjectPath, projectId, siteId, actorId } = notification;
+  const mailRecipients = await queryRows<{ email: string; orgId: string; text: string }>(
     transaction,
     preparedSql`
       WITH inserted AS (
-        INSERT INTO notifications (org_id, user_id, kind, title, body, project_id, site_id, subject_path)
-        SELECT projects.org_id, memberships.user_id, ${kind}, ${title}, ${body}, projects.id, ${siteId}, ${subjectPath}
+        INSERT INTO notifications (org_id, user_id, kind, title, actor_id, body, project_id, site_id, subject_path)
+        SELECT projects.org_id, memberships.user_id, ${kind}, ${title}, ${actorId}, ${body}, projects.id, ${siteId},
+          ${subjectPath}
         FROM projects
         JOIN memberships ON memberships.org_id = projects.org_id AND memberships.active
         JOIN roles ON roles.id = memberships.role_id
         WHERE projects.id = ${projectId} AND ${buildAudienceCondition(audience)} AND ${buildSubjectScope(notification)}
-        RETURNING org_id, user_id
+        RETURNING org_id, user_id, ${NOTIFICATION_TEXT} AS text
       )
-      SELECT users.email, inserted.org_id FROM inserted JOIN users ON users.id = inserted.user_id
+      SELECT users.email, inserted.org_id, inserted.text FROM inserted JOIN users ON users.id = inserted.user_id
       WHERE users.is_email_enabled AND users.email IS NOT NULL`,
   );
 
-  const mails = mailRecipients.map(({ email, orgId }) => ({
+  const mails = mailRecipients.map(({ email, orgId, text }) => ({
     to: email,
     subject: title,
-    paragraphs: [body],
+    paragraphs: [text],
     link: { label: 'Open in Frontage', path: addOrganisationParameter(subjectPath, orgId) },
     footnote: 'You can turn these e-mails off in Frontage, under Profile.',
   }));

@@ -8,6 +8,10 @@ import { countRows, executeSql, type Database } from '@/server/database/query';
 import { joinConditions, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
+/** A notification's body, after the current name of its actor. */
+export const NOTIFICATION_TEXT = sql`
+  concat_ws(' ', (SELECT visible_name FROM users WHERE users.id = notifications.actor_id), notifications.body)`;
+
 /** Hides a notification once its recipient has lost access to its subject. */
 function buildNotificationScope(member: Member): Sql {
   return joinConditions([
@@ -20,7 +24,7 @@ function buildNotificationScope(member: Member): Sql {
 
 export function listNotifications(database: Database, member: Member, query: PageQuery): Promise<Page<Notification>> {
   const select = {
-    columns: sql`id, kind, title, body, subject_path, created_at, read_at`,
+    columns: sql`id, kind, title, ${NOTIFICATION_TEXT} AS body, subject_path, created_at, read_at`,
     tables: sql`notifications`,
     condition: buildNotificationScope(member),
     order: sortNewestFirst('notifications'),

@@ -6,6 +6,7 @@ import { selectPoint } from '@/server/database/fragments';
 import { executeSql, queryOptionalRow, queryRow } from '@/server/database/query';
 import { joinSql, preparedSql, sql, type Sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
+import { buildNewImageLock } from '@/server/features/approvals/photoReuse';
 import { buildAuditEntriesInsert, type NewAuditEntry } from '@/server/features/audit/writer';
 
 const STATUS_COLUMNS = { recce: sql`recce_status`, deploy: sql`deploy_status` };
@@ -41,7 +42,7 @@ type SubmissionReferences = EvidenceReferences & {
 };
 
 /** Loads the records that `input` refers to. A photo is the user's own upload, or one already submitted for the site. */
-export function getSubmissionReferences(
+export function lockSubmissionReferences(
   transaction: Transaction,
   uploader: { userId: string; orgId: string },
   input: VisitInput,
@@ -54,18 +55,19 @@ export function getSubmissionReferences(
       WITH own_visits AS MATERIALIZED (
         SELECT id, submitted_at, check_in_at = ${new Date(input.checkInAt)} AS has_same_check_in
         FROM visits WHERE ${buildOwnVisitCondition(uploader.userId, input)}
-      )
+      ), photo_files AS MATERIALIZED (
+        SELECT files.id, files.client_ref FROM files
+        WHERE files.client_ref = ANY(${listPhotoRefs(input)}) AND files.org_id = ${uploader.orgId}
+          AND files.kind = 'photo' AND (files.uploaded_by = ${uploader.userId} OR EXISTS (
+            SELECT FROM photos JOIN visits ON visits.id = photos.visit_id
+            WHERE photos.file_id = files.id AND visits.site_id = ${input.siteId}))
+      ), locked_images AS (${buildNewImageLock(uploader.orgId, sql`ARRAY(SELECT id FROM photo_files)`)})
       SELECT
+        (SELECT count(*) FROM locked_images) AS locked_image_count,
         (SELECT id FROM own_visits WHERE has_same_check_in AND submitted_at IS NULL LIMIT 1) AS open_visit_id,
         EXISTS (SELECT FROM own_visits WHERE has_same_check_in) AS is_check_in_stored,
         ARRAY(SELECT id FROM elements WHERE visit_id = ${recceVisitId}) AS approved_element_ids,
-        (
-          SELECT coalesce(json_object_agg(files.client_ref, files.id), '{}') FROM files
-          WHERE files.client_ref = ANY(${listPhotoRefs(input)}) AND files.org_id = ${uploader.orgId}
-            AND files.kind = 'photo' AND (files.uploaded_by = ${uploader.userId} OR EXISTS (
-              SELECT FROM photos JOIN visits ON visits.id = photos.visit_id
-              WHERE photos.file_id = files.id AND visits.site_id = ${input.siteId}))
-        ) AS file_ids_by_photo_ref`,
+        (SELECT coalesce(json_object_agg(client_ref, id), '{}') FROM photo_files) AS file_ids_by_photo_ref`,
   );
 }
 

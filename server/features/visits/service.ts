@@ -19,7 +19,7 @@ import type { Transaction } from '@/server/database/transaction';
 import { insertVisitApproval } from '@/server/features/approvals/creation';
 import { notifyMembers } from '@/server/features/notifications/notify';
 
-import { findVisitCoveringCheckIn, getSubmissionReferences, saveVisit } from './queries';
+import { findVisitCoveringCheckIn, lockSubmissionReferences, saveVisit } from './queries';
 
 function notifyOfOutcome(
   transaction: Transaction,
@@ -35,7 +35,8 @@ function notifyOfOutcome(
     {
       kind: 'visit_outcome',
       title: `${OUTCOME_LABELS[outcome.type]} · ${site.storeId}`,
-      body: `${member.userName} could not complete the ${visitName} at ${site.name}: ${outcome.note}`,
+      actorId: member.userId,
+      body: `could not complete the ${visitName} at ${site.name}: ${outcome.note}`,
       subjectPath: `/sites/${site.id}`,
       projectId: site.projectId,
       siteId: site.id,
@@ -73,7 +74,7 @@ export async function submitVisit(transaction: Transaction, member: Member, inpu
 
   const checkIn = buildCheckIn(randomUUID(), member.userId, site, input);
   const distanceReason = requireDistanceReason(checkIn.distanceM, input.distanceReason);
-  const references = await getSubmissionReferences(transaction, member, input);
+  const references = await lockSubmissionReferences(transaction, member, input);
   const evidence = buildEvidence(input, references, randomUUID);
 
   const visit = {
