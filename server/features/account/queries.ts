@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@/domain/primitives';
 import { selectPoint } from '@/server/database/fragments';
 import { queryPage, sortByName } from '@/server/database/pagination';
 import { executeSql, queryRow, type Database } from '@/server/database/query';
-import { sql, type Sql } from '@/server/database/sql';
+import { sql } from '@/server/database/sql';
 import type { Transaction } from '@/server/database/transaction';
 
 type ProfileChanges = { displayName?: string; isEmailEnabled?: boolean };
@@ -59,47 +59,4 @@ export function findOwnMembershipPage(
 ): Promise<Page<OwnMembership>> {
   const condition = sql`memberships.user_id = ${userId} AND memberships.active`;
   return queryPage(database, { ...OWN_MEMBERSHIP_SELECT, condition }, query);
-}
-
-function buildAnonymisedValues(values: Sql): Sql {
-  return sql`
-    CASE WHEN ${values} ->> 'assigneeName' = ANY(known_names.names)
-      THEN ${values} || '{"assigneeName": "Deleted user"}' ELSE ${values} END`;
-}
-
-/** Removes the user's address, and their name unless a colleague shares it, from the audit entries of assignments. */
-export async function anonymiseAuditEntries(transaction: Transaction, userId: string): Promise<void> {
-  await executeSql(
-    transaction,
-    sql`
-      WITH known_names AS MATERIALIZED (
-        SELECT own.org_id, ARRAY(
-          SELECT unnest(ARRAY[users.email, users.visible_name])
-          EXCEPT
-          SELECT colleagues.visible_name FROM memberships JOIN users AS colleagues ON colleagues.id = memberships.user_id
-          WHERE memberships.org_id = own.org_id AND colleagues.id <> users.id) AS names
-        FROM memberships AS own JOIN users ON users.id = own.user_id
-        WHERE own.user_id = ${userId}
-      )
-      UPDATE audit_entries
-      SET old_values = ${buildAnonymisedValues(sql`old_values`)}, new_values = ${buildAnonymisedValues(sql`new_values`)}
-      FROM known_names
-      WHERE audit_entries.org_id = known_names.org_id
-        AND ARRAY[old_values ->> 'assigneeName', new_values ->> 'assigneeName'] && known_names.names`,
-  );
-}
-
-/** Removes the personal data of a user. The row stays, because submitted evidence refers to it. */
-export async function anonymiseUser(transaction: Transaction, user: Pick<User, 'id' | 'email'>): Promise<void> {
-  await executeSql(
-    transaction,
-    sql`
-      WITH deleted_codes AS (DELETE FROM sign_in_codes WHERE email = ${user.email}),
-        deleted_notifications AS (DELETE FROM notifications WHERE user_id = ${user.id}),
-        deleted_requests AS (DELETE FROM client_requests WHERE user_id = ${user.id})
-      UPDATE users
-      SET email = NULL, display_name = NULL, last_latitude = NULL, last_longitude = NULL, last_check_in_at = NULL,
-        last_seen_at = NULL, deleted_at = now()
-      WHERE id = ${user.id}`,
-  );
 }

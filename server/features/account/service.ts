@@ -7,7 +7,13 @@ import type { Dependencies } from '@/server/dependencies';
 import { removeMemberships } from '@/server/features/memberships/service';
 import { renderMail } from '@/server/mail/template';
 
-import { anonymiseAuditEntries, anonymiseUser, getStoredProfile, upsertSignedInUser } from './queries';
+import {
+  anonymiseAuditEntries,
+  anonymiseStoredResponses,
+  anonymiseUser,
+  unassignUnfinishedSites,
+} from './deletionQueries';
+import { getStoredProfile, upsertSignedInUser } from './queries';
 import { deleteUserSessions, insertSession } from './sessions';
 import { CODE_LIFETIME_MINUTES, deleteUndeliveredCode, issueCode, redeemCode } from './signInCodes';
 
@@ -58,7 +64,9 @@ export async function getProfile(database: Database, config: Config, userId: str
 
 export async function deleteAccount(transaction: Transaction, user: Pick<User, 'id' | 'email'>): Promise<void> {
   await anonymiseAuditEntries(transaction, user.id);
+  await anonymiseStoredResponses(transaction, user.id);
   await removeMemberships(transaction, user.id);
+  await unassignUnfinishedSites(transaction, user.id);
   await deleteUserSessions(transaction, user.id);
   await anonymiseUser(transaction, user);
 }

@@ -18,22 +18,18 @@ function groupBySubmitterAndProject(approvals: LockedApproval[]): SubmitterGroup
   return [...groups.values()];
 }
 
-function describeDecision(
-  member: Member,
-  { approval, approvalCount }: SubmitterGroup,
-  { status, comment }: DecisionInput,
-) {
+function describeDecision({ approval, approvalCount }: SubmitterGroup, { status, comment }: DecisionInput) {
   const { projectId, projectName, siteId } = approval;
   if (approvalCount > 1) {
     return {
       title: `${formatQuantity(approvalCount, 'submission')} ${status}`,
-      body: `${member.userName} ${status} ${approvalCount} of your submissions in ${projectName}.`,
+      body: `${status} ${approvalCount} of your submissions in ${projectName}.`,
       subjectPath: `/projects/${projectId}?tab=approvals&approvalStatus=decided`,
     };
   }
 
   const typeLabel = TARGET_TYPE_LABELS[approval.targetType];
-  const summary = `${member.userName} ${status} your ${typeLabel.toLowerCase()} for ${approval.siteName ?? projectName}`;
+  const summary = `${status} your ${typeLabel.toLowerCase()} for ${approval.siteName ?? projectName}`;
   return {
     title: `${typeLabel} ${status} · ${approval.storeId ?? projectName}`,
     body: comment ? `${summary}: “${comment}”` : `${summary}.`,
@@ -51,7 +47,7 @@ export async function notifySubmitters(
 ): Promise<void> {
   for (const group of groupBySubmitterAndProject(approvals)) {
     const { submittedBy, projectId } = group.approval;
-    const content = describeDecision(member, group, decision);
+    const content = { ...describeDecision(group, decision), actorId: member.userId };
     await notifyMembers(transaction, { userIds: [submittedBy] }, { kind: 'decision', projectId, ...content });
   }
 }

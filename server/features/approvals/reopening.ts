@@ -51,7 +51,8 @@ export async function reopenRecce(
       ...subject,
       kind: 'decision',
       title: `Recce reopened · ${site.storeId}`,
-      body: `${member.userName} reopened the recce for ${site.name}: “${reason}”`,
+      actorId: member.userId,
+      body: `reopened the recce for ${site.name}: “${reason}”`,
       subjectPath: `/sites/${siteId}`,
     },
   );

@@ -58,7 +58,8 @@ export function notifyAssignee(
     {
       kind: 'assignment',
       title: `${formatQuantity(result.updatedCount, 'site')} assigned to you`,
-      body: `${member.userName} assigned you ${subject} in ${project.name}.`,
+      actorId: member.userId,
+      body: `assigned you ${subject} in ${project.name}.`,
       subjectPath: site ? `/sites/${site.id}` : `/projects/${project.id}?tab=sites&assigneeId=${userId}`,
       projectId: project.id,
       siteId: site?.id,
@@ -80,7 +81,8 @@ export function notifyVendor(
     {
       kind: 'assignment',
       title: `Sites assigned to ${vendor.name}`,
-      body: `${member.userName} gave ${vendor.name} new work in ${project.name}.`,
+      actorId: member.userId,
+      body: `gave ${vendor.name} new work in ${project.name}.`,
       subjectPath: `/projects/${project.id}?tab=sites&vendorId=${vendor.id}`,
       projectId: project.id,
     },
