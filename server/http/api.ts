@@ -1,11 +1,11 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { constants } from 'node:zlib';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { createValidationError } from '@/domain/validation';
 import type { Dependencies } from '@/server/dependencies';
@@ -27,30 +27,35 @@ const COMPRESSION_OPTIONS = {
   brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
 };
 
-const compileValidator: FastifySchemaCompiler<z.ZodType> =
-  ({ schema }) =>
-  (input) => {
-    const result = schema.safeParse(input);
+// @fastify/helmet would build this middleware again for each request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'self'"] } },
+});
+
+function compileValidator({ schema }: { schema: z.ZodType }) {
+  const compiledSchema = z.compile(schema);
+  return (input: unknown) => {
+    const result = compiledSchema.safeParse(input);
     return result.success ? { value: result.data } : { error: createValidationError(result.error) };
   };
+}
+
+/** Parsing removes every field that the endpoint does not declare. */
+function compileSerializer({ schema }: { schema: z.ZodType }) {
+  const compiledSchema = z.compile(schema);
+  return (response: unknown) => JSON.stringify(compiledSchema.parse(response));
+}
 
 /** The Fastify plugin for everything under /api. */
 export async function serveApi(api: FastifyInstance, { dependencies }: { dependencies: Dependencies }): Promise<void> {
   api.setValidatorCompiler(compileValidator);
-  // Parsing removes every field that the endpoint does not declare.
-  api.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (response) =>
-        JSON.stringify(schema.parse(response)),
-  );
+  api.setSerializerCompiler(compileSerializer);
   api.setNotFoundHandler(throwRouteNotFound);
   api.addHook('onRoute', ({ method, config }) => {
     if (method === 'POST' && config?.access === 'public') config.rateLimit = SIGN_IN_RATE_LIMIT;
   });
 
-  await api.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'self'"] } },
-  });
+  api.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await api.register(compress, COMPRESSION_OPTIONS);
   await api.register(cookie);
   await api.register(multipart);

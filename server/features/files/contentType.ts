@@ -1,6 +1,6 @@
 import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
+import { imageDimensionsFromData } from 'image-dimensions';
 import path from 'node:path';
-import sharp from 'sharp';
 
 import { DOCUMENT_CONTENT_TYPES, IMAGE_CONTENT_TYPES } from '@/domain/contentTypes';
 import { DomainError } from '@/domain/errors';
@@ -25,10 +25,9 @@ export function throwUnreadableFile(): never {
 }
 
 /** Reads only the image header, so a decompression bomb is refused without being decoded. */
-async function assertWithinPixelLimit(bytes: Buffer): Promise<void> {
-  const { width, height } = await sharp(bytes, { limitInputPixels: false, failOn: 'none' })
-    .metadata()
-    .catch(throwUnreadableFile);
+function assertWithinPixelLimit(bytes: Buffer): void {
+  const { width, height } = imageDimensionsFromData(bytes) ?? throwUnreadableFile();
+  if (width * height === 0) throwUnreadableFile();
   if (width * height > LIMITS.photoPixelCount) {
     throw new DomainError(
       'limit_exceeded',
@@ -43,7 +42,7 @@ async function detectAllowedType(bytes: Buffer, kind: UploadKind): Promise<FileT
   if (!detectedType || !contentTypes.includes(detectedType.mime)) {
     throw new DomainError('unsupported_file_type', refusal);
   }
-  if (isImageType(detectedType.mime)) await assertWithinPixelLimit(bytes);
+  if (isImageType(detectedType.mime)) assertWithinPixelLimit(bytes);
   return detectedType;
 }
 

@@ -69,11 +69,15 @@ async function writeChunks(handle: FileHandle, chunks: Uint8Array[]): Promise<vo
   if (bytesWritten < countBytes(chunks)) throw new Error(`writev wrote ${bytesWritten} of ${countBytes(chunks)} bytes`);
 }
 
+async function writeAndSync(handle: FileHandle, content: FileContent): Promise<void> {
+  await (Array.isArray(content) ? writeChunks(handle, content) : writeFile(handle, content));
+  await handle.sync();
+}
+
 async function writeFileDurably(filePath: string, content: FileContent): Promise<void> {
   const handle = await openNewFile(filePath);
   try {
-    await (Array.isArray(content) ? writeChunks(handle, content) : writeFile(handle, content));
-    await handle.sync();
+    await Promise.all([writeAndSync(handle, content), syncDirectory(path.dirname(filePath))]);
   } catch (error) {
     // A full disk leaves a partial file.
     await rm(filePath, { force: true });
@@ -81,7 +85,6 @@ async function writeFileDurably(filePath: string, content: FileContent): Promise
   } finally {
     await handle.close();
   }
-  await syncDirectory(path.dirname(filePath));
 }
 
 /** Stores each file in a subdirectory of `fileDirectory` named after the first two characters of its key. */

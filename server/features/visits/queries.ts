@@ -11,8 +11,9 @@ import { buildAuditEntriesInsert, type NewAuditEntry } from '@/server/features/a
 
 const STATUS_COLUMNS = { recce: sql`recce_status`, deploy: sql`deploy_status` };
 
+// With `=`, the planner reads every visit of a user whom the statistics do not cover yet, instead of the site's.
 function buildOwnVisitCondition(userId: string, { siteId, kind }: CheckInInput): Sql {
-  return sql`visits.site_id = ${siteId} AND visits.kind = ${kind} AND visits.user_id = ${userId}`;
+  return sql`visits.site_id = ${siteId} AND visits.kind = ${kind} AND visits.user_id IS NOT DISTINCT FROM ${userId}`;
 }
 
 /** Finds the user's visit that already has this check-in, or that was submitted with a later one. */
@@ -49,6 +50,8 @@ export function lockSubmissionReferences(
 ): Promise<SubmissionReferences> {
   const recceVisitId =
     input.kind === 'deploy' ? sql`(SELECT recce_visit_id FROM sites WHERE id = ${input.siteId})` : sql`NULL`;
+  // The subquery hides the array's length, for which PostgreSQL would otherwise plan each execution again.
+  const photoRefs = sql`(SELECT ${listPhotoRefs(input)}::uuid[])::uuid[]`;
   return queryRow<SubmissionReferences>(
     transaction,
     preparedSql`
@@ -57,7 +60,7 @@ export function lockSubmissionReferences(
         FROM visits WHERE ${buildOwnVisitCondition(uploader.userId, input)}
       ), photo_files AS MATERIALIZED (
         SELECT files.id, files.client_ref FROM files
-        WHERE files.client_ref = ANY(${listPhotoRefs(input)}) AND files.org_id = ${uploader.orgId}
+        WHERE files.client_ref = ANY(${photoRefs}) AND files.org_id = ${uploader.orgId}
           AND files.kind = 'photo' AND (files.uploaded_by = ${uploader.userId} OR EXISTS (
             SELECT FROM photos JOIN visits ON visits.id = photos.visit_id
             WHERE photos.file_id = files.id AND visits.site_id = ${input.siteId}))
