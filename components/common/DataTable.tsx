@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Checkbox } from './ChoiceRows';
@@ -76,6 +76,15 @@ function HeaderCell<Item, SortKey extends string>(props: SortProps<SortKey> & { 
   );
 }
 
+function renderDataCell<Item>(column: TableColumn<Item>, item: Item) {
+  const content = column.renderCell(item);
+  return (
+    <View key={column.title} role="cell" className="py-1" style={getCellStyle(column)}>
+      {typeof content === 'string' ? <Text numberOfLines={1}>{content}</Text> : content}
+    </View>
+  );
+}
+
 type TableRowProps<Item> = Pick<DataTableProps<Item, string>, 'columns' | 'selection' | 'onRowPress'> & {
   item: Item;
   isLast: boolean;
@@ -89,6 +98,7 @@ function TableRow<Item>({ item, isLast, columns, selection, onRowPress }: TableR
     isSelected ? 'bg-tint' : 'bg-card',
     isLast && 'rounded-b-card',
   );
+  const dataCells = useMemo(() => columns.map((column) => renderDataCell(column, item)), [columns, item]);
   const cells = (
     <>
       {selection && (
@@ -96,14 +106,7 @@ function TableRow<Item>({ item, isLast, columns, selection, onRowPress }: TableR
           <Checkbox label={selection.getLabel(item)} isChecked={isSelected} onChange={() => selection.onToggle(item)} />
         </View>
       )}
-      {columns.map((column) => {
-        const content = column.renderCell(item);
-        return (
-          <View key={column.title} role="cell" className="py-1" style={getCellStyle(column)}>
-            {typeof content === 'string' ? <Text numberOfLines={1}>{content}</Text> : content}
-          </View>
-        );
-      })}
+      {dataCells}
     </>
   );
 
@@ -130,7 +133,10 @@ function TableRow<Item>({ item, isLast, columns, selection, onRowPress }: TableR
 export function DataTable<Item, SortKey extends string = string>(props: DataTableProps<Item, SortKey>) {
   const { accessibilityLabel, columns, toolbar, selection, onRowPress, sort, onSortChange, ...itemSource } = props;
   const { width: tableWidth, onLayout } = useLayoutWidth(Infinity);
-  const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
+  const visibleColumns = useMemo(
+    () => columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth),
+    [columns, tableWidth],
+  );
   const rowCount = itemSource.result.data?.length ?? 0;
   const hasRows = rowCount > 0;
 

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 
 import { layout } from '@/constants/theme';
@@ -38,7 +38,7 @@ export type ItemSource<Item> = {
   empty: EmptyStateProps;
   /** Set while a search or a filter is active. An empty list then shows "No results" instead of `empty`. */
   onClearFilters?: () => void;
-  /** A change remounts the list, `header` included, at its start. */
+  /** A change scrolls the list to its start. */
   resetKey?: string;
 };
 
@@ -51,7 +51,7 @@ type ItemListProps<Item> = ItemSource<Item> & {
   header?: ReactNode;
   footer?: ReactNode;
   skeleton?: ReactNode;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
 };
 
 function ListPlaceholder<Item>({ result, empty, onClearFilters, variant, skeleton }: Omit<ItemListProps<Item>, 'ref'>) {
@@ -81,14 +81,18 @@ export function ItemList<Item>({ ref, ...props }: ItemListProps<Item>) {
   const refreshControl = useRefreshControl(result);
   const columnCount = props.columnCount ?? (hasCards && width >= MIN_TWO_COLUMN_WIDTH ? 2 : 1);
   const cellStyle = hasCards ? CARD_CELL_STYLE : undefined;
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [listRef, props.resetKey]);
 
   return (
     <View className={hasCards ? '-mx-4 flex-1' : 'flex-1'} onLayout={onLayout}>
       <CoveredScreenPause>
         <FlashList
           // FlashList keeps the row heights of two columns after a change to one.
-          key={`${columnCount}:${props.resetKey}`}
-          ref={ref}
+          key={columnCount}
+          ref={listRef}
           {...RECYCLING_PROPS}
           data={result.data ?? []}
           keyExtractor={getKey}

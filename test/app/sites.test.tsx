@@ -178,7 +178,7 @@ describe('site detail', () => {
 
     app.setOnline(true);
 
-    await screen.findByText('Mala Naik');
+    await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
     expect((await administrator.call('listComments', { id: northSite.id })).items).toMatchObject([
       { text: 'Opens at 11' },
     ]);

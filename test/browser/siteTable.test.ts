@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { test } from '@/test/support/browser/fixtures';
 import { openAs } from '@/test/support/browser/session';
@@ -11,7 +11,7 @@ test.beforeEach(async ({ page, administrator }) => {
   await openAs(page, administrator, `/projects/${project.id}?tab=sites`);
 });
 
-test('mounts fewer than 100 rows after scrolling through 250 sites', async ({ page }) => {
+async function scrollToLastSite(page: Page): Promise<void> {
   await page.getByRole('table', { name: 'Sites' }).hover();
 
   // Store IDs sort as text, so ST-99 is the last.
@@ -19,8 +19,20 @@ test('mounts fewer than 100 rows after scrolling through 250 sites', async ({ pa
     await page.mouse.wheel(0, 3000);
     await expect(page.getByText('ST-99', { exact: true })).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [0] });
+}
+
+test('mounts fewer than 100 rows after scrolling through 250 sites', async ({ page }) => {
+  await scrollToLastSite(page);
 
   expect(await page.getByRole('row').count()).toBeLessThan(100);
+});
+
+test('shows the first match of a search that starts at the end of the table', async ({ page }) => {
+  await scrollToLastSite(page);
+
+  await page.getByRole('searchbox').fill('st-2');
+
+  await expect(page.getByText('ST-2', { exact: true })).toBeInViewport();
 });
 
 test('loads no further page while a site covers the table', async ({ page }) => {
