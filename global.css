@@ -13,3 +13,12 @@
   outline: 2px solid theme('colors.accent');
   outline-offset: 1px;
 }
+
+body {
+  background-color: theme('colors.page');
+}
+
+/* Shown until the bundle has loaded and rendered. */
+#root:empty::before {
+  @apply m-auto h-8 w-8 animate-spin rounded-full border-[3px] border-input border-t-primary content-[''];
+}

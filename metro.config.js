@@ -15,6 +15,10 @@ const config = getDefaultConfig(__dirname);
 const { resolver, transformer } = config;
 
 transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
+// In the browser a module is compiled and run on first use, so the first screen does not wait for all the others.
+transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
 resolver.assetExts = resolver.assetExts.filter((extension) => extension !== 'svg').concat('wasm');
 resolver.sourceExts = [...resolver.sourceExts, 'svg'];
 resolver.blockList = [resolver.blockList, GENERATED_DIRECTORIES.map(buildDirectoryPattern)].flat();

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyPluginAsync, FastifyReply } from 'fastify';
@@ -58,10 +57,10 @@ export function createWebBuildPlugin(buildDirectory: string, config: Config): Fa
       // Google checks a restricted Maps key against the origin in the Referer header.
       referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
     });
-    await app.register(compress, { globalDecompression: false });
     await app.register(staticFiles, {
       root: path.resolve(buildDirectory),
       wildcard: false,
+      preCompressed: true,
       cacheControl: false,
       setHeaders: setCacheHeader,
     });

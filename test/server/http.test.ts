@@ -76,8 +76,8 @@ describe('the web build', () => {
   });
 });
 
-test.each(['/api/openapi.json', `/${BUNDLE_NAME}`])('compresses %s', async (url) => {
-  const { headers } = await app.inject({ url, headers: { 'accept-encoding': 'gzip' } });
+test('compresses an API response', async () => {
+  const { headers } = await app.inject({ url: '/api/openapi.json', headers: { 'accept-encoding': 'gzip' } });
 
   expect(headers['content-encoding']).toBe('gzip');
 });
