@@ -84,11 +84,9 @@ export function ApprovalScreen({ approvalId }: { approvalId: string }) {
   return (
     <>
       <Screen
-        // Each item starts at the top of the page.
-        key={approvalId}
+        isFixed
         title={title}
         subtitle={subtitle}
-        refresh={result}
         menuActions={[
           showNext && { label: 'Skip to the next item', icon: 'chevronRight', onPress: showNext },
           showPrevious && { label: 'Go to the previous item', icon: 'chevronLeft', onPress: showPrevious },
@@ -100,10 +98,9 @@ export function ApprovalScreen({ approvalId }: { approvalId: string }) {
       >
         <QueryView result={result} skeleton={<EvidenceSkeleton />}>
           {(detail) => (
-            <>
-              <SubmissionCard approval={detail} />
-              <EvidenceView approval={detail} review={review} />
-            </>
+            <View className="-mx-4 -mt-4 flex-1">
+              <EvidenceView approval={detail} review={review} header={<SubmissionCard approval={detail} />} />
+            </View>
           )}
         </QueryView>
       </Screen>

@@ -1,4 +1,4 @@
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
@@ -44,7 +44,7 @@ function PaneContent({ approval, review }: { approval: ApprovalDetail; review: R
 
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-4 px-6 pb-4 pt-6">
+      <View className="flex-row flex-wrap items-start gap-4 px-6 pb-3 pt-6">
         <View className="min-w-52 flex-1">
           <Text role="heading" aria-level={2} variant="section" numberOfLines={2}>
             {getSubjectName(approval)}
@@ -69,15 +69,11 @@ function PaneContent({ approval, review }: { approval: ApprovalDetail; review: R
         </View>
         <DecisionButtons approval={approval} review={review} />
       </View>
-      <ScrollView
-        key={approval.id}
-        tabIndex={0}
-        contentContainerClassName="gap-4 px-6 pb-6"
-        className="web:-outline-offset-2"
-      >
-        {restriction && <Notice tone="grey" icon="lock" message={restriction} />}
-        <EvidenceView approval={approval} review={review} />
-      </ScrollView>
+      <EvidenceView
+        approval={approval}
+        review={review}
+        header={restriction && <Notice tone="grey" icon="lock" message={restriction} />}
+      />
     </>
   );
 }

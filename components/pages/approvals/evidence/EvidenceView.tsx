@@ -1,12 +1,15 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
 
 import { LabelledValue } from '@/components/common/LabelledValue';
 import { Skeleton } from '@/components/common/Skeleton';
+import { useRefreshControl } from '@/components/common/useRefreshControl';
 import type { Review } from '@/components/pages/approvals/useReview';
 import { DesignPreview } from '@/components/pages/designs/DesignPreview';
 import type { ApprovalDetail } from '@/domain/api/approvals';
 import type { Submission } from '@/domain/api/visits';
 import { isImageArtwork } from '@/domain/designs';
+import { splitIntoChunks } from '@/utils/chunks';
 import { formatDateTime } from '@/utils/formatDate';
 import { formatDistance } from '@/utils/formatNumber';
 
@@ -14,9 +17,12 @@ import { CostEvidence } from './CostEvidence';
 import { DecisionNotice } from './DecisionNotice';
 import { EarlierRejectionBlock } from './EarlierRejectionBlock';
 import { EvidenceBlock } from './EvidenceBlock';
-import { buildEvidenceSections } from './evidenceSections';
+import { buildEvidenceSections, type EvidenceSection } from './evidenceSections';
 import { FlagNotices } from './FlagNotices';
 import { PhotoSection } from './PhotoSection';
+
+// In the wide layout, two sections with one photo each share a row.
+const SECTIONS_PER_ITEM = 2;
 
 export function EvidenceSkeleton() {
   return (
@@ -50,26 +56,58 @@ function CheckInSummary({ visit: { checkInAt, distanceM, accuracyM } }: { visit:
   );
 }
 
-export function EvidenceView({ approval, review }: { approval: ApprovalDetail; review: Review }) {
+function SectionGroup({ sections, children }: { sections: EvidenceSection[]; children: ReactNode }) {
+  return (
+    <View className="gap-3 pt-3 wide:flex-row wide:flex-wrap wide:gap-x-6 wide:gap-y-4 wide:pt-4">
+      {sections.map((section) => (
+        <PhotoSection key={section.key} section={section} />
+      ))}
+      {children ? <View className="w-full">{children}</View> : null}
+    </View>
+  );
+}
+
+type EvidenceViewProps = { approval: ApprovalDetail; review: Review; header: ReactNode };
+
+/** Fills its parent and scrolls. It is virtualised, because one submission can show 1,000 photos. */
+export function EvidenceView({ approval, review, header }: EvidenceViewProps) {
   const { earlierRejection, siteLocation, design, cost, budget } = approval;
   const visit = design ? null : (approval.deployment ?? approval.recce);
+  const refreshControl = useRefreshControl(review.result);
+  const groups = splitIntoChunks(buildEvidenceSections(approval, approval), SECTIONS_PER_ITEM);
+
   return (
-    <>
-      <DecisionNotice approval={approval} />
-      {visit && <FlagNotices approval={approval} visit={visit} review={review} />}
-      {earlierRejection && <EarlierRejectionBlock rejection={earlierRejection} siteLocation={siteLocation} />}
-      {design && !isImageArtwork(design) && (
-        <EvidenceBlock title="Artwork">
-          <DesignPreview design={design} title={design.fileName} />
-        </EvidenceBlock>
+    <FlatList
+      // Each approval starts at the top.
+      key={approval.id}
+      data={groups}
+      // As a list footer, the check-in would appear under the last mounted item, as if the evidence ended there.
+      renderItem={({ item, index }) => (
+        <SectionGroup sections={item}>
+          {visit && index === groups.length - 1 && <CheckInSummary visit={visit} />}
+        </SectionGroup>
       )}
-      {cost && <CostEvidence cost={cost} budget={budget} projectName={approval.projectName} />}
-      <View className="gap-3 wide:flex-row wide:flex-wrap wide:gap-x-6 wide:gap-y-4">
-        {buildEvidenceSections(approval, approval).map((section) => (
-          <PhotoSection key={section.key} section={section} />
-        ))}
-      </View>
-      {visit && <CheckInSummary visit={visit} />}
-    </>
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      refreshControl={refreshControl}
+      tabIndex={0}
+      className="web:-outline-offset-2"
+      contentContainerClassName="p-4 wide:px-6 wide:pb-6 wide:pt-0"
+      ListHeaderComponent={
+        <View className="gap-3 wide:gap-4">
+          {header}
+          <DecisionNotice approval={approval} />
+          {visit && <FlagNotices approval={approval} visit={visit} review={review} />}
+          {earlierRejection && <EarlierRejectionBlock rejection={earlierRejection} siteLocation={siteLocation} />}
+          {design && !isImageArtwork(design) && (
+            <EvidenceBlock title="Artwork">
+              <DesignPreview design={design} title={design.fileName} />
+            </EvidenceBlock>
+          )}
+          {cost && <CostEvidence cost={cost} budget={budget} projectName={approval.projectName} />}
+        </View>
+      }
+    />
   );
 }
