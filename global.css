@@ -14,6 +14,11 @@
   outline-offset: 1px;
 }
 
+/* A focusable scroll view fills a parent that would clip its outline. */
+:where([tabindex='0']:not([role], input, textarea):focus-visible) {
+  outline-offset: -2px;
+}
+
 body {
   background-color: theme('colors.page');
 }

@@ -27,7 +27,7 @@ const ROW_LIST_STYLE = { flexGrow: 1 };
 const MIN_TWO_COLUMN_WIDTH = 720;
 
 // A recycled cell keeps its position in the DOM, so Tab would leave the list after the first screenful of rows.
-const RECYCLING_PROPS = Platform.select({
+export const RECYCLING_PROPS = Platform.select({
   web: { getItemType: (_item: unknown, index: number) => index, maxItemsInRecyclePool: 0 },
 });
 

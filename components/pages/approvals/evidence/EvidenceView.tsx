@@ -1,6 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
+import { CoveredScreenPause } from '@/components/common/CoveredScreenPause';
+import { RECYCLING_PROPS } from '@/components/common/ItemList';
 import { LabelledValue } from '@/components/common/LabelledValue';
 import { Skeleton } from '@/components/common/Skeleton';
 import { useRefreshControl } from '@/components/common/useRefreshControl';
@@ -56,13 +59,12 @@ function CheckInSummary({ visit: { checkInAt, distanceM, accuracyM } }: { visit:
   );
 }
 
-function SectionGroup({ sections, children }: { sections: EvidenceSection[]; children: ReactNode }) {
+function renderSections({ item: sections }: { item: EvidenceSection[] }) {
   return (
-    <View className="gap-3 pt-3 wide:flex-row wide:flex-wrap wide:gap-x-6 wide:gap-y-4 wide:pt-4">
+    <View className="gap-3 px-4 pt-3 wide:flex-row wide:flex-wrap wide:gap-x-6 wide:gap-y-4 wide:px-6 wide:pt-4">
       {sections.map((section) => (
         <PhotoSection key={section.key} section={section} />
       ))}
-      {children ? <View className="w-full">{children}</View> : null}
     </View>
   );
 }
@@ -74,40 +76,38 @@ export function EvidenceView({ approval, review, header }: EvidenceViewProps) {
   const { earlierRejection, siteLocation, design, cost, budget } = approval;
   const visit = design ? null : (approval.deployment ?? approval.recce);
   const refreshControl = useRefreshControl(review.result);
-  const groups = splitIntoChunks(buildEvidenceSections(approval, approval), SECTIONS_PER_ITEM);
+
+  const listHeader = (
+    <View className="gap-3 px-4 pt-4 wide:gap-4 wide:px-6 wide:pt-0">
+      {header}
+      <DecisionNotice approval={approval} />
+      {visit && <FlagNotices approval={approval} visit={visit} review={review} />}
+      {earlierRejection && <EarlierRejectionBlock rejection={earlierRejection} siteLocation={siteLocation} />}
+      {design && !isImageArtwork(design) && (
+        <EvidenceBlock title="Artwork">
+          <DesignPreview design={design} title={design.fileName} />
+        </EvidenceBlock>
+      )}
+      {cost && <CostEvidence cost={cost} budget={budget} projectName={approval.projectName} />}
+    </View>
+  );
 
   return (
-    <FlatList
-      // Each approval starts at the top.
-      key={approval.id}
-      data={groups}
-      // As a list footer, the check-in would appear under the last mounted item, as if the evidence ended there.
-      renderItem={({ item, index }) => (
-        <SectionGroup sections={item}>
-          {visit && index === groups.length - 1 && <CheckInSummary visit={visit} />}
-        </SectionGroup>
-      )}
-      initialNumToRender={2}
-      maxToRenderPerBatch={2}
-      windowSize={5}
-      refreshControl={refreshControl}
-      tabIndex={0}
-      className="web:-outline-offset-2"
-      contentContainerClassName="p-4 wide:px-6 wide:pb-6 wide:pt-0"
-      ListHeaderComponent={
-        <View className="gap-3 wide:gap-4">
-          {header}
-          <DecisionNotice approval={approval} />
-          {visit && <FlagNotices approval={approval} visit={visit} review={review} />}
-          {earlierRejection && <EarlierRejectionBlock rejection={earlierRejection} siteLocation={siteLocation} />}
-          {design && !isImageArtwork(design) && (
-            <EvidenceBlock title="Artwork">
-              <DesignPreview design={design} title={design.fileName} />
-            </EvidenceBlock>
-          )}
-          {cost && <CostEvidence cost={cost} budget={budget} projectName={approval.projectName} />}
-        </View>
-      }
-    />
+    <CoveredScreenPause>
+      <FlashList
+        // Each approval starts at the top.
+        key={approval.id}
+        {...RECYCLING_PROPS}
+        data={splitIntoChunks(buildEvidenceSections(approval, approval), SECTIONS_PER_ITEM)}
+        renderItem={renderSections}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        tabIndex={0}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={
+          <View className="px-4 py-3 wide:px-6 wide:py-4">{visit && <CheckInSummary visit={visit} />}</View>
+        }
+      />
+    </CoveredScreenPause>
   );
 }
