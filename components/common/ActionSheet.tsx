@@ -15,7 +15,7 @@ export function compactActions(actions: ActionList = []): Action[] {
 
 type ActionSheetProps = Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'subtitle'> & { actions: ActionList };
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   function runAction(action: Action) {
     sheetProps.onClose();
     // iOS cannot present a picker or another modal until this modal has been unmounted.

@@ -41,8 +41,10 @@ export function useSitesTab({ project, filter: listFilter, onFilterChange }: Sit
     },
   };
 
-  // An empty list has its own button for this.
+  // An empty list and the search field have their own buttons for this.
+  const hasChipFilter = Object.values({ ...filter, search: undefined }).some(Boolean);
   const clearAction = source.onClearFilters &&
+    hasChipFilter &&
     totalCount !== 0 && { label: 'Clear filters', onPress: source.onClearFilters };
 
   return {
