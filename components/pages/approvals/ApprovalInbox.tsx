@@ -63,7 +63,11 @@ export function ApprovalInbox({ fixedFilter, isProjectClosed }: ApprovalInboxPro
         )}
       >
         <View className="border-divider wide:border-b wide:px-3 wide:py-1.5">
-          <ApprovalFilters filter={filter} onChange={changeFilter} isProjectFixed={fixedFilter.projectId !== undefined} />
+          <ApprovalFilters
+            filter={filter}
+            onChange={changeFilter}
+            isProjectFixed={fixedFilter.projectId !== undefined}
+          />
         </View>
         <ApprovalList
           // A new filter resets the scroll position and the selection.
