@@ -121,7 +121,7 @@ describe('rejecting a recce', () => {
 
     await toggleCheckbox(app, 'Blurry');
 
-    await waitFor(() => expect(screen.queryByText(/at least 5 characters/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/at least 5 characters/)).not.toBeOnTheScreen());
   });
 
   async function rejectAsBlurry() {

@@ -77,7 +77,7 @@ test('shows only the statuses selected in the legend', async () => {
 
   await toggleCheckbox(app, 'Pending');
 
-  await waitFor(() => expect(screen.queryByRole('button', SOUTH_PIN)).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', SOUTH_PIN)).not.toBeOnTheScreen());
   expect(screen.getByRole('button', NORTH_PIN)).toBeOnTheScreen();
 });
 

@@ -26,7 +26,7 @@ function getRefreshControl() {
 async function openScreen(path: string, text: string | RegExp) {
   const app = await renderApp(administrator, path);
   await screen.findAllByText(text);
-  await waitFor(() => expect(screen.queryByRole('progressbar', { name: 'Loading' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar', { name: 'Loading' })).not.toBeOnTheScreen());
   return app;
 }
 

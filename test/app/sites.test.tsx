@@ -178,7 +178,7 @@ describe('site detail', () => {
 
     app.setOnline(true);
 
-    await waitFor(() => expect(screen.queryByText('Queued')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Queued')).not.toBeOnTheScreen());
     expect((await administrator.call('listComments', { id: northSite.id })).items).toMatchObject([
       { text: 'Opens at 11' },
     ]);
